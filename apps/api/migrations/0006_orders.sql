@@ -12,6 +12,7 @@ create table orders (
   number text not null unique default 'C-' || nextval('order_numbers'),
   user_id uuid references users,
   vendor_id uuid not null references vendors,
+  vendor_name text not null,
   group_id uuid not null,
   status order_stage not null default 'placed',
   payment_method settlement not null,
@@ -30,6 +31,8 @@ create table orders (
   delivery_days int not null,
   tracking_number text,
   rejection_reason text,
+  -- The vendor's and the products' names, folded for search. It holds nothing about the buyer.
+  search_text text not null,
   created_at timestamptz not null,
   updated_at timestamptz not null,
   check (total_mad = subtotal_mad + delivery_fee_mad),
@@ -38,6 +41,11 @@ create table orders (
 );
 create index orders_by_buyer on orders (user_id, created_at desc, id);
 create index orders_by_vendor on orders (vendor_id, created_at desc, id);
+-- Under row-level security an index cannot be searched by an enum, but it can be limited to one.
+create index orders_open_by_buyer on orders (user_id, created_at desc, id)
+  where status in ('placed', 'confirmed', 'shipped');
+create index orders_open_by_vendor on orders (vendor_id, created_at desc, id)
+  where status in ('placed', 'confirmed', 'shipped');
 
 create table order_lines (
   id uuid primary key default gen_random_uuid(),
@@ -96,3 +104,64 @@ create policy party_writes on order_events for insert to tajhiz_member
 create policy staff on order_events to tajhiz_office, tajhiz_jobs using (true);
 grant select, insert on order_events to tajhiz_member, tajhiz_jobs;
 grant select on order_events to tajhiz_office;
+
+-- Running tallies, so that My purchases costs the same however long the history is. An order counts
+-- from its confirmation. No move undoes that, so the tallies only grow.
+create table bought_products (
+  user_id uuid not null references users on delete cascade,
+  product_id uuid not null references products,
+  order_count int not null,
+  unit_count int not null,
+  last_line_id uuid not null references order_lines,
+  last_bought_at timestamptz not null,
+  primary key (user_id, product_id)
+);
+create index bought_products_by_date on bought_products (user_id, last_bought_at desc, product_id);
+create index bought_products_by_count
+  on bought_products (user_id, order_count desc, last_bought_at desc, product_id);
+
+create table monthly_spending (
+  user_id uuid not null references users on delete cascade,
+  -- YYYY-MM, of the day on which the orders were placed.
+  month text not null,
+  order_count int not null,
+  total_mad numeric(15, 2) not null,
+  primary key (user_id, month)
+);
+
+alter table bought_products enable row level security;
+create policy own on bought_products to tajhiz_member using (user_id = (select acting_user()));
+create policy staff on bought_products to tajhiz_jobs using (true);
+alter table monthly_spending enable row level security;
+create policy own on monthly_spending to tajhiz_member using (user_id = (select acting_user()));
+create policy staff on monthly_spending to tajhiz_jobs using (true);
+grant select on bought_products, monthly_spending to tajhiz_member;
+grant select, insert, update on bought_products, monthly_spending to tajhiz_jobs;
+
+-- It changes role because the vendor who confirms may not touch the buyer's tallies.
+create function tally_purchase() returns trigger language plpgsql set role = tajhiz_jobs as $$
+declare
+  bought orders;
+begin
+  select * into bought from orders where id = new.order_id;
+  if bought.user_id is null then return null; end if;
+
+  insert into monthly_spending as tally
+  values (bought.user_id, to_char(bought.created_at at time zone 'UTC', 'YYYY-MM'), 1, bought.total_mad)
+  on conflict (user_id, month) do update
+  set order_count = tally.order_count + 1, total_mad = tally.total_mad + excluded.total_mad;
+
+  insert into bought_products as tally
+  select bought.user_id, product_id, 1, quantity, id, bought.created_at
+  from order_lines where order_id = bought.id order by product_id
+  on conflict (user_id, product_id) do update
+  set order_count = tally.order_count + 1,
+    unit_count = tally.unit_count + excluded.unit_count,
+    -- Vendors confirm in any order, and the last purchase is the one placed last.
+    last_line_id = case when excluded.last_bought_at >= tally.last_bought_at
+      then excluded.last_line_id else tally.last_line_id end,
+    last_bought_at = greatest(tally.last_bought_at, excluded.last_bought_at);
+  return null;
+end $$;
+create trigger tally_purchase after insert on order_events
+  for each row when (new.status = 'confirmed') execute function tally_purchase();

@@ -2,6 +2,7 @@ export * from './caller';
 export * from './callFailure';
 export * from './cities';
 export * from './fields';
+export * from './orders';
 export * from './refusals';
 export * from './replies';
 export * from './route';

@@ -19,6 +19,7 @@ export const REFUSALS = {
   // Cart and checkout
 
   // Orders
+  move_not_allowed: [409, "The order's status does not allow this"],
 
   // Hospitality
 

@@ -1,9 +1,11 @@
 import { cityRoutes } from './cities';
+import { orderRoutes } from './orders';
 import { systemRoutes } from './system';
 
 /** Every route of the API. The server, the caller, the OpenAPI document and the benchmark read it. */
 export const routeTable = {
   ...cityRoutes,
+  ...orderRoutes,
   ...systemRoutes,
 };
 
