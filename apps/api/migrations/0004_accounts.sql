@@ -50,6 +50,10 @@ create table passwords (
 alter table passwords enable row level security;
 create policy staff on passwords to tajhiz_signin using (true);
 grant select, insert, update, delete on passwords to tajhiz_signin;
+-- A user may learn that they have a password, and never its hash.
+create policy own on passwords for select to tajhiz_member
+  using (auth_id = (select auth_id from users where id = (select acting_user())));
+grant select (auth_id) on passwords to tajhiz_member;
 
 create table device_sessions (
   id uuid primary key default gen_random_uuid(),
@@ -84,6 +88,42 @@ begin
   return next;
 end $$;
 
+create type code_purpose as enum ('sign_in', 'confirmation', 'new_email', 'deletion');
+
+-- An address has one code at a time for each purpose. `user_id` is the account that asked from a
+-- session of its own, and is null for a code that anyone may ask for.
+create table emailed_codes (
+  email text not null,
+  purpose code_purpose not null,
+  user_id uuid references users on delete cascade,
+  code_hash bytea not null,
+  tries_left int not null,
+  sent_at timestamptz not null,
+  primary key (email, purpose)
+);
+create index emailed_codes_by_user on emailed_codes (user_id) where user_id is not null;
+alter table emailed_codes enable row level security;
+create policy staff on emailed_codes to tajhiz_signin, tajhiz_jobs using (true);
+grant select, insert, update, delete on emailed_codes to tajhiz_signin;
+grant select, delete on emailed_codes to tajhiz_jobs;
+
+-- `source` is a hash of who tried, and is empty on the row that counts every source together.
+create table attempt_tallies (
+  email text not null,
+  kind text not null,
+  source bytea not null,
+  attempts int not null,
+  resets_at timestamptz not null,
+  primary key (email, kind, source)
+);
+alter table attempt_tallies enable row level security;
+create policy staff on attempt_tallies to tajhiz_signin, tajhiz_jobs using (true);
+grant select, insert, update, delete on attempt_tallies to tajhiz_signin;
+grant select, delete on attempt_tallies to tajhiz_jobs;
+
+create type power_supply as enum ('single_phase', 'three_phase');
+create type gas_supply as enum ('none', 'butane', 'propane', 'natural');
+
 create table addresses (
   id uuid primary key default gen_random_uuid(),
   user_id uuid not null references users on delete cascade,
@@ -93,6 +133,10 @@ create table addresses (
   directions text,
   contact_name text,
   contact_phone text,
+  supply power_supply,
+  amperes int check (amperes > 0),
+  gas gas_supply,
+  door_mm int check (door_mm > 0),
   is_default boolean not null,
   created_at timestamptz not null
 );

@@ -1,3 +1,4 @@
+export * from './accounts';
 export * from './caller';
 export * from './callFailure';
 export * from './cities';

@@ -15,6 +15,14 @@ export const REFUSALS = {
   unavailable: [503, 'The service is unavailable. Try again shortly'],
 
   // Accounts
+  wrong_credentials: [422, 'The email or the password is wrong'],
+  wrong_password: [422, 'The password is wrong'],
+  wrong_code: [422, 'The code is wrong or has expired'],
+  email_taken: [422, 'This email already has an account'],
+  too_many_attempts: [429, 'Too many attempts. Try again later'],
+  only_address: [409, 'An account keeps at least one address'],
+  too_many_addresses: [409, 'This account has as many addresses as it may'],
+  too_many_favorites: [409, 'This account has as many favorites as it may'],
 
   // Cart and checkout
 

@@ -1,9 +1,11 @@
+import { accountRoutes } from './accounts';
 import { cityRoutes } from './cities';
 import { orderRoutes } from './orders';
 import { systemRoutes } from './system';
 
 /** Every route of the API. The server, the caller, the OpenAPI document and the benchmark read it. */
 export const routeTable = {
+  ...accountRoutes,
   ...cityRoutes,
   ...orderRoutes,
   ...systemRoutes,

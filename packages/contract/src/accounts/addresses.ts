@@ -1,0 +1,82 @@
+import { z } from 'zod';
+import { cityField, freeText, idParams, lineOfText, orBlank, phoneField } from '../fields';
+import { listOf, replyId } from '../replies';
+import type { RouteGroup } from '../route';
+
+export const MAX_ADDRESSES = 50;
+
+const supply = z.enum(['single_phase', 'three_phase']).nullable();
+const gas = z.enum(['none', 'butane', 'propane', 'natural']).nullable();
+
+/** The limits of a site, against which equipment is checked. Null means not stated. */
+export const premisesField = z.object({
+  supply: supply.default(null),
+  amperes: z.number().int().min(1).max(1000).nullable().default(null),
+  gas: gas.default(null),
+  doorMm: z.number().int().min(300).max(6000).nullable().default(null),
+});
+
+export const addressForm = z.object({
+  label: lineOfText(1, 60),
+  line: lineOfText(3, 200),
+  city: cityField,
+  directions: orBlank(freeText(1, 300)),
+  contactName: orBlank(lineOfText(1, 100)),
+  contactPhone: orBlank(phoneField),
+  premises: premisesField.prefault({}),
+  isDefault: z.boolean().default(false),
+});
+
+const addressReply = z.object({
+  id: replyId,
+  userId: replyId,
+  label: z.string(),
+  line: z.string(),
+  city: z.string(),
+  directions: z.string().nullable(),
+  contactName: z.string().nullable(),
+  contactPhone: z.string().nullable(),
+  premises: z.object({
+    supply,
+    amperes: z.number().nullable(),
+    gas,
+    doorMm: z.number().nullable(),
+  }),
+  isDefault: z.boolean(),
+});
+export type SiteAddress = z.output<typeof addressReply>;
+
+export const addressRoutes = {
+  listAddresses: {
+    method: 'GET',
+    path: '/me/addresses',
+    summary: "The user's delivery addresses, the default one first",
+    access: 'user',
+    reply: listOf(addressReply),
+  },
+  addAddress: {
+    method: 'POST',
+    path: '/me/addresses',
+    summary: 'Adds an address. The first one is the default',
+    access: 'user',
+    body: addressForm,
+    reply: addressReply,
+  },
+  saveAddress: {
+    method: 'PUT',
+    path: '/me/addresses/:id',
+    summary: 'Replaces an address. The default stays so until another takes its place',
+    access: 'user',
+    params: idParams,
+    body: addressForm,
+    reply: addressReply,
+  },
+  removeAddress: {
+    method: 'DELETE',
+    path: '/me/addresses/:id',
+    summary: 'Removes an address, unless it is the only one, and lists the rest',
+    access: 'user',
+    params: idParams,
+    reply: listOf(addressReply),
+  },
+} as const satisfies RouteGroup;
