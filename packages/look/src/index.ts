@@ -1,0 +1,3 @@
+export * from './colour';
+export * from './space';
+export * from './type';
