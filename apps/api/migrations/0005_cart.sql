@@ -6,18 +6,24 @@ create table cart_lines (
   quantity int not null check (quantity between 0 and 999),
   price_at_add numeric(10, 2) not null,
   stock_at_add int,
+  -- When the last edit was made, on the server's clock.
   updated_at timestamptz not null,
+  -- Who sent that edit, and when it was made on their own clock, in milliseconds.
+  device_id uuid,
+  device_time double precision not null,
+  ordered_at timestamptz,
   unique (user_id, offer_id)
 );
+create index cart_lines_held on cart_lines (user_id) where quantity > 0;
 alter table cart_lines enable row level security;
 create policy own on cart_lines to tajhiz_member using (user_id = (select acting_user()));
-grant select, insert, update, delete on cart_lines to tajhiz_member;
+grant select, insert, update on cart_lines to tajhiz_member;
 
--- What each Idempotency-Key produced.
+-- What each Idempotency-Key produced. A key with no group is closed: it can no longer order.
 create table checkouts (
   user_id uuid not null references users on delete cascade,
   key text not null,
-  group_id uuid not null,
+  group_id uuid,
   created_at timestamptz not null,
   primary key (user_id, key)
 );

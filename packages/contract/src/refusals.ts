@@ -25,6 +25,13 @@ export const REFUSALS = {
   too_many_favorites: [409, 'This account has as many favorites as it may'],
 
   // Cart and checkout
+  cart_empty: [409, 'The cart is empty'],
+  cart_blocked: [409, 'Some lines cannot be ordered'],
+  total_changed: [409, 'The total has changed since it was shown'],
+  checkout_closed: [409, 'This checkout was given up. Start a new one'],
+  cart_full: [422, 'The cart has too many lines'],
+  unknown_offer: [422, 'Some offers do not exist'],
+  profile_incomplete: [422, 'Fill in the profile before ordering'],
 
   // Orders
   move_not_allowed: [409, "The order's status does not allow this"],

@@ -1,4 +1,6 @@
 import { accountRoutes } from './accounts';
+import { cartRoutes } from './cart';
+import { checkoutRoutes } from './checkout';
 import { cityRoutes } from './cities';
 import { orderRoutes } from './orders';
 import { systemRoutes } from './system';
@@ -6,6 +8,8 @@ import { systemRoutes } from './system';
 /** Every route of the API. The server, the caller, the OpenAPI document and the benchmark read it. */
 export const routeTable = {
   ...accountRoutes,
+  ...cartRoutes,
+  ...checkoutRoutes,
   ...cityRoutes,
   ...orderRoutes,
   ...systemRoutes,
