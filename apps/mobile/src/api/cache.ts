@@ -1,0 +1,61 @@
+import { CallFailure } from '@tajhiz/contract';
+import { DAY_MS, SECOND_MS } from '@tajhiz/rules';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient, type Query } from '@tanstack/react-query';
+import { deviceStorage } from '@/lib/deviceStorage';
+import { PRIVATE_ROOT } from './keys';
+import { writeSnapshot } from './snapshot';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    /** `saved: false` keeps a query off the disk. */
+    queryMeta: { saved?: false };
+  }
+}
+
+/** Buyers come back weekly, and expect what they opened last time to be there with no network. */
+const KEPT_MS = 14 * DAY_MS;
+const SNAPSHOT_KEY = 'queries';
+const SNAPSHOT_CHARACTERS = 1_500_000;
+/** Raise it when a reply changes shape, so that no screen reads an old one. */
+const SNAPSHOT_VERSION = '1';
+
+/** A refusal would only be repeated, and a timeout has already kept the user waiting. */
+function isWorthRetrying(error: Error): boolean {
+  return error instanceof CallFailure && (error.code === 'unreachable' || error.status === 503);
+}
+
+export const cache = new QueryClient({
+  defaultOptions: {
+    queries: {
+      gcTime: KEPT_MS,
+      staleTime: 30 * SECOND_MS,
+      retry: (failures, error) => failures < 1 && isWorthRetrying(error),
+    },
+    // A write fails at once when offline. Queued, it would fire later, when nobody expects it.
+    mutations: { networkMode: 'always' },
+  },
+});
+
+export const cacheOnDisk = {
+  buster: SNAPSHOT_VERSION,
+  maxAge: KEPT_MS,
+  persister: createAsyncStoragePersister({
+    key: SNAPSHOT_KEY,
+    storage: deviceStorage,
+    serialize: (client) => writeSnapshot(client, Date.now() - KEPT_MS, SNAPSHOT_CHARACTERS),
+  }),
+  dehydrateOptions: {
+    // By default a failed refresh drops its query from the disk, just when it is needed.
+    shouldDehydrateQuery: (query: Query) =>
+      query.state.data !== undefined && query.meta?.saved !== false,
+    shouldDehydrateMutation: () => false,
+  },
+};
+
+/** Cancels and drops every private query. The public ones are saved again within a second. */
+export function forgetPrivateQueries(): void {
+  cache.removeQueries({ queryKey: [PRIVATE_ROOT] });
+  cache.getMutationCache().clear();
+  deviceStorage.removeItem(SNAPSHOT_KEY);
+}

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components/ui';
+
+export default function CatalogTab(): ReactNode {
+  const { t } = useTranslation();
+  return <Screen tab title={t('common.tabs.catalog')} />;
+}

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { AppProviders } from '@/components/shell/AppProviders';
+import { ScreenStack } from '@/components/shell/ScreenStack';
+
+/** A link into any screen finds the tabs under it. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout(): ReactNode {
+  return (
+    <AppProviders>
+      <ScreenStack />
+    </AppProviders>
+  );
+}

@@ -1,0 +1,71 @@
+import { Image } from 'expo-image';
+import ImageIcon from 'lucide-react-native/icons/image';
+import { useState, type ReactNode } from 'react';
+import { PixelRatio, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { SERVER_URL } from '@/lib/serverAddress';
+import { useOnline } from '@/lib/useOnline';
+import { RADIUS, themedStyles, usePalette } from '@/theme';
+
+const MEDIA_WIDTHS = [160, 320, 640, 1280];
+
+interface PictureProps {
+  imageKey: string | null | undefined;
+  /** The side of the square, in points. `style` may reshape it; this still picks the file. */
+  size: number;
+  /** Leave it out where the name beside the picture says it all. */
+  label?: string;
+  /** `cover` for photographs of places. */
+  fit?: 'contain' | 'cover';
+  style?: StyleProp<ViewStyle>;
+}
+
+function mediaUrl(imageKey: string, points: number): string {
+  const pixels = points * Math.min(PixelRatio.get(), 2.5);
+  const width = MEDIA_WIDTHS.find((candidate) => candidate >= pixels) ?? Math.max(...MEDIA_WIDTHS);
+  return `${SERVER_URL}/media/${encodeURIComponent(imageKey)}?w=${width}`;
+}
+
+export function Picture({
+  imageKey,
+  size,
+  label,
+  fit = 'contain',
+  style,
+}: PictureProps): ReactNode {
+  const styles = useStyles();
+  const { onWell } = usePalette();
+  const online = useOnline();
+  const uri = imageKey ? mediaUrl(imageKey, size) : null;
+  // A recycled row, or the network's return, is a new attempt.
+  const attempt = `${uri} ${online}`;
+  const [failedAttempt, setFailedAttempt] = useState<string | null>(null);
+  return (
+    <View style={[styles.well, { width: size, height: size }, style]}>
+      {uri && attempt !== failedAttempt ? (
+        <Image
+          source={{ uri }}
+          recyclingKey={uri}
+          accessibilityLabel={label ?? ''}
+          contentFit={fit}
+          cachePolicy="memory-disk"
+          onError={() => setFailedAttempt(attempt)}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <View aria-hidden testID="picture-placeholder">
+          <ImageIcon size={Math.min(size / 3, 48)} color={onWell} strokeWidth={1.4} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  well: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADIUS.control,
+    backgroundColor: palette.well,
+  },
+}));

@@ -1,0 +1,61 @@
+import { hasArabicLetters, isolateLtr } from '@tajhiz/rules';
+import { Children, type ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useRightToLeft } from '@/stores/preferences';
+import { inkColour, usePalette, type Ink, type Voice } from '@/theme';
+import { textSide, VOICE_STYLES, type Alignment } from '@/theme/typography';
+
+export interface TextProps extends NativeTextProps {
+  voice?: Voice;
+  ink?: Ink;
+  align?: Alignment;
+  /** Takes the free width of a row, and wraps rather than push its neighbours out. */
+  fill?: boolean;
+}
+
+const FILL = { flex: 1 };
+const isArabic = (child: ReactNode): boolean =>
+  typeof child === 'string' && hasArabicLetters(child);
+
+/** The face follows the text's script, not the app's language: Arabic screens show French names. */
+export function Text({
+  voice = 'body',
+  ink = 'main',
+  align = 'start',
+  fill,
+  style,
+  children,
+  ...rest
+}: TextProps): ReactNode {
+  const palette = usePalette();
+  const rightToLeft = useRightToLeft();
+  const script = Children.toArray(children).some(isArabic) ? 'arabic' : 'latin';
+  return (
+    <NativeText
+      maxFontSizeMultiplier={voice === 'title' || voice === 'hero' ? 1.4 : 2}
+      style={[
+        VOICE_STYLES[script][voice],
+        { color: inkColour(palette, ink), textAlign: textSide(align, rightToLeft) },
+        fill && FILL,
+        style,
+      ]}
+      {...rest}
+    >
+      {children}
+    </NativeText>
+  );
+}
+
+/** A measure, phone number or code, which keeps its own order on an Arabic screen. */
+export function LtrText({
+  voice = 'figure',
+  children,
+  ...rest
+}: TextProps & { children: string }): ReactNode {
+  const rightToLeft = useRightToLeft();
+  return (
+    <Text voice={voice} {...rest}>
+      {rightToLeft ? isolateLtr(children) : children}
+    </Text>
+  );
+}

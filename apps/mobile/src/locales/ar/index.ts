@@ -1,0 +1,9 @@
+export { default as account } from './account.json';
+export { default as catalog } from './catalog.json';
+export { default as common } from './common.json';
+export { default as erasure } from './erasure.json';
+export { default as hospitality } from './hospitality.json';
+export { default as notices } from './notices.json';
+export { default as ordering } from './ordering.json';
+export { default as orders } from './orders.json';
+export { default as specs } from './specs.json';
