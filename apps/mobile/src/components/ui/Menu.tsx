@@ -41,7 +41,7 @@ export function MenuRow({
   detail,
   value,
   danger,
-  end = <Icon icon={ChevronRight} size={18} ink="faint" mirrored />,
+  end,
   ...rest
 }: MenuRowProps): ReactNode {
   const ink = danger ? 'danger' : 'main';
@@ -63,7 +63,7 @@ export function MenuRow({
           {value}
         </Text>
       )}
-      {end}
+      {end ?? <Icon icon={ChevronRight} size={18} ink="faint" mirrored />}
     </Touchable>
   );
 }

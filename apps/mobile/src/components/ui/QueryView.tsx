@@ -59,7 +59,7 @@ interface QueryViewProps<Data> {
 /** A query's whole life: skeleton, failure with retry, then its data, under a banner when stale. */
 export function QueryView<Data>({
   query,
-  skeleton = <Skeleton />,
+  skeleton,
   missing,
   children,
 }: QueryViewProps<Data>): ReactNode {
@@ -88,7 +88,7 @@ export function QueryView<Data>({
       />
     );
   }
-  if (!query.error || query.isFetching) return skeleton;
+  if (!query.error || query.isFetching) return skeleton ?? <Skeleton />;
   return (
     <BlankState
       failed
