@@ -1,0 +1,33 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import { description, name, version } from '../../../package.json';
+import { OperatorError } from './operatorError';
+
+// Each command loads on demand, so that --help answers at once.
+const program = new Command(name)
+  .description(description)
+  .version(version)
+  .showHelpAfterError()
+  .addHelpText(
+    'after',
+    '\nSettings are environment variables: PORT, HOST, DATA_DIR, DATABASE_URL, SMTP_URL, PUBLIC_URL\nand others, described in docs/running.md.',
+  );
+
+program
+  .command('demo')
+  .description('serve a demo catalog and accounts')
+  .option('--memory', 'keep the database in memory, so that each start is fresh')
+  .action(async (options) => (await import('./commands/demo')).runDemo(options));
+
+program
+  .command('serve')
+  .description('serve a real installation')
+  .action(async () => (await import('./commands/serve')).runServe());
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof OperatorError)) throw error;
+  console.error(error.message);
+  process.exitCode = 1;
+}

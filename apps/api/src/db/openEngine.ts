@@ -1,0 +1,10 @@
+import type { Settings } from '../settings';
+import type { Engine } from './engine';
+import { openPostgres } from './postgres';
+
+export async function openEngine(settings: Settings): Promise<Engine> {
+  if (settings.DATABASE_URL) return openPostgres(settings.DATABASE_URL, settings.DATABASE_POOL);
+  // Loaded on demand, so that a server on PostgreSQL does not pay for it.
+  const { openEmbeddedOnDisk } = await import('./embedded');
+  return openEmbeddedOnDisk(settings.DATA_DIR);
+}

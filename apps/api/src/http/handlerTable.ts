@@ -1,0 +1,9 @@
+import type { RouteTable } from '@tajhiz/contract';
+import { cityHandlers } from '../catalog/cities';
+import type { HandlersFor } from './handler';
+import { systemHandlers } from './system';
+
+export const handlerTable: HandlersFor<RouteTable> = {
+  ...cityHandlers,
+  ...systemHandlers,
+};

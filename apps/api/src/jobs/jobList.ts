@@ -1,0 +1,7 @@
+import { embeddedUpkeep } from '../db/upkeep';
+import { mailJob } from '../mail/queueMail';
+import type { JobKind, RecurringJob } from './job';
+
+export const jobKinds: JobKind<object>[] = [mailJob];
+
+export const recurringJobs: RecurringJob[] = [embeddedUpkeep];

@@ -1,0 +1,39 @@
+import { pino, type DestinationStream, type Logger } from 'pino';
+import type { Settings } from './settings';
+
+const DATA_EXCEPTION = /^22[0-9A-Z]{3}$/;
+
+/**
+ * An error without what it may quote. PostgreSQL puts rows in `detail` and values in the messages of
+ * data exceptions, and mail servers repeat the recipient.
+ */
+export function describeError(error: unknown): {
+  type: string;
+  message: string;
+  code?: string;
+  stack: string;
+} {
+  if (!(error instanceof Error)) return { type: typeof error, message: '', stack: '' };
+  const code = 'code' in error ? String(error.code) : undefined;
+  const frames = error.stack?.split('\n').filter((line) => line.startsWith('    at ')) ?? [];
+  return {
+    type: error.name,
+    code,
+    message: DATA_EXCEPTION.test(code ?? '')
+      ? 'Data exception'
+      : error.message.slice(0, 1000).replace(/\S+@\S+/g, '[address]'),
+    stack: frames.join('\n'),
+  };
+}
+
+/** JSON lines that never hold personal data: no user id, address, query string or body. */
+export function createLog(settings: Settings, destination?: DestinationStream): Logger {
+  return pino(
+    {
+      level: settings.LOG_LEVEL,
+      base: { pid: process.pid },
+      serializers: { err: describeError, req: () => undefined, res: () => undefined },
+    },
+    destination,
+  );
+}

@@ -1,0 +1,61 @@
+import { BRAND, SECOND_MS } from '@tajhiz/rules';
+import { createHash, randomUUID } from 'node:crypto';
+import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { createTransport, type SendMailOptions } from 'nodemailer';
+import { perServer, type Services } from '../services';
+import { senderOf, type Settings } from '../settings';
+import { letterAsHtml, letterAsText, type Letter } from './letter';
+
+// Well under a job's time limit, so that a stalled send is not started again while it still runs.
+const SMTP_TIMEOUT_MS = 20 * SECOND_MS;
+
+const smtpTransport = perServer(({ settings }) =>
+  createTransport({
+    url: settings.SMTP_URL,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  }),
+);
+
+function mailFolder(settings: Settings): string {
+  return join(settings.DATA_DIR, 'mail');
+}
+
+function fileEndingFor(address: string): string {
+  return `${createHash('sha256').update(address).digest('hex').slice(0, 16)}.eml`;
+}
+
+async function keepInFolder(
+  { settings, clock }: Services,
+  letter: Letter,
+  message: SendMailOptions,
+): Promise<void> {
+  const composed = await createTransport({ streamTransport: true, buffer: true }).sendMail(message);
+  const name = `${clock.now().getTime()}-${randomUUID().slice(0, 8)}-${fileEndingFor(letter.to)}`;
+  await mkdir(mailFolder(settings), { recursive: true, mode: 0o700 });
+  await writeFile(join(mailFolder(settings), name), composed.message);
+}
+
+/** Sends over SMTP. The demo may have no mail server, and then prints the letter and files it. */
+export async function postLetter(services: Services, letter: Letter): Promise<void> {
+  const message: SendMailOptions = {
+    from: { name: BRAND[letter.language], address: senderOf(services.settings) },
+    to: { name: '', address: letter.to },
+    subject: letter.subject,
+    text: letterAsText(letter),
+    html: letterAsHtml(letter),
+  };
+  if (services.settings.SMTP_URL) return void (await smtpTransport(services).sendMail(message));
+  if (!letter.leaveNoCopy) await keepInFolder(services, letter, message);
+  console.log(`\nMail to ${letter.to}: ${letter.subject}\n${letterAsText(letter)}\n`);
+}
+
+/** Removes the demo's files of the letters sent to an address. */
+export async function discardFiledLetters(settings: Settings, address: string): Promise<void> {
+  const folder = mailFolder(settings);
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  const names = (await readdir(folder)).filter((name) => name.endsWith(fileEndingFor(address)));
+  await Promise.all(names.map((name) => rm(join(folder, name), { force: true })));
+}

@@ -1,0 +1,67 @@
+import { resolve } from 'node:path';
+import { z } from 'zod';
+import { OperatorError } from './operatorError';
+
+function wholeNumber(min: number, max: number): z.ZodCoercedNumber {
+  const error = `must be a whole number from ${min} to ${max}`;
+  return z.coerce.number(error).int(error).min(min, error).max(max, error);
+}
+
+function address(protocol: RegExp, example: string): z.ZodURL {
+  return z.url({ protocol, error: `must be an address such as ${example}` });
+}
+
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
+
+/** Each setting is an environment variable of the same name. docs/running.md describes them. */
+const settingsSchema = z.object({
+  PORT: wholeNumber(0, 65_535).default(4400),
+  HOST: z.string().default('127.0.0.1'),
+  PUBLIC_URL: address(/^https?$/, 'https://shop.example')
+    .transform((url) => url.replace(/\/+$/, ''))
+    .optional(),
+  DATA_DIR: z
+    .string()
+    .default('.data')
+    .transform((path) => resolve(path)),
+  DATABASE_URL: z
+    .string()
+    .regex(
+      /^postgres(ql)?:\/\//,
+      'must be an address such as postgres://user:password@host/database',
+    )
+    .optional(),
+  DATABASE_POOL: wholeNumber(2, 200).default(10),
+  SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example').optional(),
+  MAIL_FROM: z.email('must be an email address').optional(),
+  TRUST_PROXY: z.string().optional(),
+  RATE_LIMIT: wholeNumber(100, 1_000_000_000).default(3000),
+  LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
+  DEMO_PASSWORD: z.string().optional(),
+});
+
+export type Settings = z.output<typeof settingsSchema>;
+export type Environment = Record<string, string | undefined>;
+
+/** Reports every bad or missing setting at once. An empty variable counts as unset. */
+export function readSettings(
+  environment: Environment,
+  required: (keyof Settings)[] = [],
+): Settings {
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const parsed = settingsSchema.safeParse(given);
+  const problems = [
+    ...required.filter((name) => !given[name]).map((name) => `${name} is required`),
+    ...(parsed.error?.issues ?? []).map((issue) => `${issue.path.join('.')} ${issue.message}`),
+  ];
+  if (parsed.success && problems.length === 0) return parsed.data;
+  throw new OperatorError(['Check these settings:', ...new Set(problems)].join('\n  '));
+}
+
+export function publicUrlOf(settings: Settings): string {
+  return settings.PUBLIC_URL ?? `http://localhost:${settings.PORT}`;
+}
+
+export function senderOf(settings: Settings): string {
+  return settings.MAIL_FROM ?? `contact@${new URL(publicUrlOf(settings)).hostname}`;
+}

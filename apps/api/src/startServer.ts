@@ -1,0 +1,30 @@
+import type { AddressInfo } from 'node:net';
+import { buildApp } from './http/buildApp';
+import { startWorkers, type Workers } from './jobs/workers';
+import type { OpenServices } from './openServices';
+import { OperatorError } from './operatorError';
+
+export interface RunningServer {
+  url: string;
+  workers: Workers;
+  /** Finishes the requests and jobs in flight. The engine is its opener's to close. */
+  stop(): Promise<void>;
+}
+
+export async function startServer(services: OpenServices): Promise<RunningServer> {
+  const { HOST, PORT } = services.settings;
+  const app = await buildApp(services);
+  await app.ready();
+  try {
+    await app.listen({ host: HOST, port: PORT });
+  } catch (error) {
+    throw new OperatorError(`Cannot listen. Change PORT or HOST: ${(error as Error).message}`);
+  }
+  const workers = startWorkers(services.jobs, services);
+  const host = HOST.includes(':') ? `[${HOST}]` : HOST;
+  return {
+    url: `http://${host}:${(app.server.address() as AddressInfo).port}`,
+    workers,
+    stop: () => app.close().finally(workers.stop),
+  };
+}

@@ -1,0 +1,115 @@
+import { routeTable } from '@tajhiz/contract';
+import { sql } from 'kysely';
+import { describe, expect, it } from 'vitest';
+import { sendSignal } from '../src/db/signals';
+import { tidyEmbeddedDatabase } from '../src/db/upkeep';
+import { queueMail } from '../src/mail/queueMail';
+import { postgresUrl } from './support';
+import { serverForFile } from './support/serverForFile';
+
+const server = await serverForFile();
+const { services } = server;
+const { db } = services;
+const letterTo = (to) => ({
+  to,
+  language: 'ar',
+  subject: 'مرحبا',
+  paragraphs: ['<b>Café</b> & co'],
+});
+
+describe('HTTP', () => {
+  it('lists the cities of a new installation', async () => {
+    const { items } = await server.guest.listCities();
+    expect(items.length).toBeGreaterThanOrEqual(80);
+    expect(items).toContainEqual(
+      expect.objectContaining({ id: 'fes', name: 'Fès', nameAr: 'فاس' }),
+    );
+  });
+
+  it('describes every route in the OpenAPI document', async () => {
+    const { paths } = await (await fetch(`${server.url}/openapi.json`)).json();
+    const operations = Object.values(paths).flatMap((path) => Object.values(path));
+    expect(operations.map((operation) => operation.operationId).sort()).toEqual(
+      Object.keys(routeTable).sort(),
+    );
+  });
+
+  it.each([
+    ['/nowhere', 404, 'not_found'],
+    ['/%E0%A4%A', 400, 'unreadable_request'],
+  ])('answers %s with a refusal', async (path, status, code) => {
+    const response = await fetch(server.url + path);
+    expect([response.status, (await response.json()).code]).toEqual([status, code]);
+  });
+
+  it('logs a request by its id and route, without its query or address', async () => {
+    const response = await fetch(`${server.url}/cities?q=secret`);
+    const id = response.headers.get('x-request-id');
+    await expect
+      .poll(() => server.logLines.find((line) => line.includes(id)))
+      .toContain('"route":"/cities"');
+    expect(server.logLines.filter((line) => line.includes('reqId')).join()).not.toMatch(
+      /secret|127\.0\.0\.1/,
+    );
+  });
+});
+
+describe('a transaction', () => {
+  it('never runs as the owner, and leaves no role behind', async () => {
+    const role = async (on) => (await sql`select current_user as name`.execute(on)).rows[0].name;
+    expect([await db.asOffice(role), await role(db.guest)]).toEqual([
+      'tajhiz_office',
+      'tajhiz_guest',
+    ]);
+  });
+
+  it('fails when an error inside it was swallowed', async () => {
+    const swallowing = db.asOffice((tx) => sql`select 1 / 0`.execute(tx).catch(() => {}));
+    await expect(swallowing).rejects.toThrow('rolled back');
+  });
+
+  it('sends its mail and signals only if it commits', async () => {
+    const heard = [];
+    services.signals.on({ topic: 'test' }, (data) => heard.push(data));
+    const announce = async (tx, name) => {
+      await queueMail(services, tx, letterTo(`${name}@example.test`));
+      await sendSignal(tx, { topic: 'test' }, name);
+    };
+    const failing = db.asSignIn((tx) =>
+      announce(tx, 'undone').then(() => Promise.reject(new Error('no'))),
+    );
+    await expect(failing).rejects.toThrow('no');
+    await db.asSignIn((tx) => announce(tx, 'done'));
+
+    await expect.poll(() => heard).toEqual(['done']);
+    expect(await server.mailTo('undone@example.test')).toEqual([]);
+    const [mail] = await server.mailTo('done@example.test');
+    expect(mail.subject).toBe('مرحبا');
+    expect(mail.html).toContain('dir="rtl"><p>&lt;b&gt;Café&lt;/b&gt; &amp; co</p>');
+  });
+});
+
+it('retries mail after an outage, then keeps no copy and logs no address', async () => {
+  server.mailbox.setDown(true);
+  await db.asSignIn((tx) => queueMail(services, tx, letterTo('late@example.test')));
+  expect(await server.mailTo('late@example.test')).toEqual([]);
+
+  server.mailbox.setDown(false);
+  await server.runWaitingJobs();
+  expect(await server.mailTo('late@example.test')).toHaveLength(1);
+  expect(await server.sql('select data from pgboss.job')).toEqual([]);
+  expect(server.logLines.join()).toContain('a job failed');
+  expect(server.logLines.join()).not.toContain('late@');
+});
+
+it.skipIf(postgresUrl)(
+  'analyses the embedded database’s tables once they have changed',
+  async () => {
+    await server.sql(`insert into installation select n::text, '' from generate_series(1, 500) n`);
+    await tidyEmbeddedDatabase(db);
+    const [{ reltuples }] = await server.sql(
+      `select reltuples from pg_class where relname = 'installation'`,
+    );
+    expect(reltuples).toBeGreaterThanOrEqual(500);
+  },
+);
