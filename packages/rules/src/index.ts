@@ -11,3 +11,4 @@ export * from './offerComparison';
 export * from './orderStatus';
 export * from './phones';
 export * from './text';
+export * from './vat';
