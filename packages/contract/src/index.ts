@@ -2,6 +2,7 @@ export * from './accounts';
 export * from './caller';
 export * from './callFailure';
 export * from './cart';
+export * from './catalog';
 export * from './checkout';
 export * from './cities';
 export * from './fields';

@@ -1,5 +1,6 @@
 import { accountRoutes } from './accounts';
 import { cartRoutes } from './cart';
+import { catalogRoutes } from './catalog';
 import { checkoutRoutes } from './checkout';
 import { cityRoutes } from './cities';
 import { orderRoutes } from './orders';
@@ -9,6 +10,7 @@ import { systemRoutes } from './system';
 export const routeTable = {
   ...accountRoutes,
   ...cartRoutes,
+  ...catalogRoutes,
   ...checkoutRoutes,
   ...cityRoutes,
   ...orderRoutes,
