@@ -19,7 +19,7 @@ type ActorFor<Access extends RouteAccess> = Access extends 'public'
 /** A request once its caller is allowed and its parts are valid. */
 export type CheckedRequest<Route extends RouteSpec> = {
   [Part in RequestPart & keyof Route]: z.output<Route[Part]>;
-} & ActorFor<Route['access']>;
+} & ActorFor<Route['access']> & { ip: string };
 
 type Answer<Route extends RouteSpec> = Route['reply'] extends z.ZodType
   ? z.input<Route['reply']>

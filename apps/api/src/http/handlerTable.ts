@@ -3,7 +3,7 @@ import { cityHandlers } from '../catalog/cities';
 import type { HandlersFor } from './handler';
 import { systemHandlers } from './system';
 
-export const handlerTable: HandlersFor<RouteTable> = {
+export const handlerTable: Partial<HandlersFor<RouteTable>> = {
   ...cityHandlers,
   ...systemHandlers,
 };
