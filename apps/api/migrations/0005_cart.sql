@@ -9,7 +9,7 @@ create table cart_lines (
   -- When the last edit was made, on the server's clock.
   updated_at timestamptz not null,
   -- Who sent that edit, and when it was made on their own clock, in milliseconds.
-  device_id uuid,
+  device_id text,
   device_time double precision not null,
   ordered_at timestamptz,
   unique (user_id, offer_id)

@@ -59,9 +59,13 @@ const cartEdit = z.object({
 const cartEdits = z.object({
   lines: z.array(cartEdit).max(MAX_EDITS_AT_ONCE),
   sentAt: wireInstantField.optional().meta({ description: "The sender's clock, as it sends" }),
-  deviceId: idField.optional().meta({
-    description: "Keeps one sender's edits in order, however late or often each arrives",
-  }),
+  deviceId: z
+    .string()
+    .regex(/^[\w-]{1,40}$/)
+    .optional()
+    .meta({
+      description: "Keeps one sender's edits in order, however late or often each arrives",
+    }),
 });
 export type CartEdits = z.output<typeof cartEdits>;
 

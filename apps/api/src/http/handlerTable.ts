@@ -1,9 +1,11 @@
 import type { RouteTable } from '@tajhiz/contract';
 import { cityHandlers } from '../catalog/cities';
+import { cartHandlers } from '../ordering/cartHandlers';
 import type { HandlersFor } from './handler';
 import { systemHandlers } from './system';
 
 export const handlerTable: Partial<HandlersFor<RouteTable>> = {
+  ...cartHandlers,
   ...cityHandlers,
   ...systemHandlers,
 };

@@ -1,2 +1,3 @@
+export * from './ordering';
 export * from './testDatabase';
 export * from './testServer';

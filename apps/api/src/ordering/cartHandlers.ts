@@ -1,0 +1,31 @@
+import type { cartRoutes } from '@tajhiz/contract';
+import { MAX_CART_LINES, priceCart } from '@tajhiz/rules';
+import type { HandlersFor } from '../http/handler';
+import { Refusal } from '../http/refusal';
+import { applyCartEdits, readCartLines } from './cartLines';
+import { readCartOffers } from './cartOffers';
+
+export const cartHandlers: HandlersFor<typeof cartRoutes> = {
+  async readCart({ actor: { userId }, query }, { db }) {
+    const lines = await db.asUser(userId, (tx) => readCartLines(tx, userId));
+    return priceCart(lines, query.city ?? null);
+  },
+
+  editCart({ actor: { userId }, body }, { db, clock }) {
+    // Read before any wait for a connection, which would make the edits look later than they are.
+    const now = clock.now();
+    return db.asUser(userId, async (tx) => {
+      await applyCartEdits(tx, userId, body, now);
+      const lines = await readCartLines(tx, userId);
+      if (lines.length > MAX_CART_LINES) {
+        throw new Refusal('cart_full', { message: `A cart holds ${MAX_CART_LINES} lines at most` });
+      }
+      return priceCart(lines, null);
+    });
+  },
+
+  async listCartOffers({ query }, { db }) {
+    const offers = await readCartOffers(db.guest, query.id);
+    return { items: offers.filter((offer) => offer.available) };
+  },
+};
