@@ -1,0 +1,121 @@
+/**
+ * A filter is a token: `levels:6`, `gasType:butane`, or the band `widthMm:600~800`. The bare id
+ * marks a product that states the attribute at all, which is how those that lack it are counted.
+ */
+import type { Language } from '@tajhiz/rules';
+import { derivedFrom } from './derived';
+import { ATTRIBUTES, findAttribute } from './dictionary/attributes';
+import { familyOf, type FamilyId } from './dictionary/families';
+import type { Attribute, Facts, MeasuredAttribute } from './dictionary/types';
+import { choicesIn } from './reading/sheet';
+import { inOwnOrder, spellChoices, spellMeasure, spellValue } from './wording';
+
+/** A number without bands would give one option for each product. */
+function isFacet(attribute: Attribute): boolean {
+  const isContinuous = attribute.type === 'number' || attribute.type === 'range';
+  return isContinuous ? Boolean(attribute.bands ?? attribute.listed) : attribute.type !== 'text';
+}
+
+function bandOf(bands: readonly number[], value: number): string {
+  const above = bands.findIndex((cut) => value < cut);
+  return above < 0 ? `${bands.at(-1)}~` : `${bands[above - 1] ?? ''}~${bands[above]}`;
+}
+
+function optionsOf(attribute: Attribute, facts: Facts): string[] {
+  const fact = facts[attribute.type === 'range' ? attribute.ends.max : attribute.id];
+  if (fact === undefined) return [];
+  return 'bands' in attribute && attribute.bands
+    ? [bandOf(attribute.bands, Number(fact))]
+    : choicesIn(fact);
+}
+
+export function facetTokens(facts: Facts): string[] {
+  const known = { ...derivedFrom(facts), ...facts };
+  return ATTRIBUTES.filter(isFacet).flatMap((attribute) => {
+    const options = optionsOf(attribute, known);
+    return options.length === 0
+      ? []
+      : [attribute.id, ...options.map((option) => `${attribute.id}:${option}`)];
+  });
+}
+
+/** The attributes that a family is filtered by, the most telling first. */
+export function facetIdsOf(family: FamilyId | null): string[] {
+  const { key, rest } = familyOf(family);
+  const ids = [...key.flatMap((slot) => slot), ...rest];
+  return [...new Set(ids)].filter((id) => isFacet(findAttribute(id) as Attribute));
+}
+
+function parse(token: string): { attribute: Attribute; option: string } | null {
+  const [, id = '', option = ''] = /^(\w+):(.{1,30})$/.exec(token) ?? [];
+  const attribute = findAttribute(id);
+  return attribute && isFacet(attribute) ? { attribute, option } : null;
+}
+
+/** Tokens by attribute: a product needs one token of each list. Unknown attributes are dropped. */
+export function groupFacetTokens(tokens: readonly string[]): Record<string, string[]> {
+  const groups: Record<string, string[]> = {};
+  for (const token of new Set(tokens)) {
+    const id = parse(token)?.attribute.id;
+    if (id) (groups[id] ??= []).push(token);
+  }
+  return groups;
+}
+
+const BAND_WORDS = {
+  fr: { below: 'Moins de #', from: '# et plus', to: 'à' },
+  ar: { below: 'أقل من #', from: '# فأكثر', to: 'إلى' },
+};
+
+function spellBand(attribute: MeasuredAttribute, option: string, language: Language): string {
+  const words = BAND_WORDS[language];
+  const [from = '', to = ''] = option.split('~');
+  const end = (value: number): string => inOwnOrder(spellMeasure(attribute, value), language);
+  if (from === '') return words.below.replace('#', end(Number(to)));
+  if (to === '') return words.from.replace('#', end(Number(from)));
+  // A band stops short of its upper cut, which for whole numbers can be said exactly.
+  const isWhole = attribute.type === 'count' || attribute.unit === 'mm';
+  return `${end(Number(from))} ${words.to} ${end(Number(to) - (isWhole ? 1 : 0))}`;
+}
+
+export interface FacetOption {
+  attributeId: string;
+  label: string;
+  /** Where it stands among the attribute's options. */
+  rank: number;
+}
+
+export function describeFacetToken(token: string, language: Language): FacetOption | null {
+  const parsed = parse(token);
+  if (!parsed) return null;
+  const { attribute, option } = parsed;
+  const described = (label: string | null, rank: number): FacetOption | null =>
+    label && !Number.isNaN(rank) ? { attributeId: attribute.id, label, rank } : null;
+  if (attribute.type === 'choice') {
+    return described(
+      spellChoices(attribute, [option], language),
+      attribute.choices.findIndex(({ value }) => String(value) === option),
+    );
+  }
+  if (!('within' in attribute))
+    return described(
+      spellValue(attribute, { [attribute.id]: option === 'true' }, language),
+      option === 'true' ? 0 : 1,
+    );
+  if (attribute.bands)
+    return described(
+      spellBand(attribute, option, language),
+      option.startsWith('~') ? -Infinity : parseFloat(option),
+    );
+  return described(inOwnOrder(spellMeasure(attribute, Number(option)), language), Number(option));
+}
+
+export function describeFacet(
+  id: string,
+  language: Language,
+): { label: string; help: string | null } | null {
+  const attribute = findAttribute(id);
+  if (!attribute) return null;
+  const bound = attribute.type !== 'range' ? '' : language === 'fr' ? ' max.' : ' القصوى';
+  return { label: attribute.label[language] + bound, help: attribute.help?.[language] ?? null };
+}

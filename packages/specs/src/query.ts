@@ -1,0 +1,88 @@
+/** Lets a search for "220v" or "2 bacs" find a product however its sheet spells them. */
+import { ATTRIBUTES, attributeOf } from './dictionary/attributes';
+import type { ChoiceAttribute, Facts, NumberAttribute } from './dictionary/types';
+import { UNITS, type UnitId } from './dictionary/units';
+import { mentionsOf } from './reading/choices';
+import { figuresIn, quantityOf, type Figure } from './reading/figures';
+import { span, tokenize } from './reading/tokens';
+
+const LONGEST_QUERY = 200;
+/** Choices that buyers type and suppliers write in shorthand. Others are ordinary words. */
+const SPELLED_CHOICES = ['phases', 'trayFormat'] as const;
+
+function tokenOf(name: string, value: unknown): string {
+  return `${name}${String(value)}`
+    .toLowerCase()
+    .replace('.', 'p')
+    .replace(/[^a-z0-9]/g, '');
+}
+
+function measureToken(unit: UnitId, value: number): string {
+  const { quantity, size } = UNITS[unit];
+  const { nominal = [] } = attributeOf('supplyV') as NumberAttribute;
+  const supply = unit === 'V' ? nominal.find(([from, to]) => value >= from && value <= to) : null;
+  return tokenOf(quantity, supply?.[2] ?? Math.round(value * size * 1000) / 1000);
+}
+
+/** What a product is found by. A token says "600 litres", and not of what. */
+export function measureTokens(facts: Facts): string[] {
+  const tokens = ATTRIBUTES.flatMap((attribute) => {
+    const fact = facts[attribute.id];
+    if (fact === undefined) return [];
+    if (attribute.type === 'number')
+      return attribute.group === 'packing' && attribute.id.startsWith('gross')
+        ? []
+        : measureToken(attribute.unit, Number(fact));
+    if (attribute.type === 'count') return tokenOf(quantityOf(attribute), fact);
+    return SPELLED_CHOICES.some((id) => id === attribute.id) ? tokenOf(attribute.id, fact) : [];
+  });
+  return [...new Set(tokens)];
+}
+
+function tokenOfFigure({ terms, quantity }: Figure): string | null {
+  if (quantity === null || quantity === 'temperature') return null;
+  const tokens = terms.flatMap(({ meanings, unit }) =>
+    meanings.map((value) => (unit ? measureToken(unit, value) : tokenOf(quantity, value))),
+  );
+  return new Set(tokens).size === 1 ? (tokens[0] ?? null) : null;
+}
+
+export interface QueryMeasures {
+  /** The query without its measures. */
+  rest: string;
+  measures: { typed: string; token: string }[];
+}
+
+export function readQueryMeasures(query: string): QueryMeasures {
+  const tokens = query.length > LONGEST_QUERY ? [] : tokenize(query);
+  const mentions = SPELLED_CHOICES.flatMap((id) =>
+    mentionsOf(attributeOf(id) as ChoiceAttribute, tokens),
+  );
+  const taken = new Set(mentions.flatMap(({ from, to }) => span(from, to)));
+  const figures = figuresIn(
+    { label: { parts: [], units: [], period: null, axes: [] }, tokens },
+    taken,
+  );
+  const found = [
+    ...mentions.map(({ attribute, choices, from, to }) => ({
+      from,
+      to,
+      token: tokenOf(attribute.id, choices[0]?.value),
+    })),
+    ...figures.map((figure) => ({ ...figure, token: tokenOfFigure(figure) })),
+  ].sort((a, b) => a.from - b.from);
+
+  const measures: QueryMeasures['measures'] = [];
+  let rest = '';
+  let cursor = 0;
+  for (const { from, to, token } of found) {
+    const [start = 0, end = 0] = [tokens[from]?.start, tokens[to - 1]?.end];
+    // The "5V" of the model code "C5V" or "FM-600L" is no measure.
+    const standsApart = !/[\w-]$/.test(query.slice(0, start)) && !/^[\w-]/.test(query.slice(end));
+    if (token === null || start < cursor || !standsApart) continue;
+    measures.push({ typed: query.slice(start, end), token });
+    rest += `${query.slice(cursor, start)} `;
+    cursor = end;
+  }
+  return { rest: `${rest}${query.slice(cursor)}`.replace(/\s+/g, ' ').trim(), measures };
+}

@@ -1,0 +1,75 @@
+/** Gives each figure of a value the words that speak of it. */
+import type { Figure } from './figures';
+import { span, type Token } from './tokens';
+import { isBreak, isHedge, isQualifier, isSmall } from './vocabulary';
+
+export interface Context {
+  figure: Figure;
+  before: number[];
+  after: number[];
+}
+
+interface Item {
+  /** Runs of words, with a figure between each two. */
+  runs: number[][];
+  figures: Figure[];
+  bracketed: boolean;
+}
+
+function itemsOf(
+  tokens: readonly Token[],
+  figures: readonly Figure[],
+  taken: ReadonlySet<number>,
+): Item[] {
+  const starts = new Map(figures.map((figure) => [figure.from, figure]));
+  const items: Item[] = [{ runs: [[]], figures: [], bracketed: false }];
+  for (let at = 0; at < tokens.length; at++) {
+    const token = tokens[at] as Token;
+    const item = items.at(-1) as Item;
+    const figure = starts.get(at);
+    const isSign = '+-'.includes(token.text) && starts.get(at + 1)?.quantity === 'temperature';
+    if (figure) {
+      item.figures.push(figure);
+      item.runs.push([]);
+      at = figure.to - 1;
+    } else if (taken.has(at) || isSign) {
+      continue;
+    } else if (isBreak(token)) {
+      items.push({ runs: [[]], figures: [], bracketed: token.text === '(' });
+    } else if (token.kind === 'sign' ? !':=~'.includes(token.text) : !isSmall(token)) {
+      item.runs.at(-1)?.push(at);
+    }
+  }
+  return items;
+}
+
+export function contextsOf(
+  tokens: readonly Token[],
+  figures: readonly Figure[],
+  taken: ReadonlySet<number>,
+): Context[] {
+  const contexts: Context[] = [];
+  let lead: number[] = [];
+  for (const { runs, figures: own, bracketed } of itemsOf(tokens, figures, taken)) {
+    const [opening = []] = runs;
+    if (own.length === 0) {
+      const qualifies =
+        bracketed || opening.some((at) => isHedge(tokens[at]) || isQualifier(tokens[at]));
+      if (contexts.length === 0) lead.push(...opening);
+      else if (qualifies) contexts.at(-1)?.after.push(...opening);
+      continue;
+    }
+    // "net 58 kg brut 65 kg" names before each figure, and "58 kg net 65 kg brut" after.
+    const namesBefore = opening.length > 0;
+    own.forEach((figure, at) => {
+      const strays = own.filter((other) => other !== figure && other.quantity === null);
+      const before = [...lead, ...(namesBefore ? (runs[at] ?? []) : [])];
+      const after = !namesBefore || at === own.length - 1 ? [...(runs[at + 1] ?? [])] : [];
+      for (const stray of strays)
+        (stray.from < figure.from ? before : after).push(...span(stray.from, stray.to));
+      contexts.push({ figure, before, after });
+    });
+    lead = [];
+  }
+  return contexts;
+}

@@ -1,0 +1,101 @@
+import { withoutDirectionMarks } from '@tajhiz/rules';
+import type { Attribute, SpecPair } from '../dictionary/types';
+import { BLANKS } from '../dictionary/words';
+import { namesSize, readBox } from './box';
+import { mentionsOf, readChoices, readFlag } from './choices';
+import { coveredBy, type Claim, type Row } from './claims';
+import { findPhaseCount, readLevels, readWiring } from './idioms';
+import { namedBy, readLabel } from './label';
+import { readMeasures } from './measures';
+import { readPack } from './pack';
+import { span, tokenize, type Token } from './tokens';
+import { finderOf } from './vocabulary';
+
+/** Longer text is prose. Leaving it as written also bounds the time that a row can take. */
+const LONGEST = { key: 100, figures: 200, text: 2000 };
+
+export interface RowReading {
+  /** The value that the tokens point into. */
+  source: string;
+  tokens: readonly Token[];
+  claims: Claim[];
+}
+
+const findBlank = finderOf(() => [[BLANKS, true]]);
+const DEPEND_ON_VOLTAGE = new Set(['phases', 'neutral', 'currentA']);
+const FUEL = new Set(['energy', 'gasType']);
+
+function readListed(row: Row, attributes: readonly Attribute[]): Claim[] {
+  const { tokens } = row;
+  const mentions = attributes.flatMap((attribute) =>
+    attribute.type === 'choice' ? mentionsOf(attribute, tokens) : [],
+  );
+  const levels = mentions.flatMap((mention) => readLevels(tokens, mention));
+  const known = new Set([
+    ...mentions.flatMap(({ from, to }) => span(from, to)),
+    ...coveredBy(levels),
+  ]);
+  const chosen = readChoices(row, mentions, known);
+  const hedged =
+    chosen.length === 0 && new Set(mentions.flatMap((mention) => mention.choices)).size === 1;
+
+  const count = attributes.some(({ id }) => id === 'phases') ? findPhaseCount(tokens) : null;
+  if (count !== null) {
+    const covers = span(count, count + (tokens[count + 1]?.text === 'x' ? 2 : 1));
+    chosen.push({ fact: 'phases', value: Number(tokens[count]?.text), covers });
+  }
+  // "Gaz : R290 (propane)" is what cools a fridge, not what it burns.
+  const cools = chosen.some(({ fact }) => fact === 'refrigerant');
+  return [...chosen, ...(hedged ? [] : levels)]
+    .filter(({ fact }) => !(cools && FUEL.has(fact)))
+    .flatMap((claim) => (claim.fact === 'phases' ? readWiring(tokens, claim) : claim));
+}
+
+function readTyped(row: Row): Claim[] {
+  const namings = namedBy(row.label);
+  const named = namings.flatMap(({ attribute, via }) => (via === 'names' ? attribute : []));
+  const isNamed = (id: string): boolean => named.some((attribute) => attribute.id === id);
+
+  const box = namesSize(row.label) ? readBox(row) : [];
+  if (box.length > 0) return box;
+  if (isNamed('piecesPerPack')) return readPack(row);
+  const [only, ...others] = row.tokens;
+  if (isNamed('phases') && others.length === 0 && /^[13]$/.test(only?.text ?? '')) {
+    return [{ fact: 'phases', value: Number(only?.text), covers: [0] }];
+  }
+
+  const flags = named.flatMap((attribute) =>
+    attribute.type === 'flag' ? readFlag(attribute, row) : [],
+  );
+  const listed = readListed(row, [...new Set(namings.map(({ attribute }) => attribute))]);
+  const measured = readMeasures(row, coveredBy(listed));
+  const claims = [...flags, ...listed, ...measured.claims];
+  // With two supplies on offer, the phases and the amperes belong to one of them only.
+  const voltages = new Set(
+    claims.filter(({ fact }) => fact === 'supplyV').map(({ value }) => value),
+  );
+  const twoSupplies = voltages.size > 1 || measured.doubted.has('voltage');
+  return twoSupplies ? claims.filter(({ fact }) => !DEPEND_ON_VOLTAGE.has(fact)) : claims;
+}
+
+export function readRow({ key, value }: SpecPair): RowReading {
+  if (key.length > LONGEST.key || value.length > LONGEST.text)
+    return { source: value, tokens: [], claims: [] };
+  const source = withoutDirectionMarks(value).replace(/℃/g, '°C').trim();
+  const tokens = tokenize(source);
+  const isBlank =
+    tokens.every((token) => token.kind === 'sign') || findBlank(tokens, 0)?.to === tokens.length;
+  if (isBlank) return { source, tokens, claims: [] };
+
+  const label = readLabel(withoutDirectionMarks(key).replace(/℃/g, '°C'));
+  const claims = source.length > LONGEST.figures ? [] : readTyped({ label, tokens });
+  const text = namedBy(label).find(
+    ({ attribute, via }) => attribute.type === 'text' && via === 'names',
+  );
+  // A unit or an axis order in the label is part of what was written, and a text would lose it.
+  const isPlain = label.parts.length === 1 && label.units.length + label.axes.length === 0;
+  if (claims.length === 0 && text && isPlain) {
+    claims.push({ fact: text.attribute.id, value: source, covers: span(0, tokens.length) });
+  }
+  return { source, tokens, claims };
+}

@@ -1,0 +1,26 @@
+import { createHash } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
+import { expect, it } from 'vitest';
+import { factsVersion } from '.';
+
+const STORED_BY_THE_SERVER = [
+  'card.ts',
+  'derived.ts',
+  'facets.ts',
+  'fit.ts',
+  'parts.ts',
+  'query.ts',
+];
+
+it('knows the digest of its readers (after changing one, run `vitest run -u`)', async () => {
+  const readers = readdirSync(new URL('reading', import.meta.url)).filter(
+    (name) => !name.includes('.test.'),
+  );
+  const code = [...readers.sort().map((name) => `reading/${name}`), ...STORED_BY_THE_SERVER]
+    .map((path) => readFileSync(new URL(path, import.meta.url), 'utf8'))
+    .join('')
+    .replace(/\s/g, '');
+  const digest = createHash('sha256').update(code).digest('hex').slice(0, 12);
+  await expect(`{ "digest": "${digest}" }\n`).toMatchFileSnapshot('readers.json');
+  expect(factsVersion()).toMatch(/^\w{12}-\w+$/);
+});
