@@ -1,15 +1,7 @@
 import { ORDER_STATUSES } from '@tajhiz/rules';
 import { z } from 'zod';
-import {
-  freeText,
-  idParams,
-  languageField,
-  lineOfText,
-  orBlank,
-  pageParam,
-  repeatedParam,
-} from './fields';
-import { pageOf, replyAmount, replyId, replyInstant } from './replies';
+import { freeText, idParams, lineOfText, orBlank, pageParam, repeatedParam } from './fields';
+import { listOf, pageOf, replyAmount, replyId, replyInstant } from './replies';
 import type { RouteGroup } from './route';
 
 export const paymentMethodField = z.enum(['cod', 'transfer']);
@@ -80,7 +72,7 @@ const orderListQuery = z.object({
 });
 
 /** No total: counting a long history would cost more than reading one page of it. */
-const orderPage = z.object({ items: z.array(orderReply), hasMore: z.boolean() });
+const orderPage = listOf(orderReply);
 
 export const trackingForm = z.object({ trackingNumber: orBlank(lineOfText(1, 60)) });
 export const rejectionForm = z.object({ reason: freeText(3, 300) });
@@ -127,17 +119,6 @@ export const orderRoutes = {
     whileLeaving: true,
     params: idParams,
     reply: orderReply,
-  },
-  printOrderSummary: {
-    method: 'GET',
-    path: '/orders/:id/summary.pdf',
-    summary: "The order's summary, with the business name, ICE and VAT",
-    access: 'user',
-    whileLeaving: true,
-    costly: true,
-    params: idParams,
-    query: z.object({ language: languageField.optional() }),
-    reply: { mediaType: 'application/pdf' },
   },
   listVendorOrders: {
     method: 'GET',

@@ -1,11 +1,13 @@
 import type { RouteTable } from '@tajhiz/contract';
 import { cityHandlers } from '../catalog/cities';
 import { cartHandlers } from '../ordering/cartHandlers';
+import { orderHandlers } from '../ordering/orderHandlers';
 import type { HandlersFor } from './handler';
 import { systemHandlers } from './system';
 
 export const handlerTable: Partial<HandlersFor<RouteTable>> = {
   ...cartHandlers,
   ...cityHandlers,
+  ...orderHandlers,
   ...systemHandlers,
 };

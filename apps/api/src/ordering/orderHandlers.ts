@@ -1,0 +1,33 @@
+import type { orderRoutes } from '@tajhiz/contract';
+import type { HandlersFor } from '../http/handler';
+import { changeTracking, moveOrder } from './moveOrder';
+import { listOrders, readOrdersUnderWay } from './orderLists';
+import { asBuyer, asVendor, readOrderOf } from './orderSide';
+
+export const orderHandlers: HandlersFor<typeof orderRoutes> = {
+  listOwnOrders: async ({ actor, query }, { db }) => ({
+    items: await db.asUser(actor.userId, (tx) => listOrders(tx, asBuyer(actor), query)),
+  }),
+  listOrdersUnderWay: ({ actor }, { db }) =>
+    db.asUser(actor.userId, (tx) => readOrdersUnderWay(tx, asBuyer(actor))),
+  readOwnOrder: ({ actor, params }, { db }) =>
+    db.asUser(actor.userId, (tx) => readOrderOf(tx, asBuyer(actor), params.id)),
+  cancelOwnOrder: ({ actor, params }, services) =>
+    services.db.asUser(actor.userId, (tx) =>
+      moveOrder(services, tx, asBuyer(actor), params.id, { status: 'cancelled' }),
+    ),
+
+  listVendorOrders: async ({ actor, query }, { db }) => ({
+    items: await db.asUser(actor.userId, (tx) => listOrders(tx, asVendor(actor), query)),
+  }),
+  readVendorOrder: ({ actor, params }, { db }) =>
+    db.asUser(actor.userId, (tx) => readOrderOf(tx, asVendor(actor), params.id)),
+  moveVendorOrder: ({ actor, params, body }, services) =>
+    services.db.asUser(actor.userId, (tx) =>
+      moveOrder(services, tx, asVendor(actor), params.id, body),
+    ),
+  correctTracking: ({ actor, params, body }, services) =>
+    services.db.asUser(actor.userId, (tx) =>
+      changeTracking(services, tx, asVendor(actor), params.id, body.trackingNumber),
+    ),
+};
