@@ -29,7 +29,7 @@ export function foldText(text: string): string {
   return westernDigits(withoutDirectionMarks(text))
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\u0300-\u036f\u064b-\u065f]|[\u0640\u0670]/g, '')
+    .replace(/\p{Mn}|\u0640/gu, '')
     .replace(/[œæةىٱ’]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
     .replace(/\s+/g, ' ')
     .trim();

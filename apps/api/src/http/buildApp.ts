@@ -13,6 +13,7 @@ import type { Services } from '../services';
 import { replyWithError } from './errorReplies';
 import { serveFrontEnds } from './frontEnds';
 import { mountRoutes } from './mountRoutes';
+import { ReadyJson } from './readyJson';
 import { Refusal } from './refusal';
 
 const MAX_BODY_BYTES = 256 * 1024;
@@ -76,7 +77,7 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
   app.setSerializerCompiler<z.ZodType>(
     ({ schema }) =>
       (answer) =>
-        JSON.stringify(schema.parse(answer)),
+        answer instanceof ReadyJson ? answer.text : JSON.stringify(schema.parse(answer)),
   );
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(() => {

@@ -2,6 +2,7 @@ import type { RequestPart, RouteAccess, RouteGroup, RouteSpec } from '@tajhiz/co
 import type { z } from 'zod';
 import type { Actor } from '../accounts/sessions';
 import type { Services } from '../services';
+import type { ReadyJson } from './readyJson';
 
 /** What a route with a file for an answer returns. */
 export interface ServedFile {
@@ -22,7 +23,7 @@ export type CheckedRequest<Route extends RouteSpec> = {
 } & ActorFor<Route['access']> & { ip: string };
 
 type Answer<Route extends RouteSpec> = Route['reply'] extends z.ZodType
-  ? z.input<Route['reply']>
+  ? z.input<Route['reply']> | (Route['access'] extends 'public' ? ReadyJson : never)
   : ServedFile;
 
 /** One function for each route of a group, so that a route without one does not compile. */

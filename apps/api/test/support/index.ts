@@ -1,3 +1,4 @@
 export * from './ordering';
+export * from './checkedCaller';
 export * from './testDatabase';
 export * from './testServer';

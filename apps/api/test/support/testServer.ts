@@ -1,4 +1,3 @@
-import { createCaller } from '@tajhiz/contract';
 import { CompiledQuery } from 'kysely';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -9,6 +8,7 @@ import { openPostgres } from '../../src/db/postgres';
 import { openServices } from '../../src/openServices';
 import { readSettings, type Environment } from '../../src/settings';
 import { startServer } from '../../src/startServer';
+import { checkedCaller } from './checkedCaller';
 import { startMailbox } from './mailbox';
 import { createTestClock } from './testClock';
 import { copyOfDatabase, DEMO_PASSWORD, type Contents } from './testDatabase';
@@ -40,8 +40,7 @@ export async function startTestServer(contents: Contents = 'empty', environment:
     const services = await openServices(settings, engine, { clock, logTo });
     const { url, workers, stop } = await startServer(services);
     stops.push(() => stop().finally(() => engine.close()));
-    const caller = (token?: string) =>
-      createCaller({ baseUrl: url, getToken: () => token ?? null, timeoutMs: 60_000 });
+    const caller = (token?: string) => checkedCaller(url, token);
     return { url, services, workers, caller, guest: caller() };
   }
 
