@@ -1,0 +1,23 @@
+import { expect, it } from 'vitest';
+import { readSettings, senderOf } from '../src/settings';
+
+it('names every missing and bad setting at once, without repeating a secret', () => {
+  const read = () =>
+    readSettings({ PORT: 'eighty', DATABASE_URL: 'mysql://root:hunter2@db', SMTP_URL: '' }, [
+      'SMTP_URL',
+    ]);
+  expect(read).toThrow(
+    /SMTP_URL is required\n.*PORT must be a whole number.*\n.*DATABASE_URL must be an address/,
+  );
+  expect(read).not.toThrow(/hunter2/);
+});
+
+it('listens on loopback by default, and sends mail from the public host', () => {
+  const settings = readSettings({ PUBLIC_URL: 'https://shop.example/' });
+  expect(settings).toMatchObject({
+    HOST: '127.0.0.1',
+    PORT: 4400,
+    PUBLIC_URL: 'https://shop.example',
+  });
+  expect(senderOf(settings)).toBe('contact@shop.example');
+});
