@@ -1,0 +1,31 @@
+/** Narrow views of the cart, so that an edit renders its own row and the totals, not the list. */
+import { priceCart, type PricedCart, type VendorGroup } from '@tajhiz/rules';
+import { useShallow } from 'zustand/react/shallow';
+import { useCartStore, type LinesByOffer } from '@/stores/cart';
+
+const pricedCarts = new WeakMap<LinesByOffer, PricedCart>();
+
+/** The city changes flags only, never an amount, so the totals are worked out once without it. */
+function priced(lines: LinesByOffer): PricedCart {
+  const cart = pricedCarts.get(lines) ?? priceCart(Object.values(lines), null);
+  pricedCarts.set(lines, cart);
+  return cart;
+}
+
+export function useCartView<View>(pick: (cart: PricedCart) => View): View {
+  return useCartStore(useShallow((state) => pick(priced(state.lines))));
+}
+
+export function useVendorView<View>(
+  vendorId: string,
+  pick: (group: VendorGroup) => View,
+): View | undefined {
+  return useCartView(({ groups }) => {
+    const group = groups.find((candidate) => candidate.vendorId === vendorId);
+    return group && pick(group);
+  });
+}
+
+export function useCartLineCount(): number {
+  return useCartStore((cart) => Object.keys(cart.lines).length);
+}
