@@ -161,7 +161,7 @@
       iconKey: hygiene
       family: equipment
 - slug: consommables
-  name: Consommables
+  name: Jetables
   nameAr: المستهلكات
   iconKey: consumables
   family: hygiene
