@@ -39,7 +39,10 @@ export function editTimeOnServer(updatedAt: string, sentAt: string | undefined, 
 }
 
 /** The lines that remain once edits are laid over them. Quantities are replaced, never added. */
-export function withEdits(lines: readonly CartLine[], edits: readonly CartLine[]): CartLine[] {
+export function withEdits<Line extends CartLine>(
+  lines: readonly Line[],
+  edits: readonly Line[],
+): Line[] {
   const byOffer = new Map([...lines, ...edits].map((line) => [line.offerId, line]));
   return [...byOffer.values()].filter((line) => line.quantity > 0);
 }

@@ -41,7 +41,7 @@ async function exchange(): Promise<void> {
     const cart = await (edits.length > 0 ? api.editCart({ body }) : api.readCart());
     if (!sameCart()) return;
     takeAccountCart(linesOf(cart), edits);
-    if (edits.length < MAX_EDITS_AT_ONCE) return;
+    if (nextEdits().length === 0) return;
   } catch (error) {
     if (!sameCart()) return;
     if (!(error instanceof CallFailure && error.code === 'unknown_offer')) throw error;

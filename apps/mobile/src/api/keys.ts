@@ -16,6 +16,8 @@ export const keys = {
   // Account
 
   // Offers, cart and checkout
+  cartSync: (user: User) => mine(user, 'cart'),
+  checkoutOutcome: (user: User, key: string) => mine(user, 'checkout', key),
 
   // Orders
 

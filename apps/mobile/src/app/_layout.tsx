@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { CartKeeper } from '@/components/cart/CartKeeper';
 import { AppProviders } from '@/components/shell/AppProviders';
 import { ScreenStack } from '@/components/shell/ScreenStack';
 
@@ -9,6 +10,7 @@ export default function RootLayout(): ReactNode {
   return (
     <AppProviders>
       <ScreenStack />
+      <CartKeeper />
     </AppProviders>
   );
 }

@@ -86,11 +86,17 @@ export function changeCartLine(offerId: string, change: Partial<Omit<CartLine, '
 
 /** Unchanged lines keep their identity, so that their rows do not render again. */
 function showLines(lines: readonly OfferedLine[], unsent: Cart['unsent']): void {
-  useCartStore.setState((cart) => ({ lines: replaceEqualDeep(cart.lines, byOffer(lines)), unsent }));
+  useCartStore.setState((cart) => ({
+    lines: replaceEqualDeep(cart.lines, byOffer(lines)),
+    unsent,
+  }));
 }
 
 /** Takes the account's cart as it is after `answered`, under the edits that were made since. */
-export function takeAccountCart(stored: readonly OfferedLine[], answered: readonly CartEdit[]): void {
+export function takeAccountCart(
+  stored: readonly OfferedLine[],
+  answered: readonly CartEdit[],
+): void {
   const { lines, unsent } = useCartStore.getState();
   const waiting = Object.values(unsent).filter((edit) => !answered.includes(edit));
   const fresh = byOffer(stored);
