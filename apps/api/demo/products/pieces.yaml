@@ -458,34 +458,34 @@
     - name: Brûleur à gaz 3,5 kW
       nameAr: شعلة غاز 3.5 كيلوواط
       brand: Ourika
-      model: BR-35
+      model: BG-35
       specs:
-        - [Référence fabricant, BR-35]
+        - [Référence fabricant, BG-35]
         - [Modèles compatibles, 'FG-74, FG-76']
         - [Type de pièce, Origine]
         - [Puissance gaz, '3,5 kW']
         - [Diamètre, 80 mm]
         - [Matériau, Fonte et laiton]
       offers:
-        - { vendor: comptoir-chaouia-chr, priceMad: '460.00', stock: 19, deliveryDays: 8, warrantyMonths: 6 }
-        - { vendor: pieces-express-tadla, priceMad: '480.00', stock: 0, deliveryDays: 3, warrantyMonths: 6 }
-        - { vendor: saiss-equipement, priceMad: '490.00', stock: 27, deliveryDays: 3, warrantyMonths: 3 }
-        - { vendor: haouz-pro-cuisine, priceMad: '500.00', stock: 3, deliveryDays: 3, warrantyMonths: 6 }
+        - { vendor: saiss-equipement, priceMad: '460.00', stock: 12, deliveryDays: 4, warrantyMonths: 3 }
+        - { vendor: pieces-express-tadla, priceMad: '465.00', stock: 8, deliveryDays: 1, warrantyMonths: 3 }
+        - { vendor: haouz-pro-cuisine, priceMad: '480.00', stock: 2, deliveryDays: 2, warrantyMonths: 6 }
     - name: Brûleur à gaz 7 kW
       nameAr: شعلة غاز 7 كيلوواط
       brand: Ourika
-      model: BR-70
+      model: BG-70
       specs:
-        - [Référence fabricant, BR-70]
+        - [Référence fabricant, BG-70]
         - [Modèles compatibles, 'FG-74, FG-76']
         - [Type de pièce, Origine]
         - [Puissance gaz, 7 kW]
         - [Diamètre, 110 mm]
         - [Matériau, Fonte et laiton]
       offers:
-        - { vendor: pieces-express-tadla, priceMad: '640.00', stock: 5, deliveryDays: 2, warrantyMonths: 3 }
-        - { vendor: anfa-cuisines-pro, priceMad: '660.00', stock: 3, deliveryDays: 4, warrantyMonths: 6 }
-        - { vendor: saiss-equipement, priceMad: '670.00', stock: 0, deliveryDays: 4, warrantyMonths: 3 }
+        - { vendor: pieces-express-tadla, priceMad: '640.00', stock: 25, deliveryDays: 3, warrantyMonths: 6 }
+        - { vendor: comptoir-chaouia-chr, priceMad: '670.00', stock: 0, deliveryDays: 5, warrantyMonths: 6 }
+        - { vendor: anfa-cuisines-pro, priceMad: '700.00', stock: 17, deliveryDays: 4, warrantyMonths: 6 }
+        - { vendor: saiss-equipement, priceMad: '720.00', stock: 17, deliveryDays: 2, warrantyMonths: 3 }
     - name: Brûleur à gaz 10 kW double couronne
       nameAr: شعلة غاز مزدوجة 10 كيلوواط
       brand: Badil
