@@ -1,3 +1,4 @@
+import { pictureWidthFor } from '@tajhiz/contract';
 import { Image } from 'expo-image';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { useState, type ReactNode } from 'react';
@@ -5,8 +6,6 @@ import { PixelRatio, StyleSheet, View, type StyleProp, type ViewStyle } from 're
 import { SERVER_URL } from '@/lib/serverAddress';
 import { useOnline } from '@/lib/useOnline';
 import { RADIUS, themedStyles, usePalette } from '@/theme';
-
-const MEDIA_WIDTHS = [160, 320, 640, 1280];
 
 interface PictureProps {
   imageKey: string | null | undefined;
@@ -20,8 +19,7 @@ interface PictureProps {
 }
 
 function mediaUrl(imageKey: string, points: number): string {
-  const pixels = points * Math.min(PixelRatio.get(), 2.5);
-  const width = MEDIA_WIDTHS.find((candidate) => candidate >= pixels) ?? Math.max(...MEDIA_WIDTHS);
+  const width = pictureWidthFor(points * Math.min(PixelRatio.get(), 2.5));
   return `${SERVER_URL}/media/${encodeURIComponent(imageKey)}?w=${width}`;
 }
 

@@ -1,0 +1,5 @@
+export { expect } from '@playwright/test';
+export { expectAccessible } from './accessibility';
+export { test } from './fixtures';
+export { restartOffline } from './offline';
+export { shown, wordsIn } from './words';
