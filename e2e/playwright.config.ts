@@ -5,6 +5,9 @@ import which from 'which';
 const chromium = process.env.CHROMIUM ?? which.sync('chromium', { nothrow: true }) ?? undefined;
 
 export default defineConfig({
+  // The server runs inside each worker. Playwright's compiler cannot load its JSON or JSX, so it
+  // is left to tsx, which the package's script loads.
+  build: { external: ['**/apps/**', '**/packages/**'] },
   testMatch: '*.spec.ts',
   // Each worker runs a server and a browser.
   workers: 2,

@@ -15,10 +15,11 @@ interface PriceProps {
   testID?: string;
 }
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** An amount never shrinks or truncates: the name beside it gives way. */
 export function Price({ mad, voice = 'figure', ink, struck, testID }: PriceProps): ReactNode {
   const language = useLanguage();
-  const mark = `\u00a0${CURRENCY_MARK[language]}`;
   return (
     <Text
       voice={voice}
@@ -29,8 +30,9 @@ export function Price({ mad, voice = 'figure', ink, struck, testID }: PriceProps
       <LtrText voice={voice} ink={ink}>
         {formatFigure(mad)}
       </LtrText>
+      <Text voice="stamp">{NO_BREAK_SPACE}</Text>
       <Text voice="stamp" ink={ink}>
-        {mark}
+        {CURRENCY_MARK[language]}
       </Text>
     </Text>
   );

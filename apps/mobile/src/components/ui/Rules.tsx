@@ -12,7 +12,7 @@ function BrokenLine({ dashes, style }: { dashes: string; style: StyleProp<ViewSt
   return (
     <View aria-hidden style={[styles.line, style]}>
       <Svg width="100%" height={2} style={styles.drawing}>
-        <Line x1={0} y1={1} x2="100%" y2={1} stroke={line} strokeDasharray={dashes} />
+        <Line x1={0} y1={0.5} x2="100%" y2={0.5} stroke={line} strokeDasharray={dashes} />
       </Svg>
     </View>
   );
