@@ -93,7 +93,13 @@
       name: Jus et boissons fraîches
       nameAr: العصائر والمشروبات الباردة
       iconKey: coffee
-    - { slug: traitement-eau, name: Traitement de l’eau, nameAr: معالجة الماء, iconKey: coffee }
+    - {
+        slug: traitement-eau,
+        name: Traitement de l’eau,
+        nameAr: معالجة الماء,
+        iconKey: coffee,
+        family: hygiene,
+      }
     - slug: accessoires-barista
       name: Accessoires barista
       nameAr: لوازم الباريستا
@@ -146,7 +152,7 @@
       name: Plonges et lave-mains
       nameAr: الأحواض والمغاسل
       iconKey: hygiene
-      family: equipment
+      family: furniture
     - slug: produits-entretien
       name: Produits d’entretien
       nameAr: مواد التنظيف

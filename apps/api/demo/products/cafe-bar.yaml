@@ -784,13 +784,14 @@
       brand: Rifmoka
       model: AD-8
       specs:
+        - [Usage, Anticalcaire]
         - [Contenance, 8 L]
         - [Eau traitée par cycle, 1100 litres à 30 °f]
         - [Sel par régénération, 1 kg]
         - [Diamètre, 185 mm]
         - [Hauteur, 400 mm]
         - [Arrivée d’eau, 3/8"]
-        - [Matériau, Inox]
+        - [Conditionnement, 1 pièce]
       offers:
         - { vendor: souss-chr, priceMad: '790.00', stock: 88, deliveryDays: 6, warrantyMonths: 12 }
         - { vendor: barista-zellige, priceMad: '810.00', stock: 180, deliveryDays: 2, warrantyMonths: 12 }
@@ -799,13 +800,14 @@
       brand: Rifmoka
       model: AD-12
       specs:
+        - [Usage, Anticalcaire]
         - [Contenance, 12 L]
         - [Eau traitée par cycle, 1700 litres à 30 °f]
         - [Sel par régénération, '1,5 kg']
         - [Diamètre, 185 mm]
         - [Hauteur, 500 mm]
         - [Arrivée d’eau, 3/8"]
-        - [Matériau, Inox]
+        - [Conditionnement, 1 pièce]
       offers:
         - { vendor: barista-zellige, priceMad: '980.00', stock: 172, deliveryDays: 3, warrantyMonths: 12 }
         - { vendor: anfa-cuisines-pro, priceMad: '1010.00', stock: 137, deliveryDays: 2, warrantyMonths: 12 }
@@ -814,13 +816,14 @@
       brand: Ouzoud
       model: AD16-M
       specs:
+        - [Usage, Anticalcaire]
         - [Contenance, 16 L]
         - [Eau traitée par cycle, 2200 litres à 30 °f]
         - [Sel par régénération, 2 kg]
         - [Diamètre, 185 mm]
         - [Hauteur, 600 mm]
         - [Arrivée d’eau, 3/8"]
-        - [Matériau, Inox]
+        - [Conditionnement, 1 pièce]
       offers:
         - { vendor: barista-zellige, priceMad: '1290.00', stock: 15, deliveryDays: 3, warrantyMonths: 12 }
 - category: accessoires-barista

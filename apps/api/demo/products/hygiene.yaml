@@ -353,7 +353,8 @@
         - [Égouttoir, Sans]
         - [Dimensions (L x P x H), 700 x 700 x 850 mm]
         - [Évacuation, Ø 40 mm]
-        - [Matériau, Inox AISI 304]
+        - [Usage, Intérieur]
+        - [Structure, Inox AISI 304]
         - [Poids net, 19 kg]
       offers:
         - { vendor: anfa-cuisines-pro, priceMad: '1950.00', stock: 5, deliveryDays: 5, warrantyMonths: 12 }
@@ -368,7 +369,8 @@
         - [Égouttoir, À droite]
         - [Dimensions (L x P x H), 1 200 x 700 x 850 mm]
         - [Évacuation, Ø 40 mm]
-        - [Matériau, Inox AISI 304]
+        - [Usage, Intérieur]
+        - [Structure, Inox AISI 304]
         - [Poids net, 28 kg]
       offers:
         - { vendor: comptoir-chaouia-chr, priceMad: '2750.00', stock: 0, deliveryDays: 8, warrantyMonths: 12 }
@@ -386,7 +388,8 @@
         - [Égouttoir, Sans]
         - [Dimensions (L x P x H), 1 200 x 700 x 850 mm]
         - [Évacuation, Ø 40 mm]
-        - [Matériau, Inox AISI 304]
+        - [Usage, Intérieur]
+        - [Structure, Inox AISI 304]
         - [Poids net, 33 kg]
       offers:
         - { vendor: saiss-equipement, priceMad: '3300.00', stock: 29, deliveryDays: 4, warrantyMonths: 12 }
@@ -404,7 +407,8 @@
         - [Égouttoir, À gauche]
         - [Dimensions (L x P x H), 1 800 x 700 x 850 mm]
         - [Évacuation, Ø 40 mm]
-        - [Matériau, Inox AISI 304]
+        - [Usage, Intérieur]
+        - [Structure, Inox AISI 304]
         - [Poids net, 45 kg]
       offers:
         - { vendor: saiss-equipement, priceMad: '4500.00', stock: 12, deliveryDays: 2, warrantyMonths: 12 }
@@ -418,7 +422,8 @@
         - [Égouttoir, À droite]
         - [Dimensions, L140xP60xH85 cm]
         - [Évacuation, Ø 40 mm]
-        - [Matière, Inox AISI 304]
+        - [Usage, Intérieur]
+        - [Structure, Inox AISI 304]
         - [Poids net, 34 kg]
       offers:
         - { vendor: haouz-pro-cuisine, priceMad: '3650.00', stock: 19, deliveryDays: 5, warrantyMonths: 12 }
@@ -434,7 +439,8 @@
         - [Égouttoir, Sans]
         - [Dimensions (L x P x H), 1 000 x 700 x 850 mm]
         - [Évacuation, Ø 40 mm]
-        - [Matériau, Inox AISI 304]
+        - [Usage, Intérieur]
+        - [Structure, Inox AISI 304]
         - [Poids net, 30 kg]
       offers:
         - { vendor: saiss-equipement, priceMad: '3100.00', stock: 6, deliveryDays: 4, warrantyMonths: 12 }
@@ -452,7 +458,8 @@
         - [Dimensions (L x P x H), 400 x 340 x 220 mm]
         - [Arrivée d’eau, 1/2"]
         - [Évacuation, Ø 32 mm]
-        - [Matériau, Inox AISI 304]
+        - [Usage, Intérieur]
+        - [Structure, Inox AISI 304]
         - [Poids net, 5 kg]
       offers:
         - { vendor: comptoir-chaouia-chr, priceMad: '1090.00', stock: 15, deliveryDays: 7, warrantyMonths: 12 }
@@ -467,7 +474,8 @@
         - [Dimensions (L x P x H), 450 x 380 x 250 mm]
         - [Arrivée d’eau, 1/2"]
         - [Évacuation, Ø 32 mm]
-        - [Matériau, Inox AISI 304]
+        - [Usage, Intérieur]
+        - [Structure, Inox AISI 304]
         - [Poids net, '6,5 kg']
       offers:
         - { vendor: souss-chr, priceMad: '2300.00', stock: 10, deliveryDays: 4, warrantyMonths: 12 }

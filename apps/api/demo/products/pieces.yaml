@@ -10,7 +10,7 @@
       specs:
         - [Référence fabricant, JP-623]
         - [Modèles compatibles, FM-623]
-        - [Type de pièce, Origine]
+        - [Origine, Pièce d’origine]
         - [Taille, 450 x 430 mm]
         - [Matériau, Silicone]
         - [Conditionnement, 1 pièce]
@@ -23,7 +23,7 @@
       specs:
         - [Référence fabricant, JP-1011]
         - [Modèles compatibles, 'FM-1011X, FM-1011G']
-        - [Type de pièce, Origine]
+        - [Origine, Pièce d’origine]
         - [Taille, 780 x 500 mm]
         - [Matériau, Silicone]
         - [Conditionnement, 1 pièce]
@@ -40,7 +40,7 @@
       specs:
         - [Référence constructeur, JM-700]
         - [Modèles compatibles, 'AP-700T, AP-1400T, AN-700T']
-        - [Origine de la pièce, Origine]
+        - [Origine de la pièce, Pièce d’origine]
         - [Taille, 1530 x 650 mm]
         - [Matériau, PVC]
         - [Conditionnement, 1 pièce]
@@ -70,7 +70,7 @@
       specs:
         - [Référence constructeur, JM-TR]
         - [Modèles compatibles, 'TR-2P, TR-3P']
-        - [Origine de la pièce, Origine]
+        - [Origine de la pièce, Pièce d’origine]
         - [Taille, 600 x 400 mm]
         - [Matériau, PVC]
         - [Conditionnement, 1 pièce]
@@ -85,7 +85,7 @@
       specs:
         - [Référence fabricant, JP-50]
         - [Modèles compatibles, 'LV-50, LV-50P, LV-50T']
-        - [Type de pièce, Origine]
+        - [Origine, Pièce d’origine]
         - [Taille, 1 250 mm]
         - [Matériau, EPDM]
         - [Conditionnement, 1 pièce]
@@ -118,7 +118,7 @@
       specs:
         - [Référence fabricant, JG-80]
         - [Modèles compatibles, 'Medina 1A, Medina 2A, Medina 3A']
-        - [Type de pièce, Origine]
+        - [Origine, Pièce d’origine]
         - [Diamètre, 73 mm]
         - [Épaisseur, 8 mm]
         - [Matériau, Caoutchouc]
@@ -154,7 +154,7 @@
       specs:
         - [Référence fabricant, JG-90L]
         - [Modèles compatibles, 'Kasbah 2L, Kasbah 3L']
-        - [Type de pièce, Origine]
+        - [Origine, Pièce d’origine]
         - [Diamètre, 73 mm]
         - [Épaisseur, 9 mm]
         - [Matériau, Caoutchouc]
@@ -175,7 +175,7 @@
       specs:
         - [Référence fabricant, RS-623]
         - [Modèles compatibles, 'FM-623, FM-411S']
-        - [Type de pièce, Origine]
+        - [Origine, Pièce d’origine]
         - [Puissance, 3100 W]
         - [Tension, 230 V]
         - [Matériau, Inox]
@@ -191,7 +191,7 @@
       specs:
         - [Réf. fabricant, RF-32]
         - [Modèles compatibles, 'F8-R, F88-R']
-        - [Origine de la pièce, Origine]
+        - [Origine de la pièce, Pièce d’origine]
         - [Puissance, 3250 W]
         - [Tension, 230 V]
         - [Matière, Inox]
@@ -206,7 +206,7 @@
       specs:
         - [Référence fabricant, RC-30]
         - [Modèles compatibles, 'Medina 2A, Kasbah 2L']
-        - [Type de pièce, Origine]
+        - [Origine, Pièce d’origine]
         - [Puissance, 3000 W]
         - [Tension, 230 V]
         - [Matériau, Cuivre]
@@ -275,7 +275,7 @@
       specs:
         - [Réf. fabricant, TH-450]
         - [Modèles compatibles, 'P4-33, P44-33']
-        - [Origine de la pièce, Origine]
+        - [Origine de la pièce, Pièce d’origine]
         - [Plage de température, de 50 à 450 °C]
         - [Longueur de sonde, 1100 mm]
         - [Pièces par colis, '1']
@@ -289,7 +289,7 @@
       specs:
         - [Référence constructeur, RG-12]
         - [Modèles compatibles, 'AP-600, AP-700T, AV-600, TR-2P']
-        - [Origine de la pièce, Origine]
+        - [Origine de la pièce, Pièce d’origine]
         - [Température, '-30/+20°C']
         - [Longueur de sonde, 1500 mm]
         - [Conditionnement, 1 pièce]
@@ -310,7 +310,7 @@
       specs:
         - [Référence fabricant, PV-40]
         - [Modèles compatibles, 'LV-50P, LV-50T, VR-40P']
-        - [Type de pièce, Origine]
+        - [Origine, Pièce d’origine]
         - [Puissance, 40 W]
         - [Tension, 230 V]
         - [Raccord, Ø 24 mm]
@@ -325,7 +325,7 @@
       specs:
         - [Référence fabricant, PV-100]
         - [Modèles compatibles, 'LC-60, LC-72R']
-        - [Type de pièce, Origine]
+        - [Origine, Pièce d’origine]
         - [Puissance, 100 W]
         - [Tension, 230 V]
         - [Raccord, Ø 30 mm]
@@ -373,7 +373,7 @@
       specs:
         - [Référence constructeur, MV-16]
         - [Modèles compatibles, 'AP-1400T, AN-700T']
-        - [Origine de la pièce, Origine]
+        - [Origine de la pièce, Pièce d’origine]
         - [Puissance, 16 W]
         - [Tension, 230 V]
         - [Vitesse de rotation, 1300 tr/min]
@@ -390,7 +390,7 @@
       specs:
         - [Référence fabricant, MT-190]
         - [Modèles compatibles, 'FM-623, FM-411S']
-        - [Type de pièce, Origine]
+        - [Origine, Pièce d’origine]
         - [Puissance, 190 W]
         - [Tension, 230 V]
         - [Vitesse de rotation, 2800 tr/min]
@@ -410,7 +410,7 @@
       specs:
         - [Référence fabricant, ME-64]
         - [Modèles compatibles, 'M64-D, M64-E']
-        - [Type de pièce, Origine]
+        - [Origine, Pièce d’origine]
         - [Diamètre, 64 mm]
         - [Durée de vie, 400 kg de café]
         - [Matériau, Acier trempé]
@@ -426,7 +426,7 @@
       specs:
         - [Référence fabricant, ME-83]
         - [Modèles compatibles, M83-E]
-        - [Type de pièce, Origine]
+        - [Origine, Pièce d’origine]
         - [Diamètre, 83 mm]
         - [Durée de vie, 800 kg de café]
         - [Matériau, Acier trempé]
@@ -462,7 +462,7 @@
       specs:
         - [Référence fabricant, BG-35]
         - [Modèles compatibles, 'FG-74, FG-76']
-        - [Type de pièce, Origine]
+        - [Origine, Pièce d’origine]
         - [Puissance gaz, '3,5 kW']
         - [Diamètre, 80 mm]
         - [Matériau, Fonte et laiton]
@@ -477,7 +477,7 @@
       specs:
         - [Référence fabricant, BG-70]
         - [Modèles compatibles, 'FG-74, FG-76']
-        - [Type de pièce, Origine]
+        - [Origine, Pièce d’origine]
         - [Puissance gaz, 7 kW]
         - [Diamètre, 110 mm]
         - [Matériau, Fonte et laiton]
@@ -513,7 +513,7 @@
       specs:
         - [Réf. fabricant, PF-8]
         - [Modèles compatibles, 'F8-R, F88-R']
-        - [Origine de la pièce, Origine]
+        - [Origine de la pièce, Pièce d’origine]
         - [Dimensions (L x P x H), 200 x 230 x 110 mm]
         - [Matière, Acier nickelé]
         - [Pièces par colis, '1']
@@ -528,7 +528,7 @@
       specs:
         - [Référence fabricant, PF-12]
         - [Modèles compatibles, 'FE-212, FR-115G']
-        - [Type de pièce, Origine]
+        - [Origine, Pièce d’origine]
         - [Dimensions (L x P x H), 230 x 300 x 120 mm]
         - [Matériau, Acier nickelé]
         - [Conditionnement, 1 pièce]
