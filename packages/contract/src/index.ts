@@ -7,6 +7,7 @@ export * from './checkout';
 export * from './cities';
 export * from './fields';
 export * from './orders';
+export * from './purchases';
 export * from './refusals';
 export * from './replies';
 export * from './route';

@@ -4,6 +4,7 @@ import { catalogRoutes } from './catalog';
 import { checkoutRoutes } from './checkout';
 import { cityRoutes } from './cities';
 import { orderRoutes } from './orders';
+import { purchaseRoutes } from './purchases';
 import { systemRoutes } from './system';
 
 /** Every route of the API. The server, the caller, the OpenAPI document and the benchmark read it. */
@@ -14,6 +15,7 @@ export const routeTable = {
   ...checkoutRoutes,
   ...cityRoutes,
   ...orderRoutes,
+  ...purchaseRoutes,
   ...systemRoutes,
 };
 

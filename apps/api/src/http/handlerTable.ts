@@ -2,6 +2,7 @@ import type { RouteTable } from '@tajhiz/contract';
 import { cityHandlers } from '../catalog/cities';
 import { cartHandlers } from '../ordering/cartHandlers';
 import { orderHandlers } from '../ordering/orderHandlers';
+import { purchaseHandlers } from '../purchases/purchaseHandlers';
 import type { HandlersFor } from './handler';
 import { systemHandlers } from './system';
 
@@ -9,5 +10,6 @@ export const handlerTable: Partial<HandlersFor<RouteTable>> = {
   ...cartHandlers,
   ...cityHandlers,
   ...orderHandlers,
+  ...purchaseHandlers,
   ...systemHandlers,
 };

@@ -2,6 +2,8 @@ import type { CartOffer } from '@tajhiz/rules';
 import { sql } from 'kysely';
 import type { Sql } from '../db/transaction';
 
+export const OFFER_IS_AVAILABLE = sql<boolean>`offers.active and products.active and vendors.visible`;
+
 /** The columns of a `CartOffer`, from `offers` joined to `products` and `vendors`. */
 export const CART_OFFER_COLUMNS = [
   'offers.id',
@@ -19,7 +21,7 @@ export const CART_OFFER_COLUMNS = [
   'offers.deliveryCities',
   'vendors.deliveryFeeMad',
   'vendors.freeDeliveryFromMad',
-  sql<boolean>`offers.active and products.active and vendors.visible`.as('available'),
+  OFFER_IS_AVAILABLE.as('available'),
 ] as const;
 
 /** Today's terms for these offers. Withdrawn ones come too, with `available` false. */
