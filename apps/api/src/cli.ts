@@ -24,6 +24,19 @@ program
   .description('serve a real installation')
   .action(async () => (await import('./commands/serve')).runServe());
 
+program
+  .command('backup')
+  .description('write the whole database, images included, to one file')
+  .argument('[file]', 'by default a new file in BACKUP_DIR, which expires after 7 days')
+  .action(async (file) => (await import('./commands/backup')).runBackup(file));
+
+program
+  .command('restore')
+  .description('load a backup, from either engine, into an empty database')
+  .argument('<file>')
+  .option('--replace', 'discard what the database holds')
+  .action(async (file, options) => (await import('./commands/backup')).runRestore(file, options));
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -24,6 +24,7 @@ const settingsSchema = z.object({
     .string()
     .default('.data')
     .transform((path) => resolve(path)),
+  BACKUP_DIR: z.string().optional(),
   DATABASE_URL: z
     .string()
     .regex(

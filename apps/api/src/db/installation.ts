@@ -1,5 +1,8 @@
 import type { Sql, Tx } from './transaction';
 
+/** Set by a restore, and blanked once erasure has allowed for what the backup does not know. */
+export const RESTORED_FACT = 'restored';
+
 export async function readInstallationFact(db: Sql, key: string): Promise<string | undefined> {
   const row = await db
     .selectFrom('installation')

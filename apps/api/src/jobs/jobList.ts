@@ -1,7 +1,8 @@
+import { backupExpiry } from '../backup/keptBackups';
 import { embeddedUpkeep } from '../db/upkeep';
 import { mailJob } from '../mail/queueMail';
 import type { JobKind, RecurringJob } from './job';
 
 export const jobKinds: JobKind<object>[] = [mailJob];
 
-export const recurringJobs: RecurringJob[] = [embeddedUpkeep];
+export const recurringJobs: RecurringJob[] = [backupExpiry, embeddedUpkeep];
