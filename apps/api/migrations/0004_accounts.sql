@@ -33,7 +33,7 @@ create policy staff on users to tajhiz_signin, tajhiz_office, tajhiz_jobs using 
 grant select, update (full_name, business_name, business_type, city, phone, ice, language)
   on users to tajhiz_member;
 grant select, insert (email, email_verified_at, language, created_at),
-  update (email, email_verified_at) on users to tajhiz_signin;
+  update (email, email_verified_at, language) on users to tajhiz_signin;
 grant select, update (vendor_id, is_admin) on users to tajhiz_office;
 grant select on users to tajhiz_jobs;
 

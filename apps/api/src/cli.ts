@@ -37,6 +37,13 @@ program
   .option('--replace', 'discard what the database holds')
   .action(async (file, options) => (await import('./commands/backup')).runRestore(file, options));
 
+program
+  .command('admin')
+  .description('make an email address an administrator')
+  .argument('<email>')
+  .option('--revoke', 'take the role away')
+  .action(async (email, options) => (await import('./commands/admin')).runAdmin(email, options));
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -1,4 +1,5 @@
 import type { RouteTable } from '@tajhiz/contract';
+import { accountHandlers } from '../accounts/handlers';
 import { cityHandlers } from '../catalog/cities';
 import { cartHandlers } from '../ordering/cartHandlers';
 import { orderHandlers } from '../ordering/orderHandlers';
@@ -7,6 +8,7 @@ import type { HandlersFor } from './handler';
 import { systemHandlers } from './system';
 
 export const handlerTable: Partial<HandlersFor<RouteTable>> = {
+  ...accountHandlers,
   ...cartHandlers,
   ...cityHandlers,
   ...orderHandlers,

@@ -1,4 +1,5 @@
 export * from './ordering';
 export * from './checkedCaller';
+export * from './people';
 export * from './testDatabase';
 export * from './testServer';

@@ -1,3 +1,4 @@
+import { GASES, PREMISES_BOUNDS, SUPPLIES } from '@tajhiz/specs';
 import { z } from 'zod';
 import { cityField, freeText, idParams, lineOfText, orBlank, phoneField } from '../fields';
 import { listOf, replyId } from '../replies';
@@ -5,15 +6,22 @@ import type { RouteGroup } from '../route';
 
 export const MAX_ADDRESSES = 50;
 
-const supply = z.enum(['single_phase', 'three_phase']).nullable();
-const gas = z.enum(['none', 'butane', 'propane', 'natural']).nullable();
+const supply = z.enum(SUPPLIES).nullable();
+const gas = z.enum(GASES).nullable();
+
+function measure({
+  min,
+  max,
+}: Record<'min' | 'max', number>): z.ZodDefault<z.ZodNullable<z.ZodInt>> {
+  return z.int().min(min).max(max).nullable().default(null);
+}
 
 /** The limits of a site, against which equipment is checked. Null means not stated. */
 export const premisesField = z.object({
   supply: supply.default(null),
-  amperes: z.number().int().min(1).max(1000).nullable().default(null),
+  amperes: measure(PREMISES_BOUNDS.amperes),
   gas: gas.default(null),
-  doorMm: z.number().int().min(300).max(6000).nullable().default(null),
+  doorMm: measure(PREMISES_BOUNDS.doorMm),
 });
 
 export const addressForm = z.object({
