@@ -1,3 +1,4 @@
 export * from './colour';
+export * from './icons';
 export * from './space';
 export * from './type';
