@@ -2,6 +2,7 @@ import type { RouteTable } from '@tajhiz/contract';
 import { accountHandlers } from '../accounts/handlers';
 import { cityHandlers } from '../catalog/cities';
 import { cartHandlers } from '../ordering/cartHandlers';
+import { checkoutHandlers } from '../ordering/checkoutHandlers';
 import { orderHandlers } from '../ordering/orderHandlers';
 import { purchaseHandlers } from '../purchases/purchaseHandlers';
 import type { HandlersFor } from './handler';
@@ -10,6 +11,7 @@ import { systemHandlers } from './system';
 export const handlerTable: Partial<HandlersFor<RouteTable>> = {
   ...accountHandlers,
   ...cartHandlers,
+  ...checkoutHandlers,
   ...cityHandlers,
   ...orderHandlers,
   ...purchaseHandlers,

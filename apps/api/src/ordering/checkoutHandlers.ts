@@ -1,0 +1,31 @@
+import type { checkoutRoutes, OrderSlip } from '@tajhiz/contract';
+import type { Tx } from '../db/transaction';
+import type { HandlersFor } from '../http/handler';
+import { checkOut, settleKey } from './checkout';
+import { readOrders } from './readOrders';
+
+function ordersOfGroup(tx: Tx, userId: string, groupId: string): Promise<OrderSlip[]> {
+  return readOrders(tx, (orders) =>
+    orders.where('groupId', '=', groupId).where('userId', '=', userId),
+  );
+}
+
+export const checkoutHandlers: HandlersFor<typeof checkoutRoutes> = {
+  checkOutCart: ({ actor: { userId }, headers, body }, services) =>
+    services.db.asUser(userId, async (tx) => {
+      const attempt = { userId, key: headers['idempotency-key'], now: services.clock.now() };
+      const { groupId } = await checkOut(tx, attempt, body);
+      const orders = await ordersOfGroup(tx, userId, groupId);
+      return { groupId, orders };
+    }),
+
+  settleCheckout: ({ actor: { userId }, headers }, { db, clock }) =>
+    db.asUser(userId, async (tx) => {
+      const groupId = await settleKey(tx, {
+        userId,
+        key: headers['idempotency-key'],
+        now: clock.now(),
+      });
+      return { groupId, orders: groupId ? await ordersOfGroup(tx, userId, groupId) : [] };
+    }),
+};
