@@ -2,14 +2,18 @@ import 'tsx/cjs';
 import { PALETTES } from '@tajhiz/look';
 import { BRAND } from '@tajhiz/rules';
 import type { ExpoConfig } from 'expo/config';
+import { version } from '../../package.json';
+import { assertReleaseAddress } from './src/lib/releaseAddress';
 
 const APPLICATION_ID = 'ma.tajhiz.app';
+const icon = (name: string): string => `./assets/icons/${name}.png`;
 
 const config: ExpoConfig = {
   name: BRAND.fr,
   slug: 'tajhiz',
   scheme: 'tajhiz',
-  version: '1.0.0',
+  version,
+  icon: icon('store'),
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: APPLICATION_ID,
@@ -19,25 +23,49 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: icon('adaptive'),
+      monochromeImage: icon('adaptive'),
+      backgroundColor: PALETTES.light.accent,
+    },
+    // Android delivers Expo's pushes through this Firebase file, which is the publisher's own.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // A backup would carry one user's cached orders to another phone.
     allowBackup: false,
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      // The app schedules no notification of its own, so it has none to restore after a restart.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
     ],
   },
-  web: { output: 'single', lang: 'fr', themeColor: PALETTES.light.page },
+  web: { output: 'single', lang: 'fr', favicon: icon('favicon'), themeColor: PALETTES.light.page },
   plugins: [
     'expo-router',
-    'expo-notifications',
+    [
+      'expo-notifications',
+      { icon: icon('notification'), color: PALETTES.light.accent, defaultChannel: 'updates' },
+    ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-splash-screen',
-      { backgroundColor: PALETTES.light.page, dark: { backgroundColor: PALETTES.dark.page } },
+      {
+        image: icon('splash'),
+        imageWidth: 160,
+        backgroundColor: PALETTES.light.page,
+        dark: { backgroundColor: PALETTES.dark.page },
+      },
     ],
   ],
   experiments: { reactCompiler: true, baseUrl: process.env.WEB_BASE_PATH },
 };
 
-export default config;
+/** A function, because Expo settles NODE_ENV only after it has loaded this file. */
+export default function appConfig(): ExpoConfig {
+  // The app checks this too, but a build that fails is better than a release that cannot start.
+  if (process.env.NODE_ENV === 'production' && !process.env.WEB_BASE_PATH) {
+    assertReleaseAddress(process.env.EXPO_PUBLIC_API_URL ?? '');
+  }
+  return config;
+}

@@ -14,7 +14,10 @@ function backupFolder(settings: Settings): string {
 }
 
 export function keptBackupFile(settings: Settings, now: Date): string {
-  return join(backupFolder(settings), `backup-${now.toISOString().replace(/:|\.\d+/g, '')}.jsonl.gz`);
+  return join(
+    backupFolder(settings),
+    `backup-${now.toISOString().replace(/:|\.\d+/g, '')}.jsonl.gz`,
+  );
 }
 
 /** Goes by the time in the name, which copying a file does not change. Other files are left alone. */

@@ -15,7 +15,9 @@ const ORDER_NUMBERS_SKIPPED = 10_000;
 
 async function holdsData(client: pg.PoolClient): Promise<boolean> {
   if ((await storedTables(client)).size === 0) return false;
-  const { rowCount } = await client.query('select from users union all select from vendors limit 1');
+  const { rowCount } = await client.query(
+    'select from users union all select from vendors limit 1',
+  );
   return rowCount !== 0;
 }
 
@@ -70,13 +72,18 @@ async function loadRows(client: pg.PoolClient, lines: AsyncIterable<string>): Pr
   await flush();
 }
 
-async function restoreLines(client: pg.PoolClient, lines: AsyncIterableIterator<string>): Promise<void> {
+async function restoreLines(
+  client: pg.PoolClient,
+  lines: AsyncIterableIterator<string>,
+): Promise<void> {
   const heading = backupHeading.parse(JSON.parse((await lines.next()).value));
   await rebuildSchema(client, heading);
   const tighten = await loosen(client);
   await loadRows(client, lines);
   await tighten();
-  await client.query(`select setval('order_numbers', nextval('order_numbers') + ${ORDER_NUMBERS_SKIPPED})`);
+  await client.query(
+    `select setval('order_numbers', nextval('order_numbers') + ${ORDER_NUMBERS_SKIPPED})`,
+  );
   await client.query(
     'insert into installation values ($1, $2) on conflict (key) do update set value = $2',
     [RESTORED_FACT, heading.madeAt],
@@ -88,19 +95,26 @@ async function restoreLines(client: pg.PoolClient, lines: AsyncIterableIterator<
 export function restoreBackup(engine: Engine, file: string, replace: boolean): Promise<void> {
   return withSchemaLock(engine, [], async (client) => {
     if (!replace && (await holdsData(client))) {
-      throw new OperatorError('The database holds data. Restore into an empty one, or add --replace to discard it.');
+      throw new OperatorError(
+        'The database holds data. Restore into an empty one, or add --replace to discard it.',
+      );
     }
     let restoring = Promise.resolve();
     try {
       await pipeline(createReadStream(file), createGunzip(), split(), (lines) => {
-        restoring = restoreLines(client, lines[Symbol.asyncIterator]() as AsyncIterableIterator<string>);
+        restoring = restoreLines(
+          client,
+          lines[Symbol.asyncIterator]() as AsyncIterableIterator<string>,
+        );
         return restoring;
       });
     } catch (error) {
       // A read error ends the pipeline at once. No statement may follow the rollback.
       await restoring.catch(() => {});
       if (error instanceof OperatorError) throw error;
-      throw new OperatorError(`Nothing was restored. ${file} is not a whole backup: ${(error as Error).message}`);
+      throw new OperatorError(
+        `Nothing was restored. ${file} is not a whole backup: ${(error as Error).message}`,
+      );
     }
   });
 }

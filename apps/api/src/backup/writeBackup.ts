@@ -14,7 +14,8 @@ const rowsAtOnce = (table: string): number => (table === 'images' ? 20 : 1000);
 
 async function* backupLines(client: pg.PoolClient, now: Date): AsyncGenerator<string> {
   const tables = await storedTables(client);
-  if (tables.size === 0) throw new OperatorError('There is nothing to back up. Check DATA_DIR or DATABASE_URL.');
+  if (tables.size === 0)
+    throw new OperatorError('There is nothing to back up. Check DATA_DIR or DATABASE_URL.');
   const sequences = await client.query<[string, string]>({
     text: `select sequencename, last_value::text from pg_sequences where schemaname = 'public' and last_value is not null`,
     rowMode: 'array',
@@ -46,7 +47,11 @@ export async function writeBackup(engine: Engine, file: string, now: Date): Prom
   const client = await engine.pool.connect();
   try {
     await client.query('begin isolation level repeatable read read only; set local role none');
-    await pipeline(backupLines(client, now), createGzip(), createWriteStream(partial, { mode: 0o600, flush: true }));
+    await pipeline(
+      backupLines(client, now),
+      createGzip(),
+      createWriteStream(partial, { mode: 0o600, flush: true }),
+    );
     await rename(partial, file);
   } finally {
     await rm(partial, { force: true });

@@ -15,7 +15,10 @@ export async function runBackup(chosenFile?: string): Promise<void> {
   console.log(file);
 }
 
-export async function runRestore(file: string, { replace = false }: { replace?: boolean }): Promise<void> {
+export async function runRestore(
+  file: string,
+  { replace = false }: { replace?: boolean },
+): Promise<void> {
   const engine = await openEngine(readSettings(process.env));
   await restoreBackup(engine, file, replace).finally(() => engine.close());
   console.log(`Restored ${file}`);

@@ -11,7 +11,11 @@ const MIGRATION_LOCK = 4400;
  * Gives `work` the owner's connection and one transaction, once the job queues exist. Servers that
  * start together take turns.
  */
-export async function withSchemaLock(engine: Engine, queues: string[], work: (client: pg.PoolClient) => Promise<void>): Promise<void> {
+export async function withSchemaLock(
+  engine: Engine,
+  queues: string[],
+  work: (client: pg.PoolClient) => Promise<void>,
+): Promise<void> {
   const client = await engine.pool.connect();
   const boss = new PgBoss({
     db: { executeSql: (text, values) => client.query(text, values) },
@@ -35,7 +39,9 @@ export async function withSchemaLock(engine: Engine, queues: string[], work: (cl
 }
 
 export async function appliedMigrations(client: pg.PoolClient): Promise<string[]> {
-  const { rows } = await client.query<{ name: string }>('select name from applied_migrations order by 1');
+  const { rows } = await client.query<{ name: string }>(
+    'select name from applied_migrations order by 1',
+  );
   return rows.map((row) => row.name);
 }
 
