@@ -10,5 +10,6 @@ export * from './money';
 export * from './offerComparison';
 export * from './orderStatus';
 export * from './phones';
+export * from './reorder';
 export * from './text';
 export * from './vat';

@@ -20,6 +20,11 @@ export const keys = {
   checkoutOutcome: (user: User, key: string) => mine(user, 'checkout', key),
 
   // Orders
+  orders: (user: User) => mine(user, 'orders'),
+  orderLists: (user: User, party: string) => mine(user, 'orders', party, 'list'),
+  order: (user: User, party: string, id: string) => mine(user, 'orders', party, 'one', id),
+  ordersUnderWay: (user: User) => mine(user, 'orders', 'under-way'),
+  purchases: (user: User) => mine(user, 'purchases'),
 
   // Hospitality and notifications
 

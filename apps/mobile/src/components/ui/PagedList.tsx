@@ -64,7 +64,7 @@ export function RowList<Item extends { id: string }>({
   );
 }
 
-interface PagedListProps<Item> extends Omit<RowListProps<Item>, 'items' | 'refresh'> {
+interface PagedListProps<Item> extends Omit<RowListProps<Item>, 'items'> {
   query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
   empty: ReactElement;
   skeleton?: ReactNode;

@@ -1,0 +1,10 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { RejectionForm, WithReceivedOrder } from '@/components/vendor/VendorForms';
+
+export default function RejectOrderRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <WithReceivedOrder id={id}>{(order) => <RejectionForm order={order} />}</WithReceivedOrder>
+  );
+}

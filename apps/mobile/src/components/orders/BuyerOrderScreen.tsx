@@ -1,0 +1,52 @@
+import type { OrderSlip } from '@tajhiz/contract';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOrderSlip } from '@/api/orders';
+import { Button, QueryView, Screen } from '@/components/ui';
+import { canBeCancelled, CancelOrderButton } from './CancelOrderButton';
+import { OrderDestination } from './OrderDestination';
+import { OrderGoods } from './OrderGoods';
+import { OrderProgress } from './OrderProgress';
+import { orderTitle } from './orderTitle';
+import { ReorderSheet } from './ReorderSheet';
+import { TransferDetails } from './TransferDetails';
+import { useReorder } from './useReorder';
+
+export function BuyerOrderScreen({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+  const query = useOrderSlip('buyer', id);
+  const reorder = useReorder();
+
+  const mainAction = (order: OrderSlip): ReactNode =>
+    canBeCancelled(order) ? (
+      <CancelOrderButton order={order} />
+    ) : (
+      <Button
+        icon={RotateCcw}
+        label={t('orders.again.action')}
+        busy={reorder.busy}
+        onPress={() => reorder.run(order.lines)}
+      />
+    );
+
+  return (
+    <Screen
+      title={orderTitle(t, query.data)}
+      backTo="/orders"
+      footer={query.data && mainAction(query.data)}
+    >
+      <QueryView query={query}>
+        {(order) => (
+          <>
+            <OrderProgress order={order} />
+            <TransferDetails order={order} />
+            <OrderGoods order={order} title={order.vendorName} />
+            <OrderDestination order={order} />
+          </>
+        )}
+      </QueryView>
+      <ReorderSheet reorder={reorder} />
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import type { OrderSlip } from '@tajhiz/contract';
+import { formatPhone, isolateLtr } from '@tajhiz/rules';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCityName } from '@/api/cities';
+import { Card, Column, LeaderRow, LtrText, SectionHeading, Text } from '@/components/ui';
+
+/** A phone number inside a line, whose pairs would run backwards after an Arabic name. */
+const SPACED_DIGITS = /\d\d(?: \d\d){4}/g;
+
+/** Who receives the order, and where. Of an erased buyer only the city is left. */
+export function OrderDestination({
+  order,
+  children,
+}: {
+  order: OrderSlip;
+  children?: ReactNode;
+}): ReactNode {
+  const { t } = useTranslation();
+  const cityName = useCityName();
+  const address = order.addressSnapshot ?? cityName(order.city);
+  return (
+    <Card>
+      <SectionHeading title={t('orders.destination')} />
+      <Column gap="none">
+        <Text voice="strong">{order.businessName ?? t('orders.erasedBuyer')}</Text>
+        {address.split('\n').map((line, index) => (
+          <Text key={index} ink="soft">
+            {line.replace(SPACED_DIGITS, isolateLtr)}
+          </Text>
+        ))}
+      </Column>
+      {order.buyerName !== null && (
+        <LeaderRow label={t('orders.orderedBy')}>
+          <Text voice="label" align="end">
+            {order.buyerName}
+          </Text>
+        </LeaderRow>
+      )}
+      {order.phone !== null && (
+        <LeaderRow label={t('orders.phone')}>
+          <LtrText>{formatPhone(order.phone)}</LtrText>
+        </LeaderRow>
+      )}
+      {order.ice !== null && (
+        <LeaderRow label={t('orders.ice')}>
+          <LtrText>{order.ice}</LtrText>
+        </LeaderRow>
+      )}
+      {order.note !== null && (
+        <Column gap="none">
+          <Text voice="caption" ink="faint">
+            {t('orders.note')}
+          </Text>
+          <Text>{order.note}</Text>
+        </Column>
+      )}
+      {children}
+    </Card>
+  );
+}

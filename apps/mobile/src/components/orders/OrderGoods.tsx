@@ -1,0 +1,83 @@
+import type { OrderSlip, OrderSlipLine } from '@tajhiz/contract';
+import { formatFigure, inLanguage, isolateLtr, toCentimes, vatShares } from '@tajhiz/rules';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Card,
+  Column,
+  LeaderRow,
+  LtrText,
+  Picture,
+  Price,
+  Row,
+  SectionHeading,
+  TearLine,
+  Text,
+  TotalBar,
+  Touchable,
+} from '@/components/ui';
+import { useLanguage } from '@/stores/preferences';
+
+function GoodsLine({ line }: { line: OrderSlipLine }): ReactNode {
+  const language = useLanguage();
+  return (
+    <Touchable role="link" onPress={() => router.push(`/products/${line.productId}`)}>
+      <Row gap="md">
+        <Picture imageKey={line.imageKey} size={56} />
+        <Column fill gap="xs">
+          <Text voice="label">{inLanguage(language, line.productName, line.productNameAr)}</Text>
+          <Row spread wrap>
+            <LtrText voice="code" ink="faint">
+              {`${line.quantity} × ${formatFigure(line.unitPriceMad)}`}
+            </LtrText>
+            <Price mad={line.lineTotalMad} />
+          </Row>
+        </Column>
+      </Row>
+    </Touchable>
+  );
+}
+
+/** The slip itself: lines, then amounts, then the total under a tear line. */
+export function OrderGoods({ order, title }: { order: OrderSlip; title: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <SectionHeading title={title} />
+      <Column>
+        {order.lines.map((line) => (
+          <GoodsLine key={line.id} line={line} />
+        ))}
+        <Column gap="xs">
+          <LeaderRow label={t('orders.subtotal')}>
+            <Price mad={order.subtotalMad} />
+          </LeaderRow>
+          {vatShares(order.lines).map(({ vatPercent, vatMad }) => (
+            <LeaderRow
+              key={vatPercent}
+              label={
+                <Text voice="caption" ink="faint">
+                  {t('orders.ofWhichVat', {
+                    rate: isolateLtr(`${String(vatPercent).replace('.', ',')}\u00a0%`),
+                  })}
+                </Text>
+              }
+            >
+              <Price mad={vatMad} ink="faint" />
+            </LeaderRow>
+          ))}
+          <LeaderRow label={t('orders.delivery')}>
+            {toCentimes(order.deliveryFeeMad) > 0 ? (
+              <Price mad={order.deliveryFeeMad} />
+            ) : (
+              t('orders.freeDelivery')
+            )}
+          </LeaderRow>
+        </Column>
+      </Column>
+      <TearLine />
+      <TotalBar label={t(`orders.totalBy.${order.paymentMethod}`)} mad={order.totalMad} />
+    </Card>
+  );
+}
