@@ -21,7 +21,7 @@ const AFFIXES = /^ال(?=...)|(?<=\p{L}{3})[sx]$/gu;
 /** Orders that hold every word of the query, or whose number starts with it. */
 export function matchesSearch(query: string): Expression<SqlBool> {
   const folded = foldText(query);
-  const words = folded.match(/[\p{L}\p{N}]+/gu) ?? [folded];
+  const words = folded.match(/\p{L}+|\p{N}+/gu) ?? [folded];
   const stems = words.map((word) => word.replace(AFFIXES, ''));
   const digits = TYPED_NUMBER.exec(folded)?.[1];
   return sql`(starts_with(number, ${digits ? `C-${digits}` : null}) or not exists (

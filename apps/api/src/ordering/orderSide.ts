@@ -6,7 +6,7 @@ import { readOrders } from './readOrders';
 
 /** Who acts, and on which side. One user may buy on one screen and sell on another. */
 export type OrderSide =
-  { party: 'buyer'; userId: string } | { party: 'vendor'; userId: string; vendorId: string };
+  { party: 'buyer'; userId: string } | { party: 'vendor'; userId: string | null; vendorId: string };
 
 export function asBuyer({ userId }: { userId: string }): OrderSide {
   return { party: 'buyer', userId };

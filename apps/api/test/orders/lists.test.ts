@@ -1,0 +1,64 @@
+import { beforeAll, describe, expect, it } from 'vitest';
+import { addOffer, addSeller } from '../support';
+import { serverForFile } from '../support/serverForFile';
+import { openTrade } from './support';
+
+const server = await serverForFile('empty');
+const numbersOf = ({ items }) => items.map((order) => order.number);
+
+it('pages newest first, filters by status and counts what is under way', async () => {
+  const { buyer, seller, order } = await openTrade(server);
+  const statuses = ['shipped', 'cancelled', 'delivered', ...Array(19).fill('placed')];
+  const numbers = [];
+  for (const status of statuses) numbers.unshift((await order(status)).number);
+
+  for (const list of [buyer.api.listOwnOrders, seller.api.listVendorOrders]) {
+    expect(numbersOf(await list())).toEqual(numbers.slice(0, 20));
+    expect(numbersOf(await list({ query: { page: 2 } }))).toEqual(numbers.slice(20));
+    expect(numbersOf(await list({ query: { status: 'cancelled' } }))).toEqual([numbers[20]]);
+    expect(numbersOf(await list({ query: { status: ['shipped', 'delivered'] } }))).toEqual([
+      numbers[19],
+      numbers[21],
+    ]);
+  }
+  const underWay = await buyer.api.listOrdersUnderWay();
+  expect([numbersOf(underWay), underWay.total]).toEqual([numbers.slice(0, 3), 20]);
+});
+
+describe('search', () => {
+  const orders = {};
+  let search;
+
+  beforeAll(async () => {
+    const vendorId = await addSeller(server, { name: 'Saïss Équipement' });
+    const { buyer, order } = await openTrade(server, { name: 'Théière inox 35 cl', vendorId });
+    const plates = await addOffer(server, { name: 'Assiette plate' });
+    await server.sql(`update products set name_ar = 'صحن مسطّح' where id = $1`, [plates.productId]);
+    orders.teapot = (await order()).number;
+    orders.plates = (await order('placed', [[plates, 1]])).number;
+    search = async (q) => numbersOf(await buyer.api.listOwnOrders({ query: { q } }));
+  });
+
+  it.each([
+    ['THEIERE', ['teapot']],
+    ['thé', ['teapot']],
+    ['inox saiss', ['teapot']],
+    ['35cl', ['teapot']],
+    ['assiettes plates', ['plates']],
+    ['الصحن مسطح', ['plates']],
+    ['assiette saiss', []],
+    ['%', []],
+    ["_' or 1=1 --", []],
+    ['  ', ['plates', 'teapot']],
+  ])('finds by product or vendor: %s', async (q, expected) => {
+    expect(await search(q)).toEqual(expected.map((name) => orders[name]));
+  });
+
+  it('finds by number, however it is typed', async () => {
+    const digits = orders.plates.slice(2);
+    const arabic = digits.replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit]);
+    for (const q of [orders.plates, `c${digits}`, `n° C ${digits}`, `#${digits}`, digits, arabic]) {
+      expect(await search(q)).toEqual([orders.plates]);
+    }
+  });
+});
