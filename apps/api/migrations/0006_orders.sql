@@ -87,20 +87,22 @@ grant select, insert, update (status, tracking_number, rejection_reason, updated
 grant select on orders to tajhiz_office;
 grant select, update on orders to tajhiz_jobs;
 
+-- These policies look up one order. Written with EXISTS, they may be planned as a hash of every order
+-- that the user can see, which grows with the history.
 alter table order_lines enable row level security;
 create policy party_reads on order_lines for select to tajhiz_member
-  using (exists (select from orders where id = order_id));
+  using ((select true from orders where id = order_id));
 create policy buyer_places on order_lines for insert to tajhiz_member
-  with check (exists (select from orders where id = order_id and user_id = (select acting_user())));
+  with check ((select true from orders where id = order_id and user_id = (select acting_user())));
 create policy staff on order_lines to tajhiz_office, tajhiz_jobs using (true);
 grant select, insert on order_lines to tajhiz_member;
 grant select on order_lines to tajhiz_office, tajhiz_jobs;
 
 alter table order_events enable row level security;
 create policy party_reads on order_events for select to tajhiz_member
-  using (exists (select from orders where id = order_id));
+  using ((select true from orders where id = order_id));
 create policy party_writes on order_events for insert to tajhiz_member
-  with check (by_user_id = (select acting_user()) and exists (select from orders where id = order_id));
+  with check (by_user_id = (select acting_user()) and (select true from orders where id = order_id));
 create policy staff on order_events to tajhiz_office, tajhiz_jobs using (true);
 grant select, insert on order_events to tajhiz_member, tajhiz_jobs;
 grant select on order_events to tajhiz_office;
