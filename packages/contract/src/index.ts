@@ -6,6 +6,8 @@ export * from './catalog';
 export * from './checkout';
 export * from './cities';
 export * from './fields';
+export * from './hospitality';
+export * from './notices';
 export * from './orders';
 export * from './purchases';
 export * from './refusals';

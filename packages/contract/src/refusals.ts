@@ -37,6 +37,10 @@ export const REFUSALS = {
   move_not_allowed: [409, "The order's status does not allow this"],
 
   // Hospitality
+  request_closed: [409, 'This request is closed'],
+  request_full: [409, 'This request has as many replies as it may. Close it and send a new one'],
+  topic_withdrawn: [409, 'This listing or offer is no longer available'],
+  too_many_messages: [429, 'Too many messages in the last hour. Try again later'],
 
   // Back office
 } as const satisfies Record<string, readonly [status: number, message: string]>;

@@ -3,6 +3,8 @@ import { cartRoutes } from './cart';
 import { catalogRoutes } from './catalog';
 import { checkoutRoutes } from './checkout';
 import { cityRoutes } from './cities';
+import { hospitalityRoutes } from './hospitality';
+import { noticeRoutes } from './notices';
 import { orderRoutes } from './orders';
 import { purchaseRoutes } from './purchases';
 import { systemRoutes } from './system';
@@ -14,6 +16,8 @@ export const routeTable = {
   ...catalogRoutes,
   ...checkoutRoutes,
   ...cityRoutes,
+  ...hospitalityRoutes,
+  ...noticeRoutes,
   ...orderRoutes,
   ...purchaseRoutes,
   ...systemRoutes,
