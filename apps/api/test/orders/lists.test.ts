@@ -1,7 +1,6 @@
 import { beforeAll, describe, expect, it } from 'vitest';
-import { addOffer, addSeller } from '../support';
+import { addOffer, addSeller, openTrade } from '../support';
 import { serverForFile } from '../support/serverForFile';
-import { openTrade } from './support';
 
 const server = await serverForFile('empty');
 const numbersOf = ({ items }) => items.map((order) => order.number);

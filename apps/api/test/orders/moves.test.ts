@@ -1,9 +1,16 @@
 import { DAY_MS, ORDER_STATUSES } from '@tajhiz/rules';
 import { describe, expect, it } from 'vitest';
 import { cancelPlacedOrders } from '../../src/ordering/moveOrder';
-import { addOffer, newBuyer, newVendorUser, placeOrders } from '../support';
+import {
+  addOffer,
+  newBuyer,
+  newVendorUser,
+  placeOrders,
+  openTrade,
+  outcomeOf,
+  shelfOf,
+} from '../support';
 import { serverForFile } from '../support/serverForFile';
-import { openTrade, outcomeOf, shelfOf } from './support';
 
 const server = await serverForFile('empty');
 const statusesOf = (order) => order.events.map((event) => event.status);

@@ -1,9 +1,8 @@
 import { DAY_MS, spellDate } from '@tajhiz/rules';
 import { parse } from 'csv-parse/sync';
 import { describe, expect, it } from 'vitest';
-import { addOffer, addSeller } from '../support';
+import { addOffer, addSeller, openTrade, outcomeOf } from '../support';
 import { serverForFile } from '../support/serverForFile';
-import { openTrade, outcomeOf } from './support';
 
 const server = await serverForFile('empty');
 const monthOf = (order) => order.createdAt.slice(0, 7);

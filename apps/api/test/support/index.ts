@@ -3,3 +3,4 @@ export * from './checkedCaller';
 export * from './people';
 export * from './testDatabase';
 export * from './testServer';
+export * from './trade';

@@ -22,7 +22,7 @@ function ChangedLine({ change, onCompare }: ChangedLineProps): ReactNode {
   const facts = {
     before: formatMad(line.unitPriceMad, language),
     now: offer && formatMad(offer.priceMad, language),
-    left: quantity,
+    stock: quantity,
     wanted: line.quantity,
     city: city && cityName(city),
   };

@@ -1,4 +1,5 @@
-import { addOffer, newBuyer, newVendorUser, placeOrders } from '../support';
+import { addOffer, placeOrders } from './ordering';
+import { newBuyer, newVendorUser } from './people';
 
 const ROUTES_TO = {
   placed: [],
