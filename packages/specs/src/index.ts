@@ -1,4 +1,5 @@
 export { cardFacts, keyLine, unitPriceOf, type UnitPrice } from './card';
+export { compareSheets, type ComparedRow, type ComparedSection } from './comparison';
 export { FAMILY_IDS, familyLabel, type FamilyId } from './dictionary/families';
 export type { Facts, SpecPair } from './dictionary/types';
 export {
@@ -25,6 +26,7 @@ export {
   type Premises,
   type Verdict,
 } from './fit';
+export { explainCheck, fitStamp } from './fitWording';
 export { compatibleModels, machineKeys, partKeys } from './parts';
 export { measureTokens, readQueryMeasures, type QueryMeasures } from './query';
 export { readFacts } from './reading/sheet';

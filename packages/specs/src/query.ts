@@ -29,10 +29,7 @@ export function measureTokens(facts: Facts): string[] {
   const tokens = ATTRIBUTES.flatMap((attribute) => {
     const fact = facts[attribute.id];
     if (fact === undefined) return [];
-    if (attribute.type === 'number')
-      return attribute.group === 'packing' && attribute.id.startsWith('gross')
-        ? []
-        : measureToken(attribute.unit, Number(fact));
+    if (attribute.type === 'number') return measureToken(attribute.unit, Number(fact));
     if (attribute.type === 'count') return tokenOf(quantityOf(attribute), fact);
     return SPELLED_CHOICES.some((id) => id === attribute.id) ? tokenOf(attribute.id, fact) : [];
   });
@@ -57,7 +54,9 @@ export function readQueryMeasures(query: string): QueryMeasures {
   const tokens = query.length > LONGEST_QUERY ? [] : tokenize(query);
   const mentions = SPELLED_CHOICES.flatMap((id) =>
     mentionsOf(attributeOf(id) as ChoiceAttribute, tokens),
-  );
+  )
+    // A "poubelle de tri" sorts waste.
+    .filter(({ from }) => tokens[from]?.text !== 'tri' || tokens[from - 1]?.text !== 'de');
   const taken = new Set(mentions.flatMap(({ from, to }) => span(from, to)));
   const figures = figuresIn(
     { label: { parts: [], units: [], period: null, axes: [] }, tokens },

@@ -91,13 +91,25 @@ function remarkFor(
   return [...new Set(remarks)].join(' · ') || null;
 }
 
-export interface Described {
+/** "Verre et acier laqué" says more than its choices do, and cannot be cut in two. */
+function richerWording(
+  attribute: Attribute,
+  pairs: readonly ReadPair[],
+  language: Language,
+): string | null {
+  const [pair, another] = pairs.filter(({ factIds }) => factIds.includes(attribute.id));
+  const isRicher =
+    attribute.type === 'choice' && pair?.remark && pair.factIds.length === 1 && !another;
+  return isRicher ? inOwnOrder(pair.value.trim(), language) : null;
+}
+
+interface Described {
   facts: Facts;
   lineOf: (attribute: Attribute) => SpecLine;
   written: SpecLine[];
 }
 
-export function describe(
+export function describeSheet(
   specs: readonly SpecPair[],
   family: FamilyId | null,
   language: Language,
@@ -114,15 +126,19 @@ export function describe(
   return {
     facts: known,
     lineOf: (attribute) => {
-      const value = spellValue(attribute, known, language);
+      const spelled = spellValue(attribute, known, language);
+      const whole = richerWording(attribute, pairs, language);
+      // In Arabic the choice is translated, and the supplier's own words follow it.
+      const value = (language === 'fr' && whole) || spelled;
       return {
         id: attribute.id,
         label: attribute.label[language],
         value,
-        remark: remarkFor(attribute, pairs, language),
+        remark:
+          whole === null ? remarkFor(attribute, pairs, language) : whole === value ? null : whole,
         help: attribute.help?.[language] ?? null,
         calculated: attribute.id === 'currentA' && 'currentA' in derived,
-        isFigure: attribute.type !== 'text' && /\d/.test(value ?? ''),
+        isFigure: attribute.type !== 'text' && value === spelled && /\d/.test(value ?? ''),
       };
     },
     written: [...distinct.values()].map(({ key, value }, at) => ({
@@ -160,7 +176,7 @@ export function layOutSheet(
   family: FamilyId | null,
   language: Language,
 ): SpecSheet {
-  const { facts, lineOf, written } = describe(specs, family, language);
+  const { facts, lineOf, written } = describeSheet(specs, family, language);
   const sections = arrange(keyAttributes(facts, family), family).map(([id, attributes]) => {
     const shown = attributes.filter((attribute) => id === 'key' || isStated(attribute, facts));
     return {

@@ -68,6 +68,7 @@ export function spellChoices(
   return attribute.choices
     .filter(({ value }) => values.includes(String(value)))
     .map(({ label, short }) => inOwnOrder(((brief && short) || label)[language], language))
+    .map((text, at) => (at > 0 ? text.toLowerCase() : text))
     .join(language === 'ar' ? '، ' : ', ');
 }
 

@@ -20,6 +20,7 @@ export const BAR_ATTRIBUTES = {
     group: 'features',
     label: { fr: 'Extraction', ar: 'الاستخلاص' },
     under: 'type, commande, fonctionnement, dosage, mode, technologie',
+    alongside: ['groups'],
     choices: [
       choice('lever', 'À levier', 'بذراع يدوية', 'levier'),
       choice(
@@ -78,6 +79,7 @@ export const BAR_ATTRIBUTES = {
       ar: 'عند الطلب تطحن كل جرعة في حينها. الموزع يحتفظ ببن مطحون مسبقا.',
     },
     under: 'type, dosage, mouture, mode, fonctionnement',
+    alongside: ['burrMm', 'burrShape', 'hopperKg'],
     choices: [
       choice('on_demand', 'À la demande', 'عند الطلب', 'on demand, instantané'),
       choice('doser', 'Avec doseur', 'بموزع', 'doseur'),
@@ -107,6 +109,7 @@ export const BAR_ATTRIBUTES = {
     label: { fr: 'Chargement', ar: 'طريقة التحميل' },
     names: 'lave-vaisselle',
     under: 'type, ouverture, configuration',
+    alongside: ['rackSize', 'racksPerHour', 'clearanceMm'],
     choices: [
       choice('front', 'Frontal', 'أمامي', 'chargement frontal, ouverture frontale, porte frontale'),
       choice('hood', 'À capot', 'بغطاء', 'capot'),

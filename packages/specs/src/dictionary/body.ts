@@ -1,7 +1,7 @@
 import { choice, type Entry, type NumberAttribute } from './types';
 
 export const SIZE_LABELS = `dimensions, dimensions extérieures, dimensions ext, dimensions externes,
-  dimensions nettes, dimensions globales, format, أبعاد خارجية`;
+  dimensions nettes, dimensions globales, dimensions sans emballage, format, أبعاد خارجية`;
 
 const MATERIALS = [
   choice(
@@ -27,6 +27,8 @@ const MATERIALS = [
   choice('ceramic', 'Céramique', 'خزف', 'سيراميك'),
   choice('clay', 'Terre cuite', 'فخار'),
   choice('glass', 'Verre', 'زجاج'),
+  choice('nitrile', 'Nitrile', 'نتريل'),
+  choice('vinyl', 'Vinyle', 'فينيل'),
   choice('paper', 'Papier', 'ورق'),
   choice('cardboard', 'Carton', 'ورق مقوى'),
 ];
@@ -59,7 +61,7 @@ export const BODY_ATTRIBUTES = {
     within: [0.001, 5000],
     group: 'size',
     label: { fr: 'Poids net', ar: 'الوزن الصافي' },
-    names: 'poids, poids à vide, poids net à vide, poids sans emballage',
+    names: 'poids, poids à vide, poids net à vide, poids sans emballage, poids hors emballage',
   },
   grossWeightKg: {
     type: 'number',
@@ -90,6 +92,20 @@ export const BODY_ATTRIBUTES = {
     label: { fr: 'Structure', ar: 'الهيكل' },
     names: 'châssis, armature, piètement, cadre, matériau structure',
     choices: MATERIALS,
+  },
+  mounting: {
+    type: 'choice',
+    group: 'build',
+    label: { fr: 'Installation', ar: 'طريقة التركيب' },
+    names: 'pose',
+    choices: [
+      choice('countertop', 'À poser', 'فوق الطاولة', 'de table, sur table, de comptoir'),
+      choice('legs', 'Sur pieds', 'على قوائم'),
+      choice('cabinet', 'Sur coffre', 'فوق خزانة'),
+      choice('floor', 'Au sol', 'على الأرض'),
+      choice('wall', 'Murale', 'على الحائط'),
+      choice('built_in', 'Encastrable', 'مدمج'),
+    ],
   },
   colour: { type: 'text', group: 'build', label: { fr: 'Couleur', ar: 'اللون' }, names: 'coloris' },
   noiseDb: {

@@ -12,7 +12,7 @@ export const COLD_ATTRIBUTES = {
     group: 'performance',
     label: { fr: 'Volume', ar: 'السعة' },
     names:
-      'volume utile, volume intérieur, volume intérieur utile, volume stockage, volume stockage utile, volume réfrigéré',
+      'volume net, volume net utile, volume intérieur net, volume utile, volume intérieur, volume intérieur utile, volume stockage, volume stockage utile, volume réfrigéré',
   },
   grossVolumeL: {
     type: 'number',
@@ -52,6 +52,31 @@ export const COLD_ATTRIBUTES = {
     },
     names: 'classe clim',
     choices: ['3', '4', '5', '7', 'SN', 'N', 'ST', 'T'].map((name) => code(name)),
+  },
+  airflow: {
+    type: 'choice',
+    group: 'cold',
+    label: { fr: 'Type de froid', ar: 'نظام التبريد' },
+    help: {
+      fr: 'Le froid ventilé revient plus vite après une ouverture. Le froid statique dessèche moins.',
+      ar: 'التبريد المهوى يستعيد البرودة أسرع بعد فتح الباب. التبريد الساكن يجفف الأغذية أقل.',
+    },
+    names: 'réfrigération',
+    under: 'refroidissement',
+    choices: [
+      choice('fan', 'Ventilé', 'مهوى'),
+      choice('stirred', 'Statique brassé', 'ساكن بمروحة', 'brassé'),
+      choice('static', 'Statique', 'ساكن'),
+    ],
+  },
+  defrost: {
+    type: 'choice',
+    group: 'cold',
+    label: { fr: 'Dégivrage', ar: 'إذابة الجليد' },
+    choices: [
+      choice('automatic', 'Automatique', 'تلقائية', 'auto'),
+      choice('manual', 'Manuel', 'يدوية'),
+    ],
   },
   doors: {
     type: 'count',
@@ -119,6 +144,7 @@ export const COLD_ATTRIBUTES = {
     choices: [
       choice('full', 'Glaçon plein', 'مكعب ممتلئ', 'plein, cube plein'),
       choice('hollow', 'Glaçon creux', 'مكعب مجوف', 'creux, cube creux'),
+      choice('cube', 'Cubes', 'مكعبات'),
       choice('flake', 'Paillettes', 'رقائق', 'glace en paillettes, écaille, glace écaille'),
       choice('crushed', 'Glace pilée', 'ثلج مجروش', 'pilée'),
       choice('nugget', 'Grains', 'حبيبات', 'glace en grains, nugget, pépite'),

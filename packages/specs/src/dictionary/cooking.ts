@@ -67,6 +67,8 @@ export const COOKING_ATTRIBUTES = {
     unit: 'C',
     ends: { min: 'minTemperatureC', max: 'maxTemperatureC' },
     within: [-90, 700],
+    // Makers also use these words for the room that an appliance works in.
+    mistakable: { under: 'fonctionnement, utilisation, service, التشغيل', max: [30, 45] },
     bands: [-10, 15, 100, 270, 350],
     group: 'performance',
     label: { fr: 'Température', ar: 'درجة الحرارة' },
@@ -91,6 +93,12 @@ export const COOKING_ATTRIBUTES = {
       ar: 'إبرة تقيس الحرارة في قلب الطعام.',
     },
     names: 'sonde, sonde cuisson, sonde température à cœur',
+  },
+  controls: {
+    type: 'text',
+    group: 'features',
+    label: { fr: 'Commande', ar: 'التحكم' },
+    names: 'panneau commande',
   },
   burners: {
     type: 'count',

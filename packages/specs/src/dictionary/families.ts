@@ -61,7 +61,7 @@ const FAMILIES = {
   fridge: powered(
     { fr: 'Réfrigérateur ou congélateur', ar: 'ثلاجة أو مجمد' },
     [['volumeL', 'grossVolumeL'], 'temperature', 'ambient'],
-    ['climateClass', 'refrigerant', 'doors', 'kwhPerDay'],
+    ['climateClass', 'airflow', 'defrost', 'refrigerant', 'doors', 'kwhPerDay'],
   ),
   ice_maker: powered(
     { fr: 'Machine à glaçons', ar: 'آلة الثلج' },

@@ -1,6 +1,11 @@
 import { choice, type Entry } from './types';
 
 const CONTENTS = 'contenu, contenu net, quantité nette, محتوى';
+const SO_MANY_A_PACK = ['pièces', 'quantité', 'unités'].flatMap((what) =>
+  ['lot', 'carton', 'colis', 'boîte', 'paquet', 'pack'].map(
+    (pack) => `${what} par ${pack}, ${what} ${pack}`,
+  ),
+);
 
 export const GOODS_ATTRIBUTES = {
   placement: {
@@ -59,19 +64,9 @@ export const GOODS_ATTRIBUTES = {
     bands: [7, 13, 100, 1000],
     group: 'packing',
     label: { fr: 'Pièces par lot', ar: 'عدد القطع في العلبة' },
-    names: `conditionnement, conditionnement vente, unité vente, vendu par, vendu en, vendu par lot, lot, quantité, pcb,
-      emballage, carton, boîte, paquet, présentation, contenu, contenu carton, unités, ${[
-        'pièces',
-        'quantité',
-        'unités',
-      ]
-        .flatMap((what) =>
-          ['lot', 'carton', 'colis', 'boîte', 'paquet', 'pack'].flatMap((pack) => [
-            `${what} par ${pack}`,
-            `${what} ${pack}`,
-          ]),
-        )
-        .join(', ')}, كمية في العلبة, عبوة`,
+    names: `conditionnement, conditionnement vente, unité vente, vendu par, vendu en, vendu par lot, lot,
+      quantité, unités, pcb, contenu carton, ${SO_MANY_A_PACK.join()}, كمية في العلبة, عبوة`,
+    under: 'emballage, carton, boîte, paquet, présentation, contenu, format',
   },
   contentsL: {
     type: 'number',

@@ -187,8 +187,17 @@ export const POWER_ATTRIBUTES = {
     label: { fr: 'Puissance gaz', ar: 'قدرة الغاز' },
     names: `gaz, puissance thermique gaz, puissance calorifique gaz, débit calorifique, débit calorifique gaz,
       puissance gaz installée, puissance gaz max, puissance raccordement gaz, alimentation gaz,
-      raccordement gaz, puissance butane, puissance propane, puissance gaz butane, puissance gaz naturel`,
+      raccordement gaz, puissance brûleurs gaz, puissance butane, puissance propane, puissance gaz butane, puissance gaz naturel, puissance gaz propane, puissance chauffe gaz`,
     under: `${POWER}, ${SUPPLY}`,
+  },
+  gasKgPerHour: {
+    type: 'number',
+    unit: 'kg',
+    per: 'hour',
+    within: [0.05, 30],
+    group: 'energy',
+    label: { fr: 'Consommation de gaz', ar: 'استهلاك الغاز' },
+    names: 'consommation butane, consommation propane, débit gaz',
   },
   kwhPerDay: {
     type: 'number',

@@ -34,6 +34,8 @@ interface Described {
   names?: Spellings;
   /** Broader labels under which a value may state it, by its unit or by name. */
   under?: Spellings;
+  /** What is read under a broader label counts only beside one of these facts. */
+  alongside?: readonly string[];
   /** It is a key value only for equipment that runs on this. */
   onlyWith?: 'gas' | 'electric';
 }
@@ -73,6 +75,8 @@ export interface RangeAttribute extends Measured {
   type: 'range';
   unit: UnitId;
   ends: { min: string; max: string };
+  /** Under these labels, a maximum between these values may be something else's. */
+  mistakable?: { under: Spellings; max: readonly [number, number] };
 }
 
 export interface Choice {

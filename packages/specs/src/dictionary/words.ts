@@ -9,15 +9,16 @@ export const SYNONYMS = [
   'hauteur, haut, ht, height, ارتفاع, علو',
   'diamètre, diam, dia, ø, diameter, قطر',
   'poids, pds, masse, weight, وزن',
-  'net, nette, utile, صافي, صافية, مفيد, فعلي, فعلية',
+  'net, nette, صافي, صافية',
+  'utile, utilisable, مفيد, مفيدة, فعلي, فعلية',
   'brut, gross, إجمالي, إجمالية, خام, قائم',
   'emballage, emballé, emb, colis, palette, expédition, packaging, تغليف, طرد',
   'intérieur, int, interne, chambre, داخلي, داخلية',
   'volume, vol, capacité, cap, capac, contenance, litrage, capacity, سعة, حجم',
-  'puissance, puiss, puis, pce, power, wattage, قدرة, قوة, استطاعة',
+  'puissance, puiss, puis, power, wattage, قدرة, قوة, استطاعة',
   'électrique, élec, électr, élect, électricité, electric, electrical, كهربائي, كهربائية, كهرباء',
   'gaz, gas, غاز, غازية',
-  'tension, voltage, جهد, توتر, فولطية, فولتية',
+  'tension, voltage, volt, جهد, توتر, فولطية, فولتية',
   'alimentation, alim, supply, تغذية',
   'raccordement, branchement, connexion, racc, raccord, توصيل, ربط',
   'intensité, ampérage, current, شدة',
@@ -28,7 +29,7 @@ export const SYNONYMS = [
   'min, mini, minimum, minimal, دنيا, أدنى',
   'production, prod, rendement, débit, productivité, cadence, إنتاج, إنتاجية, مردود',
   'consommation, conso, استهلاك',
-  'réserve, stockage, stock, تخزين, مخزون',
+  'réserve, stockage, تخزين, مخزون',
   'glace, glaçon, ice, ثلج',
   'matériau, matière, matériel, material, مادة, خامة',
   'conditionnement, cond, condit, cdt, colisage, packing, تعبئة',
@@ -43,7 +44,7 @@ export const SMALL_WORDS =
 
 /** They leave a label's meaning as it is. */
 export const IDLE_IN_LABELS = `nombre, nb, nbr, nbre, no, n, type, total, nominal, plage, gamme, produit,
-  appareil, machine, article, unitaire, hors, tout, approx, approximatif, environ, requis, standard, range,
+  appareil, machine, article, unitaire, réglable, tout, approx, approximatif, environ, requis, standard, range,
   عدد, نوع, درجة, درجات, نطاق, مجال, مدى, جهاز, منتج, آلة, كلي, كلية, اسمي, اسمية`;
 
 /** They leave a value true, and are kept beside it as a remark. */
@@ -57,7 +58,8 @@ export const HEDGES = `option, optionnel, optionnelle, sans, non, pas, sauf, hor
   اختياري, بدون, دون, غير, ليس, لكل, حسب`;
 
 /** Even after a comma, one of these changes what the figure before it measures. */
-export const QUALIFIERS = 'brut, net, emballage, intérieur, gaz, électrique, ambiante, carton';
+export const QUALIFIERS =
+  'brut, net, utile, emballage, intérieur, gaz, électrique, ambiante, carton';
 
 /** What suppliers put in a cell that they have nothing for. */
 export const BLANKS =

@@ -16,6 +16,7 @@ import {
   isSmall,
   isStop,
   once,
+  wordTest,
 } from './vocabulary';
 
 interface Side {
@@ -33,6 +34,7 @@ interface Box {
   end: number;
 }
 
+const isOuter = wordTest('ext, extérieur, hors');
 const sizeKeys = once(() => new Set(keysOf(SIZE_LABELS)));
 
 export function namesSize({ parts, axes }: Label): boolean {
@@ -72,7 +74,7 @@ function parse(tokens: readonly Token[]): Box {
     } else if (token.kind === 'sign') {
       if (side.figure && 'x,/-'.includes(token.text)) box.sides.push({});
       else if (!'x,/-():='.includes(token.text)) break;
-    } else if (!isSmall(token) && !isRemark(token) && !isIdle(token) && token.text !== 'ext') {
+    } else if (!isSmall(token) && !isRemark(token) && !isIdle(token) && !isOuter(token)) {
       break;
     }
     at++;

@@ -82,7 +82,12 @@ export function readChoices(
   const isFiller = (at: number): boolean =>
     isSmall(tokens[at]) || ownIdeas.has(ideaOf(tokens[at]?.text ?? ''));
   const isUnderstood = (at: number): boolean =>
-    known.has(at) || isFiller(at) || tokens[at]?.kind !== 'word' || findUnit(tokens, at) !== null;
+    known.has(at) ||
+    isFiller(at) ||
+    tokens[at]?.kind === 'sign' ||
+    findUnit(tokens, at) !== null ||
+    (tokens[at]?.kind === 'number' &&
+      (label.units.length > 0 || findUnit(tokens, at + 1) !== null));
 
   return [...new Set(mentions.map((mention) => mention.attribute))].flatMap((attribute) => {
     const firm = mentions.filter(

@@ -10,6 +10,7 @@ export interface Claim {
   /** The tokens that the fact replaces. The others are shown as written. */
   covers: number[];
   unlessFuel?: boolean;
+  alongside?: readonly string[];
 }
 
 export interface Row {

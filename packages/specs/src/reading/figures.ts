@@ -45,7 +45,8 @@ function isTo(tokens: readonly Token[], at: number): boolean {
   const [letter, next, afterSign] = tokens.slice(at, at + 3);
   if (letter?.text !== 'a' || !next) return false;
   const signed = '+-'.includes(next.text) && afterSign?.kind === 'number';
-  if (!signed && next.kind !== 'number') return false;
+  if (!signed && next.kind !== 'number')
+    return letter.raw === 'a' && !letter.glued && next.kind === 'word';
   const nextUnit = findUnit(tokens, at + (signed ? 3 : 2))?.meanings[0];
   return nextUnit === 'C' || (!signed && !letter.glued && Number(tokens[at - 1]?.text) > 100);
 }

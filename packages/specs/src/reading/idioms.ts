@@ -1,9 +1,10 @@
 /** The trade's shorthand for trays and for wiring, which no general rule covers. */
 import { attributeOf } from '../dictionary/attributes';
-import type { CountAttribute } from '../dictionary/types';
-import type { Mention } from './choices';
+import type { ChoiceAttribute, CountAttribute } from '../dictionary/types';
+import { mentionsOf, type Mention } from './choices';
 import { believable, type Claim } from './claims';
-import { meaningsOf, span, type Token } from './tokens';
+import { ideasIn, namingsOf } from './label';
+import { meaningsOf, span, tokenize, type Token } from './tokens';
 import { findUnit, isSmall, wordTest } from './vocabulary';
 
 export const isTrayWord = wordTest(
@@ -39,6 +40,18 @@ export function readLevels(tokens: readonly Token[], { choices, from, to }: Ment
       : null;
   if (value === null || isShared) return [];
   return [{ fact: 'levels', value, covers: trailing ? span(to, to + 2) : span(at, from) }];
+}
+
+/** "6" under "Capacité GN 1/1". */
+export function readTraysInLabel(key: string, [count, ...more]: readonly Token[]): Claim[] {
+  if (count?.kind !== 'number' || more.length > 0 || !/\d/.test(key)) return [];
+  const words = tokenize(key);
+  const [tray] = mentionsOf(attributeOf('trayFormat') as ChoiceAttribute, words);
+  if (!tray?.choices[0]) return [];
+  const ideas = ideasIn([...words.slice(0, tray.from), ...words.slice(tray.to)]);
+  const [levels] = readLevels([count], { ...tray, from: 1, to: 1 });
+  if (!levels || !namingsOf(ideas).some(({ attribute }) => attribute === tray.attribute)) return [];
+  return [levels, { fact: tray.attribute.id, value: tray.choices[0].value, covers: [] }];
 }
 
 const isNeutral = wordTest('n, nac, neutre');

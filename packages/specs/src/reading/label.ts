@@ -24,7 +24,10 @@ export interface Naming {
 
 export function ideasIn(tokens: readonly Token[]): string[] {
   const words = tokens.filter((token) => token.kind !== 'sign' && !isSmall(token));
-  const telling = words.filter((token) => !isIdle(token));
+  // "Hors tout" is idle, but "hors emballage" is not.
+  const telling = words.filter(
+    (token, at) => !isIdle(token) && !(token.text === 'hor' && isIdle(words[at + 1])),
+  );
   return (telling.length > 0 ? telling : words).map((token) => ideaOf(token.text));
 }
 

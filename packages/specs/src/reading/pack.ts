@@ -13,6 +13,10 @@ const isPiece = wordTest(PIECES);
 const isSelling = wordTest('vendu, vente, par, conditionné, يباع');
 const CONTENTS = { volume: 'contentsL', mass: 'contentsKg' } as const;
 
+export function isContainer(token: Token | undefined): boolean {
+  return isPack(token) || isVessel(token);
+}
+
 interface Factor {
   at: number;
   /** The words between it and the next factor. */
@@ -32,8 +36,7 @@ export function readPack({ label, tokens }: Row): Claim[] {
   const statement = stop < 0 ? tokens : tokens.slice(0, stop);
   const rest = tokens.slice(statement.length);
   const opens = (token: Token): boolean =>
-    isPack(token) ||
-    isVessel(token) ||
+    isContainer(token) ||
     isSelling(token) ||
     isSmall(token) ||
     token.text === 'x' ||
@@ -85,7 +88,7 @@ export function readPack({ label, tokens }: Row): Claim[] {
     const fact = CONTENTS[UNITS[unitId].quantity as keyof typeof CONTENTS];
     // "50 gobelets de 25 cl" and "6 rouleaux de 200 m" give the size of a piece, not what it holds.
     const holder = counting.at(-1) && nounOf(counting.at(-1) as Factor);
-    const holds = fact && (!holder || isVessel(holder) || isPack(holder));
+    const holds = fact && (!holder || isContainer(holder));
     if (holds) {
       const value = believable(
         attributeOf(fact) as MeasuredAttribute,

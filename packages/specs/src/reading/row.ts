@@ -1,13 +1,14 @@
 import { withoutDirectionMarks } from '@tajhiz/rules';
+import { findAttribute } from '../dictionary/attributes';
 import type { Attribute, SpecPair } from '../dictionary/types';
 import { BLANKS } from '../dictionary/words';
 import { namesSize, readBox } from './box';
 import { mentionsOf, readChoices, readFlag } from './choices';
 import { coveredBy, type Claim, type Row } from './claims';
-import { findPhaseCount, readLevels, readWiring } from './idioms';
-import { namedBy, readLabel } from './label';
+import { findPhaseCount, isTrayWord, readLevels, readTraysInLabel, readWiring } from './idioms';
+import { namedBy, readLabel, type Label } from './label';
 import { readMeasures } from './measures';
-import { readPack } from './pack';
+import { isContainer, readPack } from './pack';
 import { span, tokenize, type Token } from './tokens';
 import { finderOf } from './vocabulary';
 
@@ -19,6 +20,8 @@ export interface RowReading {
   source: string;
   tokens: readonly Token[];
   claims: Claim[];
+  /** The label holds a unit or an order, without which the value's figures say less. */
+  needsLabel?: boolean;
 }
 
 const findBlank = finderOf(() => [[BLANKS, true]]);
@@ -30,10 +33,17 @@ function readListed(row: Row, attributes: readonly Attribute[]): Claim[] {
   const mentions = attributes.flatMap((attribute) =>
     attribute.type === 'choice' ? mentionsOf(attribute, tokens) : [],
   );
-  const levels = mentions.flatMap((mention) => readLevels(tokens, mention));
+  // Under "Nombre de bacs" the pans stand side by side, as in a bain-marie.
+  const countsPans = namedBy(row.label).some(
+    ({ attribute, via }) => attribute.id === 'tanks' && via === 'names',
+  );
+  const levels = countsPans ? [] : mentions.flatMap((mention) => readLevels(tokens, mention));
   const known = new Set([
     ...mentions.flatMap(({ from, to }) => span(from, to)),
     ...coveredBy(levels),
+    ...span(0, tokens.length).filter((at) =>
+      isTrayWord(tokens[tokens[at]?.kind === 'number' ? at + 1 : at]),
+    ),
   ]);
   const chosen = readChoices(row, mentions, known);
   const hedged =
@@ -58,7 +68,11 @@ function readTyped(row: Row): Claim[] {
 
   const box = namesSize(row.label) ? readBox(row) : [];
   if (box.length > 0) return box;
-  if (isNamed('piecesPerPack')) return readPack(row);
+  const mayBePack = namings.some(({ attribute }) => attribute.id === 'piecesPerPack');
+  // "Emballage : carton de 12" says what a pack holds, and "Cartons : 2" does not.
+  const pack =
+    isNamed('piecesPerPack') || (mayBePack && isContainer(row.tokens[0])) ? readPack(row) : [];
+  if (pack.length > 0) return pack;
   const [only, ...others] = row.tokens;
   if (isNamed('phases') && others.length === 0 && /^[13]$/.test(only?.text ?? '')) {
     return [{ fact: 'phases', value: Number(only?.text), covers: [0] }];
@@ -69,26 +83,55 @@ function readTyped(row: Row): Claim[] {
   );
   const listed = readListed(row, [...new Set(namings.map(({ attribute }) => attribute))]);
   const measured = readMeasures(row, coveredBy(listed));
-  const claims = [...flags, ...listed, ...measured.claims];
+  const claims = [
+    ...flags,
+    ...listed.map((claim) =>
+      isNamed(claim.fact) ? claim : { ...claim, alongside: findAttribute(claim.fact)?.alongside },
+    ),
+    ...measured.claims.filter(({ fact }) => fact !== 'piecesPerPack'),
+  ];
   // With two supplies on offer, the phases and the amperes belong to one of them only.
   const voltages = new Set(
     claims.filter(({ fact }) => fact === 'supplyV').map(({ value }) => value),
   );
   const twoSupplies = voltages.size > 1 || measured.doubted.has('voltage');
-  return twoSupplies ? claims.filter(({ fact }) => !DEPEND_ON_VOLTAGE.has(fact)) : claims;
+  // "Prise 16 A" rates the plug, and is not what the appliance draws.
+  const ratesPlug = claims.some(({ fact }) => fact === 'plug');
+  return claims.filter(
+    ({ fact }) =>
+      !(twoSupplies && DEPEND_ON_VOLTAGE.has(fact)) && !(ratesPlug && fact === 'currentA'),
+  );
+}
+
+function tidy(text: string): string {
+  return withoutDirectionMarks(text).replace(/℃/g, '°C').trim();
+}
+
+/** A catalog repeats a few thousand labels over and over. */
+const labels = new Map<string, Label>();
+const MOST_LABELS = 5000;
+
+function labelOf(key: string): Label {
+  if (labels.size >= MOST_LABELS) labels.clear();
+  const label = labels.get(key) ?? readLabel(tidy(key));
+  labels.set(key, label);
+  return label;
 }
 
 export function readRow({ key, value }: SpecPair): RowReading {
   if (key.length > LONGEST.key || value.length > LONGEST.text)
     return { source: value, tokens: [], claims: [] };
-  const source = withoutDirectionMarks(value).replace(/℃/g, '°C').trim();
+  const source = tidy(value);
   const tokens = tokenize(source);
   const isBlank =
     tokens.every((token) => token.kind === 'sign') || findBlank(tokens, 0)?.to === tokens.length;
   if (isBlank) return { source, tokens, claims: [] };
 
-  const label = readLabel(withoutDirectionMarks(key).replace(/℃/g, '°C'));
-  const claims = source.length > LONGEST.figures ? [] : readTyped({ label, tokens });
+  const label = labelOf(key);
+  const claims =
+    source.length > LONGEST.figures
+      ? []
+      : [...readTyped({ label, tokens }), ...readTraysInLabel(key, tokens)];
   const text = namedBy(label).find(
     ({ attribute, via }) => attribute.type === 'text' && via === 'names',
   );
@@ -97,5 +140,5 @@ export function readRow({ key, value }: SpecPair): RowReading {
   if (claims.length === 0 && text && isPlain) {
     claims.push({ fact: text.attribute.id, value: source, covers: span(0, tokens.length) });
   }
-  return { source, tokens, claims };
+  return { source, tokens, claims, needsLabel: !isPlain };
 }

@@ -4,7 +4,7 @@ import type { Fact, Facts, SpecPair } from '../dictionary/types';
 import { coveredBy, type Claim } from './claims';
 import { readRow, type RowReading } from './row';
 import type { Token } from './tokens';
-import { isBreak, isSmall } from './vocabulary';
+import { findUnit, isBreak, isSmall } from './vocabulary';
 
 export interface ReadPair extends SpecPair {
   /** The facts that this row gave. With none, the row is shown as written. */
@@ -70,9 +70,7 @@ function remarkOf({ source, tokens }: RowReading, claims: readonly Claim[]): str
     // A unit such as "A" or "L" is spelled like a small word, and a bracket may need closing.
     const last = run.reduce(
       (end, token, at) =>
-        says(token) || (at === end + 1 && token.kind === 'word' && run[end]?.kind === 'number')
-          ? at
-          : end,
+        says(token) || (run[at - 1]?.kind === 'number' && findUnit(run, at)) ? at : end,
       first,
     );
     const text = source.slice(run[signed ? first - 1 : first]?.start, run[last]?.end);
@@ -84,19 +82,23 @@ function remarkOf({ source, tokens }: RowReading, claims: readonly Claim[]): str
 
 export function readSheet(specs: readonly SpecPair[]): SheetReading {
   const rows = specs.map(readRow);
-  const power = plainPower(rows.flatMap((row) => row.claims.filter((claim) => !claim.unlessFuel)));
+  const firm = rows.flatMap((row) => row.claims.filter((claim) => !claim.unlessFuel));
+  const claimed = new Set(firm.map((claim) => claim.fact));
+  const power = plainPower(firm);
   const claimsByRow = rows.map((row) =>
-    row.claims.flatMap((claim) =>
-      !claim.unlessFuel ? claim : power ? { ...claim, fact: power } : [],
-    ),
+    row.claims
+      .filter((claim) => claim.alongside?.some((id) => claimed.has(id)) ?? true)
+      .flatMap((claim) => (!claim.unlessFuel ? claim : power ? { ...claim, fact: power } : [])),
   );
   const facts = agreedFacts(claimsByRow.flat());
   const pairs = rows.map((row, at) => {
     const upheld = (claimsByRow[at] ?? []).filter((claim) => claim.fact in facts);
+    const pair = specs[at] as SpecPair;
+    const remark = upheld.length > 0 ? remarkOf(row, upheld) : '';
     return {
-      ...(specs[at] as SpecPair),
+      ...pair,
       factIds: [...new Set(upheld.map((claim) => claim.fact))],
-      remark: upheld.length > 0 ? remarkOf(row, upheld) : '',
+      remark: row.needsLabel && /\d/.test(remark) ? `${pair.key.trim()}\u00a0: ${remark}` : remark,
     };
   });
   return { facts, pairs };

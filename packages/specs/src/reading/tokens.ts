@@ -31,6 +31,11 @@ const BESIDE_TIMES = '(?:mm|cm|m|[lphwdø]|lg|larg|prof|haut|ht|gn|en)';
 const WORDS_AROUND_TIMES = new RegExp(`^${BESIDE_TIMES}?(?:x${BESIDE_TIMES}?)+$`, 'i');
 const SPELLED_NUMBERS = NUMBER_WORDS.split(', ');
 
+/** Most tokens are plain ASCII, and Unicode normalisation is the costliest step of reading. */
+function fold(raw: string): string {
+  return /^[ -~]+$/.test(raw) ? raw.toLowerCase() : foldText(raw);
+}
+
 function stem(folded: string): string {
   return folded
     .replace(/^(?:بال|ال|لل)(?=.{2})/, '')
@@ -40,7 +45,7 @@ function stem(folded: string): string {
 
 function wordOf(raw: string): Pick<Token, 'kind' | 'text'> {
   if (/^[dl]['’]$/i.test(raw)) return { kind: 'word', text: 'de' };
-  const folded = foldText(raw).replace("'", '');
+  const folded = fold(raw).replace("'", '');
   const spelled = SPELLED_NUMBERS.indexOf(folded);
   if (spelled >= 0) return { kind: 'number', text: String(spelled + 2) };
   return { kind: folded === 'x' ? 'sign' : 'word', text: stem(folded) };
@@ -59,12 +64,12 @@ export function tokenize(source: string): Token[] {
   };
   for (const { 0: raw, 1: number, 2: word, index } of source.matchAll(PIECE)) {
     if (number) {
-      push(raw, index, { kind: 'number', text: foldText(raw).replace(/[ ']/g, '') });
+      push(raw, index, { kind: 'number', text: fold(raw).replace(/[ ']/g, '') });
     } else if (word) {
       const parts = WORDS_AROUND_TIMES.test(raw) ? raw.split(/(x)/i).filter(Boolean) : [raw];
       parts.reduce((start, part) => (push(part, start, wordOf(part)), start + part.length), index);
     } else if (raw !== '.') {
-      const text = raw.startsWith('..') ? '~' : (SIGNS[raw] ?? foldText(raw));
+      const text = raw.startsWith('..') ? '~' : (SIGNS[raw] ?? fold(raw));
       push(raw, index, { kind: text === 'ø' ? 'word' : 'sign', text });
     }
   }

@@ -9,6 +9,7 @@ import type {
 } from '../dictionary/types';
 import { believable } from './claims';
 import { joinerOf, signBefore, type Figure, type Term } from './figures';
+import { keysOf } from './label';
 import type { Token } from './tokens';
 import { isOr } from './vocabulary';
 
@@ -105,7 +106,11 @@ export function valuesOf(
   tokens: readonly Token[],
   ideas: readonly string[],
 ): Facts | null {
-  return attribute.type === 'range'
-    ? rangeOf(attribute, figure, tokens, ideas)
-    : numberOf(attribute, figure, tokens);
+  if (attribute.type !== 'range') return numberOf(attribute, figure, tokens);
+  const range = rangeOf(attribute, figure, tokens, ideas);
+  const { under, max: [from, to] = [0, 0] } = attribute.mistakable ?? {};
+  const max = Number(range?.[attribute.ends.max]);
+  return max >= from && max <= to && keysOf(under).some((idea) => ideas.includes(idea))
+    ? null
+    : range;
 }
