@@ -13,6 +13,20 @@ import { ReorderSheet } from './ReorderSheet';
 import { TransferDetails } from './TransferDetails';
 import { useReorder } from './useReorder';
 
+function OwnOrder({ order }: { order: OrderSlip }): ReactNode {
+  // Once the goods have left, the transfer is most likely made, and its details are for the record.
+  const hasLeft = order.status === 'shipped' || order.status === 'delivered';
+  return (
+    <>
+      <OrderProgress order={order} party="buyer" />
+      {!hasLeft && <TransferDetails order={order} />}
+      <OrderGoods order={order} />
+      {hasLeft && <TransferDetails order={order} />}
+      <OrderDestination order={order} />
+    </>
+  );
+}
+
 export function BuyerOrderScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const query = useOrderSlip('buyer', id);
@@ -36,16 +50,7 @@ export function BuyerOrderScreen({ id }: { id: string }): ReactNode {
       backTo="/orders"
       footer={query.data && mainAction(query.data)}
     >
-      <QueryView query={query}>
-        {(order) => (
-          <>
-            <OrderProgress order={order} />
-            <TransferDetails order={order} />
-            <OrderGoods order={order} title={order.vendorName} />
-            <OrderDestination order={order} />
-          </>
-        )}
-      </QueryView>
+      <QueryView query={query}>{(order) => <OwnOrder order={order} />}</QueryView>
       <ReorderSheet reorder={reorder} />
     </Screen>
   );

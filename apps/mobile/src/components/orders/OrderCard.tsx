@@ -7,6 +7,7 @@ import { Card, Column, Hairline, LtrText, Picture, Price, Row, Text } from '@/co
 import { useLanguage } from '@/stores/preferences';
 import { orderOutlook } from './orderOutlook';
 import { OrderStatusSeal } from './OrderStatusSeal';
+import { otherParty } from './orderTitle';
 
 export function OutlookLine({ order }: { order: OrderSlip }): ReactNode {
   const { t } = useTranslation();
@@ -41,7 +42,7 @@ export function OrderCard({ order, party }: { order: OrderSlip; party: OrderPart
         <Picture imageKey={first?.imageKey} size={56} />
         <Column fill gap="none">
           <Text voice="strong" numberOfLines={1}>
-            {buying ? order.vendorName : (order.businessName ?? t('orders.erasedBuyer'))}
+            {otherParty(t, order, party)}
           </Text>
           {first && (
             <Text voice="caption" ink="soft" numberOfLines={others.length > 0 ? 1 : 2}>

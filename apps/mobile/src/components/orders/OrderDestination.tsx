@@ -18,13 +18,15 @@ export function OrderDestination({
 }): ReactNode {
   const { t } = useTranslation();
   const cityName = useCityName();
-  const address = order.addressSnapshot ?? cityName(order.city);
+  const address = (order.addressSnapshot ?? cityName(order.city))
+    .split('\n')
+    .filter((line) => line !== order.businessName);
   return (
     <Card>
       <SectionHeading title={t('orders.destination')} />
       <Column gap="none">
         <Text voice="strong">{order.businessName ?? t('orders.erasedBuyer')}</Text>
-        {address.split('\n').map((line, index) => (
+        {address.map((line, index) => (
           <Text key={index} ink="soft">
             {line.replace(SPACED_DIGITS, isolateLtr)}
           </Text>

@@ -40,11 +40,11 @@ function GoodsLine({ line }: { line: OrderSlipLine }): ReactNode {
 }
 
 /** The slip itself: lines, then amounts, then the total under a tear line. */
-export function OrderGoods({ order, title }: { order: OrderSlip; title: string }): ReactNode {
+export function OrderGoods({ order }: { order: OrderSlip }): ReactNode {
   const { t } = useTranslation();
   return (
     <Card>
-      <SectionHeading title={title} />
+      <SectionHeading title={t('orders.items')} />
       <Column>
         {order.lines.map((line) => (
           <GoodsLine key={line.id} line={line} />

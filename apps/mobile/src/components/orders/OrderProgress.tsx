@@ -1,5 +1,5 @@
 import type { OrderSlip } from '@tajhiz/contract';
-import { spellDate } from '@tajhiz/rules';
+import { spellDate, type OrderParty } from '@tajhiz/rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Column, Hairline, Notice, Row, Text } from '@/components/ui';
@@ -8,22 +8,32 @@ import { CopyableValue } from './CopyableValue';
 import { orderOutlook } from './orderOutlook';
 import { OrderStatusSeal } from './OrderStatusSeal';
 import { OrderTimeline } from './OrderTimeline';
+import { otherParty } from './orderTitle';
 
 /** Where an order stands: its date as hero, the timeline, and the tracking number or the reason. */
-export function OrderProgress({ order }: { order: OrderSlip }): ReactNode {
+export function OrderProgress({
+  order,
+  party,
+}: {
+  order: OrderSlip;
+  party: OrderParty;
+}): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { kind, at } = orderOutlook(order);
   return (
-    <Card testID="order-progress">
+    <Card>
       <Column gap="md">
+        <Row>
+          <Text fill voice="strong">
+            {otherParty(t, order, party)}
+          </Text>
+          <OrderStatusSeal status={order.status} />
+        </Row>
         <Column gap="none">
-          <Row>
-            <Text fill voice="eyebrow" ink={kind === 'overdue' ? 'warning' : 'faint'}>
-              {t(`orders.outlook.${kind}`)}
-            </Text>
-            <OrderStatusSeal status={order.status} />
-          </Row>
+          <Text voice="eyebrow" ink={kind === 'overdue' ? 'warning' : 'faint'}>
+            {t(`orders.outlook.${kind}`)}
+          </Text>
           <Text voice="hero">{spellDate(at, language, 'day')}</Text>
         </Column>
         <OrderTimeline order={order} />

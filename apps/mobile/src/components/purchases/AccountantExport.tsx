@@ -9,6 +9,8 @@ import { Button, MenuGroup, MenuRow, Price, Sheet, Text } from '@/components/ui'
 import { shareFile } from '@/lib/shareFile';
 import { useLanguage } from '@/stores/preferences';
 
+const RECENT_MONTHS = 4;
+
 /** The CSV of a recent month or of a whole year, through the share sheet. */
 export function AccountantExport({ history }: { history: SpendingHistory }): ReactNode {
   const { t } = useTranslation();
@@ -31,7 +33,10 @@ export function AccountantExport({ history }: { history: SpendingHistory }): Rea
       }}
     />
   );
-  const months = history.months.filter((month) => month.orderCount > 0).reverse();
+  const months = history.months
+    .filter((month) => month.orderCount > 0)
+    .reverse()
+    .slice(0, RECENT_MONTHS);
 
   return (
     <>

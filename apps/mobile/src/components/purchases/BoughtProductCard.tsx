@@ -1,5 +1,5 @@
 import type { BoughtProduct } from '@tajhiz/contract';
-import { formatMad, inLanguage, isolateLtr, spellDate, toCentimes } from '@tajhiz/rules';
+import { formatMad, inLanguage, spellDate, toCentimes } from '@tajhiz/rules';
 import { router } from 'expo-router';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
@@ -49,7 +49,7 @@ export function BoughtProductCard({ product, onReorder }: BoughtProductCardProps
   const language = useLanguage();
   const { id, quantity } = product;
   const name = inLanguage(language, product.productName, product.productNameAr);
-  const again = t('orders.purchases.again', { times: isolateLtr(`×\u00a0${quantity}`) });
+  const again = t('orders.purchases.again', { quantity });
   return (
     <Card testID={`bought-${id}`}>
       <Touchable role="link" onPress={() => router.push(`/products/${id}`)}>

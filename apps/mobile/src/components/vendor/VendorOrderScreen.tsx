@@ -22,7 +22,7 @@ function ReceivedOrder({ order }: { order: OrderSlip }): ReactNode {
   return (
     <>
       {order.userId === null && <Notice tone="info" message={t('orders.vendor.buyerErased')} />}
-      <OrderProgress order={order} />
+      <OrderProgress order={order} party="vendor" />
       {status === 'shipped' && (
         <Button
           compact
@@ -32,7 +32,7 @@ function ReceivedOrder({ order }: { order: OrderSlip }): ReactNode {
           onPress={() => router.push(`/vendor/orders/${id}/tracking`)}
         />
       )}
-      <OrderGoods order={order} title={t('orders.items')} />
+      <OrderGoods order={order} />
       <OrderDestination order={order}>
         {phone !== null && (
           <Button
