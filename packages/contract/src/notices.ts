@@ -43,7 +43,7 @@ export const NOTICE_CHANNELS = ['push', 'email'] as const;
 export type NoticeChannel = (typeof NOTICE_CHANNELS)[number];
 
 /** The Android channel that the app creates and the server names. */
-export const PUSH_CHANNEL_ID = 'trade';
+export const PUSH_CHANNEL_ID = 'updates';
 
 const noticeSwitch = z.object({
   kind: z.enum(NOTICE_KINDS),

@@ -40,6 +40,7 @@ export const REFUSALS = {
   request_closed: [409, 'This request is closed'],
   request_full: [409, 'This request has as many replies as it may. Close it and send a new one'],
   topic_withdrawn: [409, 'This listing or offer is no longer available'],
+  key_reused: [422, 'This Idempotency-Key was used for another request'],
   too_many_messages: [429, 'Too many messages in the last hour. Try again later'],
 
   // Back office

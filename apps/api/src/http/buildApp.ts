@@ -9,6 +9,7 @@ import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zo
 import { randomUUID } from 'node:crypto';
 import type { z } from 'zod';
 import { version } from '../../../../package.json';
+import { mountSocket } from '../notices/socket';
 import type { Services } from '../services';
 import { replyWithError } from './errorReplies';
 import { serveFrontEnds } from './frontEnds';
@@ -100,6 +101,7 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
   await protect(app, services);
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   await describeApi(app);
+  await mountSocket(app, services);
   mountRoutes(app, services);
   await serveFrontEnds(app);
   return app;

@@ -1,6 +1,8 @@
 import type { RouteTable } from '@tajhiz/contract';
 import { accountHandlers } from '../accounts/handlers';
 import { cityHandlers } from '../catalog/cities';
+import { requestHandlers } from '../hospitality/requestHandlers';
+import { noticeHandlers } from '../notices/handlers';
 import { cartHandlers } from '../ordering/cartHandlers';
 import { checkoutHandlers } from '../ordering/checkoutHandlers';
 import { orderHandlers } from '../ordering/orderHandlers';
@@ -13,7 +15,9 @@ export const handlerTable: Partial<HandlersFor<RouteTable>> = {
   ...cartHandlers,
   ...checkoutHandlers,
   ...cityHandlers,
+  ...noticeHandlers,
   ...orderHandlers,
   ...purchaseHandlers,
+  ...requestHandlers,
   ...systemHandlers,
 };

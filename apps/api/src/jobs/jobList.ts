@@ -2,8 +2,16 @@ import { backupExpiry } from '../backup/keptBackups';
 import { credentialSweep } from '../accounts/sweep';
 import { embeddedUpkeep } from '../db/upkeep';
 import { mailJob } from '../mail/queueMail';
+import { noticeJob } from '../notices/fanOut';
+import { pushJob, receiptJob } from '../notices/push';
+import { socketSweep } from '../notices/socket';
 import type { JobKind, RecurringJob } from './job';
 
-export const jobKinds: JobKind<object>[] = [mailJob];
+export const jobKinds: JobKind<object>[] = [mailJob, noticeJob, pushJob, receiptJob];
 
-export const recurringJobs: RecurringJob[] = [backupExpiry, credentialSweep, embeddedUpkeep];
+export const recurringJobs: RecurringJob[] = [
+  backupExpiry,
+  credentialSweep,
+  embeddedUpkeep,
+  socketSweep,
+];

@@ -1,6 +1,7 @@
 import type { checkoutRoutes, OrderSlip } from '@tajhiz/contract';
 import type { Tx } from '../db/transaction';
 import type { HandlersFor } from '../http/handler';
+import { announce, orderHappening } from '../notices/announce';
 import { checkOut, settleKey } from './checkout';
 import { readOrders } from './readOrders';
 
@@ -14,8 +15,10 @@ export const checkoutHandlers: HandlersFor<typeof checkoutRoutes> = {
   checkOutCart: ({ actor: { userId }, headers, body }, services) =>
     services.db.asUser(userId, async (tx) => {
       const attempt = { userId, key: headers['idempotency-key'], now: services.clock.now() };
-      const { groupId } = await checkOut(tx, attempt, body);
+      const { groupId, repeated } = await checkOut(tx, attempt, body);
       const orders = await ordersOfGroup(tx, userId, groupId);
+      const placed = repeated ? [] : orders.map((order) => orderHappening(order, 'buyer'));
+      await announce(services, tx, ...placed);
       return { groupId, orders };
     }),
 

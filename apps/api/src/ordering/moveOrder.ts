@@ -7,6 +7,7 @@ import { allowedMoves, type OrderStatus } from '@tajhiz/rules';
 import { sql } from 'kysely';
 import type { Tx } from '../db/transaction';
 import { found, Refusal } from '../http/refusal';
+import { announce, orderHappening } from '../notices/announce';
 import type { Services } from '../services';
 import { asBuyer, belongsTo, readOrderOf, type OrderSide } from './orderSide';
 
@@ -86,7 +87,9 @@ export async function moveOrder(
     .execute();
   const leaving = LEAVING_THE_SHELF[status];
   if (leaving !== undefined) await endReservation(tx, id, leaving);
-  return readOrderOf(tx, side, id);
+  const order = await readOrderOf(tx, side, id);
+  await announce(services, tx, orderHappening(order, side.party));
+  return order;
 }
 
 /** Cancels all that a buyer still can. It takes every lock first, to keep to their order. */
@@ -128,5 +131,7 @@ export async function changeTracking(
     .set({ trackingNumber, updatedAt: services.clock.now() })
     .where('id', '=', id)
     .execute();
-  return readOrderOf(tx, side, id);
+  const order = await readOrderOf(tx, side, id);
+  await announce(services, tx, orderHappening(order, side.party, 'tracking'));
+  return order;
 }

@@ -4,3 +4,5 @@ export * from './people';
 export * from './testDatabase';
 export * from './testServer';
 export * from './trade';
+export * from './hospitality';
+export * from './notices';

@@ -10,6 +10,7 @@ import { readSettings, type Environment } from '../../src/settings';
 import { startServer } from '../../src/startServer';
 import { checkedCaller } from './checkedCaller';
 import { startMailbox } from './mailbox';
+import { startPushService } from './pushService';
 import { createTestClock } from './testClock';
 import { copyOfDatabase, DEMO_PASSWORD, type Contents } from './testDatabase';
 
@@ -17,6 +18,7 @@ import { copyOfDatabase, DEMO_PASSWORD, type Contents } from './testDatabase';
 export async function startTestServer(contents: Contents = 'empty', environment: Environment = {}) {
   const database = await copyOfDatabase(contents);
   const mailbox = await startMailbox();
+  const push = await startPushService();
   const clock = createTestClock();
   const logLines: string[] = [];
   const dataDir = mkdtempSync(join(tmpdir(), 'tajhiz-'));
@@ -24,6 +26,8 @@ export async function startTestServer(contents: Contents = 'empty', environment:
     PORT: '0',
     DATA_DIR: dataDir,
     SMTP_URL: mailbox.url,
+    EXPO_PUSH_URL: push.url,
+    EXPO_PROJECT_ID: '00000000-0000-4000-8000-000000000000',
     RATE_LIMIT: '1000000',
     DEMO_PASSWORD,
     ...environment,
@@ -56,12 +60,18 @@ export async function startTestServer(contents: Contents = 'empty', environment:
     databaseUrl: database.url,
     clock,
     mailbox,
+    push,
     logLines,
     sql,
     /** Every mail sent to an address, oldest first, once the queue is empty. */
     async mailTo(address: string) {
       await first.workers.drain();
       return mailbox.received.filter((mail) => mail.to === address);
+    },
+    /** Every push accepted for a token, oldest first, once the queue is empty. */
+    async pushesTo(token: string) {
+      await first.workers.drain();
+      return push.received.filter((message) => message.to === token);
     },
     /** Makes delayed and failed jobs due, then works them. pg-boss keeps the database's time. */
     async runWaitingJobs() {
@@ -73,7 +83,7 @@ export async function startTestServer(contents: Contents = 'empty', environment:
     startTwin: async () => launch(await openPostgres(database.url, 5)),
     async stop() {
       for (const stop of stops.reverse()) await stop();
-      await Promise.all([mailbox.close(), database.drop()]);
+      await Promise.all([mailbox.close(), push.close(), database.drop()]);
       rmSync(dataDir, { recursive: true, force: true });
     },
   };

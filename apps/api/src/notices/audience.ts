@@ -1,0 +1,44 @@
+import type { NoticeChannel, NoticeKind } from '@tajhiz/contract';
+import type { Language } from '@tajhiz/rules';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { DB } from '../db/rows.generated';
+import type { Tx } from '../db/transaction';
+
+export interface Recipient {
+  id: string;
+  /** Null while the address is not verified. */
+  email: string | null;
+  language: Language;
+  tokens: string[];
+  muted: `${NoticeKind} ${NoticeChannel}`[];
+}
+
+type Users = SelectQueryBuilder<DB, 'users', object>;
+
+/** Read for each event, so that unlinking a user silences them at once. */
+export function vendorStaff(tx: Tx, vendorIds: string[]): Users {
+  return tx
+    .selectFrom('users')
+    .where(sql<boolean>`vendor_id = any(${vendorIds}::uuid[])`)
+    .where('eraseAt', 'is', null);
+}
+
+export function usersAmong(tx: Tx, ids: (string | null)[]): Users {
+  return tx.selectFrom('users').where(sql<boolean>`id = any(${ids}::uuid[])`);
+}
+
+export function readRecipients(users: Users): Promise<(Recipient & { vendorId: string | null })[]> {
+  return users
+    .select([
+      'id',
+      'vendorId',
+      'language',
+      sql<string | null>`case when email_verified_at is not null then email end`.as('email'),
+      sql<string[]>`array(select token from push_tokens where user_id = users.id)`.as('tokens'),
+      sql<Recipient['muted']>`
+        array(select kind || ' ' || channel from muted_notices where user_id = users.id)`.as(
+        'muted',
+      ),
+    ])
+    .execute();
+}

@@ -1,0 +1,84 @@
+/** Turns queued notices into a push for each device and a mail for each address that wants one. */
+import type { TradeChange, TradeSide } from '@tajhiz/contract';
+import { sql } from 'kysely';
+import type { Tx } from '../db/transaction';
+import { inBatches } from '../jobs/inBatches';
+import type { JobKind } from '../jobs/job';
+import type { Letter } from '../mail/letter';
+import { queueMail } from '../mail/queueMail';
+import { readOrders } from '../ordering/readOrders';
+import type { Services } from '../services';
+import { readRecipients, usersAmong, vendorStaff, type Recipient } from './audience';
+import { channelsFor, kindOf, type QueuedNotice } from './occasions';
+import { pushJob, type QueuedPush } from './push';
+import { mailWording, pushWording, type NoticeTopic } from './wording';
+
+function topicIdOf(change: TradeChange): string {
+  return 'orderId' in change ? change.orderId : change.requestId;
+}
+
+async function readTopics(tx: Tx, notices: readonly QueuedNotice[]): Promise<NoticeTopic[]> {
+  const ids = notices.map(({ change }) => topicIdOf(change));
+  const orders = await readOrders(tx, (all) => all.where(sql<boolean>`id = any(${ids}::uuid[])`));
+  const { rows: requests } = await sql<NoticeTopic>`
+    select r.id, r.user_id, r.vendor_id, v.name as vendor_name
+    from service_requests r join vendors v on v.id = r.vendor_id
+    where r.id = any(${ids}::uuid[])`.execute(tx);
+  return [...orders, ...requests];
+}
+
+function address(
+  notice: QueuedNotice,
+  topic: NoticeTopic,
+  side: TradeSide,
+  { id: userId, email, language, tokens, muted }: Recipient,
+): { pushes: QueuedPush[]; letters: Letter[] } {
+  const { change, occasion } = notice;
+  const channels = channelsFor(notice, side).filter(
+    (channel) => !muted.includes(`${kindOf(change, side)} ${channel}`),
+  );
+  const voice = { occasion, topic, side, language };
+  const vendorId = side === 'vendor' ? topic.vendorId : null;
+  return {
+    pushes: (channels.includes('push') ? tokens : []).map((token) => ({
+      userId,
+      vendorId,
+      token,
+      event: { ...change, side },
+      ...pushWording(voice),
+    })),
+    letters:
+      email && channels.includes('email')
+        ? [{ to: email, userId, language, ...mailWording(voice) }]
+        : [],
+  };
+}
+
+function fanOut(notices: readonly QueuedNotice[], services: Services): Promise<void> {
+  return services.db.asJobs(async (tx) => {
+    const topics = await readTopics(tx, notices);
+    const buyerIds = topics.map(({ userId }) => userId);
+    const vendorIds = topics.map(({ vendorId }) => vendorId);
+    const buyers = await readRecipients(usersAmong(tx, buyerIds));
+    const staff = await readRecipients(vendorStaff(tx, vendorIds));
+    const addressed = notices.flatMap((notice) => {
+      // A request is erased with its buyer.
+      const topic = topics.find(({ id }) => id === topicIdOf(notice.change));
+      if (!topic) return [];
+      return [
+        ...buyers
+          .filter((user) => user.id === topic.userId)
+          .map((user) => address(notice, topic, 'buyer', user)),
+        ...staff
+          .filter((user) => user.vendorId === topic.vendorId)
+          .map((user) => address(notice, topic, 'vendor', user)),
+      ];
+    });
+    const pushes = addressed.flatMap((one) => one.pushes);
+    await services.jobs.add(tx, pushJob, pushes);
+    await queueMail(services, tx, ...addressed.flatMap((one) => one.letters));
+  });
+}
+
+/** It waits for the next poll, so that a run of checkouts is worked in batches. */
+export const noticeJob: JobKind<QueuedNotice> = { name: 'notice', run: inBatches(fanOut) };
