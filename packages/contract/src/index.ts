@@ -5,6 +5,7 @@ export * from './cart';
 export * from './catalog';
 export * from './checkout';
 export * from './cities';
+export * from './dataSheets';
 export * from './fields';
 export * from './hospitality';
 export * from './notices';

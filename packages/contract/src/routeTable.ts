@@ -3,6 +3,7 @@ import { cartRoutes } from './cart';
 import { catalogRoutes } from './catalog';
 import { checkoutRoutes } from './checkout';
 import { cityRoutes } from './cities';
+import { dataSheetRoutes } from './dataSheets';
 import { hospitalityRoutes } from './hospitality';
 import { noticeRoutes } from './notices';
 import { orderRoutes } from './orders';
@@ -16,6 +17,7 @@ export const routeTable = {
   ...catalogRoutes,
   ...checkoutRoutes,
   ...cityRoutes,
+  ...dataSheetRoutes,
   ...hospitalityRoutes,
   ...noticeRoutes,
   ...orderRoutes,

@@ -49,15 +49,18 @@ const TONES = {
   not_stated: 'neutral',
 } as const satisfies Record<Verdict, string>;
 
+const LABEL = { width: 200 };
+const VALUE = { width: 295 };
+
 function Line({ line, language }: { line: SpecLine; language: Language }): ReactNode {
   const { label, value, remark, calculated, isFigure } = line;
   const words = WORDS[language];
   return (
     <Across style={RULED}>
-      <Words ink={INKS.inkSoft} style={{ width: 200 }}>
+      <Words ink={INKS.inkSoft} style={LABEL}>
         {label}
       </Words>
-      <View style={{ flex: 1 }}>
+      <View style={VALUE}>
         {value === null ? (
           <Words ink={INKS.inkFaint}>{words.notStated}</Words>
         ) : (
@@ -85,10 +88,10 @@ function FitChecks({ facts, family, premises, language }: FitProps): ReactNode {
       <Heading>{WORDS[language].premises}</Heading>
       {fit.checks.map((check) => (
         <Across key={check.subject} style={RULED}>
-          <Words voice="strong" ink={INKS.tones[TONES[check.verdict]].ink} style={{ width: 200 }}>
+          <Words voice="strong" ink={INKS.tones[TONES[check.verdict]].ink} style={LABEL}>
             {WORDS[language].verdicts[check.verdict]}
           </Words>
-          <Words style={{ flex: 1 }}>{explainCheck(check, facts, premises, language)}</Words>
+          <Words style={VALUE}>{explainCheck(check, facts, premises, language)}</Words>
         </Across>
       ))}
     </>

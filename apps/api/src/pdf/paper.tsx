@@ -134,8 +134,8 @@ export function renderPaper({
             <Words voice="heading">{kind}</Words>
           </View>
           {content}
-          <View fixed style={{ ...edge, top: 792 }}>
-            <Words voice="small" style={{ flex: 1 }}>
+          <View fixed style={{ ...edge, top: 792, justifyContent: 'space-between' }}>
+            <Words voice="small" style={{ width: 465 }}>
               {footer}
             </Words>
             <Text

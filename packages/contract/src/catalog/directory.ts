@@ -1,9 +1,10 @@
+import { FAMILY_IDS } from '@tajhiz/specs';
 import { z } from 'zod';
 import { idField } from '../fields';
 import { listOf, replyId } from '../replies';
 import type { RouteGroup } from '../route';
 
-export const familyReply = z.string().nullable();
+export const familyReply = z.enum(FAMILY_IDS).nullable();
 
 const category = z.object({
   id: replyId,

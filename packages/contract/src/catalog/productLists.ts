@@ -32,6 +32,13 @@ function numberParam(
     .optional();
 }
 
+export const premisesParams = {
+  supply,
+  amperes: numberParam(amperes),
+  gas,
+  doorMm: numberParam(doorMm),
+};
+
 const productFilters = z.object({
   q: searchParam,
   category: idField.optional(),
@@ -46,10 +53,7 @@ const productFilters = z.object({
     .optional()
     .meta({ description: 'Tokens of measures in `q` that the buyer has removed' }),
   // Stating any of the premises keeps only what is known to fit them.
-  supply,
-  amperes: numberParam(amperes),
-  gas,
-  doorMm: numberParam(doorMm),
+  ...premisesParams,
 });
 export type ProductFilters = z.output<typeof productFilters>;
 
