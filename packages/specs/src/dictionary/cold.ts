@@ -1,7 +1,8 @@
 import { CAPACITY } from './cooking';
 import { choice, code, type Entry } from './types';
 
-const OUTPUT = 'production, production glace, capacité production, capacité production glace';
+const OUTPUT =
+  'production, production max, production glace, production glace max, capacité production, capacité production glace';
 
 export const COLD_ATTRIBUTES = {
   volumeL: {
@@ -39,7 +40,7 @@ export const COLD_ATTRIBUTES = {
       ar: 'حرارة المكان التي يتحملها الجهاز. قد يتجاوز المطبخ 40 درجة صيفا في مراكش.',
     },
     names: `ambiance, température ambiante fonctionnement, température ambiante utilisation,
-      température ambiante admissible, température extérieure, température local, tropicalisé, حرارة الغرفة`,
+      température ambiante admissible, température extérieure, température local, température ambiante travail, température pièce, حرارة الغرفة`,
     under: 'classe climatique, température',
   },
   climateClass: {

@@ -75,7 +75,7 @@ export const COOKING_ATTRIBUTES = {
     names: `température fonctionnement, température travail, température service, température utilisation,
       température intérieure, température cuisson, température conservation, température réglable,
       température positive, température négative, température four, réglage température, régulation température,
-      température consigne, thermostat, régime température, حرارة التشغيل`,
+      température consigne, thermostat, réglage, régulation, température thermostat, température régulée, régime température, حرارة التشغيل`,
   },
   selfCleaning: {
     type: 'flag',

@@ -4,7 +4,7 @@ import { NO } from './words';
 const POWER = `puissance, puissance raccordement, puissance installée, puissance connectée, puissance max,
   puissance alimentation, consommation`;
 const SUPPLY = `alimentation, alimentation électrique, raccordement, raccordement électrique, tension,
-  tension alimentation, tension électrique, tension secteur, tension service, tension fonctionnement,
+  tension alimentation, tension électrique, tension secteur, tension service, tension utilisation, tension entrée, tension réseau, connexion réseau électrique, tension fonctionnement,
   tension raccordement, électricité, secteur, réseau, réseau électrique, courant, courant électrique, énergie,
   source énergie, source alimentation, données électriques, caractéristiques électriques, power supply,
   تيار, تيار كهربائي, طاقة, مصدر الطاقة`;

@@ -32,7 +32,7 @@ export const UNITS = {
     'kilowatt, kwatt, كيلوواط, كيلوات, كيلووات, كيلواط, كيلو واط, كيلو وات, ك.و',
   ),
   kWh: unit('energy', 1, 'kWh', 'kw.h, كيلوواط ساعة'),
-  V: unit('voltage', 1, 'V', 'volt, vac, v ac, vca, v ca, v~, فولت, فولط, ف'),
+  V: unit('voltage', 1, 'V', 'volt, vac, v ac, vca, v ca, v~, فولت, فولط, ڤولت, ف'),
   A: unit('current', 1, 'A', 'amp, ampère, أمبير'),
   Hz: unit('frequency', 1, 'Hz', 'hertz, هرتز, هيرتز, هرتس'),
   C: unit(

@@ -49,7 +49,7 @@ export const IDLE_IN_LABELS = `nombre, nb, nbr, nbre, no, n, type, total, nomina
 
 /** They leave a value true, and are kept beside it as a remark. */
 export const REMARKS = `environ, env, approx, approximativement, ca, total, nominal, réglable, ajustable, ac,
-  standard, seulement, installé, حوالي, تقريبا`;
+  standard, seulement, installé, ventilé, statique, positif, négatif, حوالي, تقريبا`;
 
 /** Beside one of these, a value may not be the product's own. */
 export const HEDGES = `option, optionnel, optionnelle, sans, non, pas, sauf, hors, ni, selon, demande, par, chaque,

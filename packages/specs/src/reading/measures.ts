@@ -141,7 +141,11 @@ export function readMeasures(row: Row, taken: ReadonlySet<number>): MeasureReadi
     }
     const signed =
       subject.attribute.type === 'range' && '+-'.includes(tokens[figure.from - 1]?.text ?? ' ');
-    const covers = [...span(figure.from - (signed ? 1 : 0), figure.to), ...subject.words];
+    // "Jusqu'à" picks the end of a range. Beside anything else it is a remark worth keeping.
+    const words = subject.words.filter(
+      (at) => subject.attribute.type === 'range' || ideaOf(tokens[at]?.text ?? '') !== 'max',
+    );
+    const covers = [...span(figure.from - (signed ? 1 : 0), figure.to), ...words];
     const unlessFuel = subject.via === 'unlessFuel';
     read.push({
       kind: kindOf(figure),

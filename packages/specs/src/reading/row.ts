@@ -7,10 +7,10 @@ import { mentionsOf, readChoices, readFlag } from './choices';
 import { coveredBy, type Claim, type Row } from './claims';
 import { findPhaseCount, isTrayWord, readLevels, readTraysInLabel, readWiring } from './idioms';
 import { namedBy, readLabel, type Label } from './label';
-import { readMeasures } from './measures';
+import { readMeasures, type MeasureReading } from './measures';
 import { isContainer, readPack } from './pack';
 import { span, tokenize, type Token } from './tokens';
-import { finderOf } from './vocabulary';
+import { finderOf, findUnit } from './vocabulary';
 
 /** Longer text is prose. Leaving it as written also bounds the time that a row can take. */
 const LONGEST = { key: 100, figures: 200, text: 2000 };
@@ -61,6 +61,18 @@ function readListed(row: Row, attributes: readonly Attribute[]): Claim[] {
     .flatMap((claim) => (claim.fact === 'phases' ? readWiring(tokens, claim) : claim));
 }
 
+/** Italian makers put the unit first, as in "kW 3,4". It then serves as a unit in the label does. */
+function readFigures(row: Row, taken: Set<number>): MeasureReading {
+  const { label, tokens } = row;
+  const unit = tokens[1]?.kind === 'number' && !findUnit(tokens, 2) ? findUnit(tokens, 0) : null;
+  if (unit?.to !== 1 || label.units.length > 0) return readMeasures(row, taken);
+  const { claims, doubted } = readMeasures(
+    { tokens, label: { ...label, units: unit.meanings } },
+    taken.add(0),
+  );
+  return { doubted, claims: claims.map((claim) => ({ ...claim, covers: [0, ...claim.covers] })) };
+}
+
 function readTyped(row: Row): Claim[] {
   const namings = namedBy(row.label);
   const named = namings.flatMap(({ attribute, via }) => (via === 'names' ? attribute : []));
@@ -82,7 +94,7 @@ function readTyped(row: Row): Claim[] {
     attribute.type === 'flag' ? readFlag(attribute, row) : [],
   );
   const listed = readListed(row, [...new Set(namings.map(({ attribute }) => attribute))]);
-  const measured = readMeasures(row, coveredBy(listed));
+  const measured = readFigures(row, coveredBy(listed));
   const claims = [
     ...flags,
     ...listed.map((claim) =>
