@@ -3,6 +3,7 @@ import { accountHandlers } from '../accounts/handlers';
 import { cityHandlers } from '../catalog/cities';
 import { requestHandlers } from '../hospitality/requestHandlers';
 import { noticeHandlers } from '../notices/handlers';
+import { catalogHandlers } from '../catalog/handlers';
 import { cartHandlers } from '../ordering/cartHandlers';
 import { checkoutHandlers } from '../ordering/checkoutHandlers';
 import { orderHandlers } from '../ordering/orderHandlers';
@@ -13,6 +14,7 @@ import { systemHandlers } from './system';
 export const handlerTable: Partial<HandlersFor<RouteTable>> = {
   ...accountHandlers,
   ...cartHandlers,
+  ...catalogHandlers,
   ...checkoutHandlers,
   ...cityHandlers,
   ...noticeHandlers,
