@@ -1,6 +1,14 @@
 import { ORDER_STATUSES } from '@tajhiz/rules';
 import { z } from 'zod';
-import { freeText, idParams, lineOfText, orBlank, pageParam, repeatedParam } from './fields';
+import {
+  freeText,
+  idParams,
+  languageField,
+  lineOfText,
+  orBlank,
+  pageParam,
+  repeatedParam,
+} from './fields';
 import { listOf, pageOf, replyAmount, replyId, replyInstant } from './replies';
 import type { RouteGroup } from './route';
 
@@ -119,6 +127,17 @@ export const orderRoutes = {
     whileLeaving: true,
     params: idParams,
     reply: orderReply,
+  },
+  printOrderSummary: {
+    method: 'GET',
+    path: '/orders/:id/summary.pdf',
+    summary: "The order's summary, with the business name, ICE and VAT",
+    access: 'user',
+    whileLeaving: true,
+    costly: true,
+    params: idParams,
+    query: z.object({ language: languageField.optional() }),
+    reply: { mediaType: 'application/pdf' },
   },
   listVendorOrders: {
     method: 'GET',

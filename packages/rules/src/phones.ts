@@ -1,5 +1,5 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
-import { westernDigits, withoutDirectionMarks } from './text';
+import { isolateLtr, westernDigits, withoutDirectionMarks } from './text';
 
 /** A phone number typed any way, as E.164. One without a country code is Moroccan. */
 export function readPhone(typed: string): string | null {
@@ -13,4 +13,9 @@ export function readPhone(typed: string): string | null {
 /** Moroccans read their numbers in pairs, which the library's national format does not give. */
 export function formatPhone(e164: string): string {
   return e164.startsWith('+212') ? `0${e164.slice(4)}`.replace(/\d\d(?=\d)/g, '$& ') : e164;
+}
+
+/** Keeps the pairs of each formatted number in their order, inside a line that may be Arabic. */
+export function isolatePhones(text: string): string {
+  return text.replace(/\d\d(?: \d\d){4}|\+\d+/g, isolateLtr);
 }

@@ -30,3 +30,8 @@ export function vatShares(lines: readonly TaxedLine[]): VatShare[] {
       vatMad: toMad(gross - net),
     }));
 }
+
+/** `20` → `20 %`, and `5.5` → `5,5 %`. */
+export function spellPercent(percent: number): string {
+  return `${String(percent).replace('.', ',')}\u00a0%`;
+}

@@ -16,6 +16,12 @@ export const orderHandlers: HandlersFor<typeof orderRoutes> = {
     services.db.asUser(actor.userId, (tx) =>
       moveOrder(services, tx, asBuyer(actor), params.id, { status: 'cancelled' }),
     ),
+  async printOrderSummary({ actor, params, query }, { db, clock }) {
+    const order = await db.asUser(actor.userId, (tx) => readOrderOf(tx, asBuyer(actor), params.id));
+    const { renderOrderSummary } = await import('./orderSummaryPdf');
+    const bytes = await renderOrderSummary(order, query.language ?? actor.language, clock.now());
+    return { name: `${order.number}.pdf`, bytes };
+  },
 
   listVendorOrders: async ({ actor, query }, { db }) => ({
     items: await db.asUser(actor.userId, (tx) => listOrders(tx, asVendor(actor), query)),

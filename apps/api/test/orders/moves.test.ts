@@ -178,6 +178,7 @@ describe('who may', () => {
   const buyerCalls = (api, params) => [
     api.readOwnOrder({ params }),
     api.cancelOwnOrder({ params }),
+    api.printOrderSummary({ params }),
   ];
   const outcomesOf = async (calls) => [...new Set(await Promise.all(calls.map(outcomeOf)))];
 

@@ -10,6 +10,7 @@ import { OrderGoods } from './OrderGoods';
 import { OrderProgress } from './OrderProgress';
 import { orderTitle } from './orderTitle';
 import { ReorderSheet } from './ReorderSheet';
+import { SummaryButton } from './SummaryButton';
 import { TransferDetails } from './TransferDetails';
 import { useReorder } from './useReorder';
 
@@ -21,6 +22,7 @@ function OwnOrder({ order }: { order: OrderSlip }): ReactNode {
       <OrderProgress order={order} party="buyer" />
       {!hasLeft && <TransferDetails order={order} />}
       <OrderGoods order={order} />
+      <SummaryButton order={order} />
       {hasLeft && <TransferDetails order={order} />}
       <OrderDestination order={order} />
     </>

@@ -1,12 +1,9 @@
 import type { OrderSlip } from '@tajhiz/contract';
-import { formatPhone, isolateLtr } from '@tajhiz/rules';
+import { formatPhone, isolatePhones } from '@tajhiz/rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCityName } from '@/api/cities';
 import { Card, Column, LeaderRow, LtrText, SectionHeading, Text } from '@/components/ui';
-
-/** A phone number inside a line, whose pairs would run backwards after an Arabic name. */
-const SPACED_DIGITS = /\d\d(?: \d\d){4}/g;
 
 /** Who receives the order, and where. Of an erased buyer only the city is left. */
 export function OrderDestination({
@@ -28,7 +25,7 @@ export function OrderDestination({
         <Text voice="strong">{order.businessName ?? t('orders.erasedBuyer')}</Text>
         {address.map((line, index) => (
           <Text key={index} ink="soft">
-            {line.replace(SPACED_DIGITS, isolateLtr)}
+            {isolatePhones(line)}
           </Text>
         ))}
       </Column>

@@ -1,5 +1,12 @@
 import type { OrderSlip, OrderSlipLine } from '@tajhiz/contract';
-import { formatFigure, inLanguage, isolateLtr, toCentimes, vatShares } from '@tajhiz/rules';
+import {
+  formatFigure,
+  inLanguage,
+  isolateLtr,
+  spellPercent,
+  toCentimes,
+  vatShares,
+} from '@tajhiz/rules';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -59,7 +66,7 @@ export function OrderGoods({ order }: { order: OrderSlip }): ReactNode {
               label={
                 <Text voice="caption" ink="faint">
                   {t('orders.ofWhichVat', {
-                    rate: isolateLtr(`${String(vatPercent).replace('.', ',')}\u00a0%`),
+                    rate: isolateLtr(spellPercent(vatPercent)),
                   })}
                 </Text>
               }
