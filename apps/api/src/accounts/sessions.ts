@@ -1,6 +1,6 @@
 import { DAY_MS, shiftDate, type Language } from '@tajhiz/rules';
 import { sql } from 'kysely';
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { sendSignal, type SignalKind } from '../db/signals';
 import type { Tx } from '../db/transaction';
 import type { Services } from '../services';
@@ -35,10 +35,11 @@ export async function openSession(
   deviceName: string | null,
   now: Date,
 ): Promise<string> {
-  const token = randomBytes(32).toString('base64url');
+  const id = randomUUID();
+  const token = `${id}.${randomBytes(32).toString('base64url')}`;
   await tx
     .insertInto('deviceSessions')
-    .values({ userId, deviceName, tokenHash: digestOf(token), createdAt: now, lastUsedAt: now })
+    .values({ id, userId, deviceName, tokenHash: digestOf(token), createdAt: now, lastUsedAt: now })
     .execute();
   return token;
 }
@@ -73,6 +74,11 @@ export async function endSessions(
   const ended = await query.returning('id').execute();
   await announceEnd(tx, ended);
   return ended.length;
+}
+
+export async function endSession(tx: Tx, id: string): Promise<void> {
+  const session = tx.deleteFrom('deviceSessions').where('id', '=', id);
+  await announceEnd(tx, await session.returning('id').execute());
 }
 
 export async function endExpiredSessions(tx: Tx, now: Date): Promise<void> {

@@ -16,7 +16,7 @@ import { securityNotice } from './letters';
 import { readProfile, type ProfileRow } from './profile';
 import { checkPassword, runTrial, sendPublicCode, withMailboxProof } from './proof';
 import { hashPassword } from './secrets';
-import { endSessions, openSession } from './sessions';
+import { endSession, openSession } from './sessions';
 
 interface Arrival {
   email: string;
@@ -114,7 +114,12 @@ export const signInHandlers: HandlersFor<typeof signInRoutes> = {
   },
 
   async signOut({ actor }, { db }) {
-    await db.asSignIn((tx) => endSessions(tx, actor.userId, { only: actor.sessionId }));
+    await db.asSignIn((tx) => endSession(tx, actor.sessionId));
+    return {};
+  },
+
+  async endSessionById({ params }, { db }) {
+    await db.asSignIn((tx) => endSession(tx, params.id));
     return {};
   },
 };

@@ -3,6 +3,7 @@ import { DAY_MS, SECOND_MS } from '@tajhiz/rules';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient, type Query } from '@tanstack/react-query';
 import { deviceStorage } from '@/lib/deviceStorage';
+import { useSession } from '@/stores/session';
 import { PRIVATE_ROOT } from './keys';
 import { writeSnapshot } from './snapshot';
 
@@ -23,6 +24,11 @@ const SNAPSHOT_VERSION = '1';
 /** A refusal would only be repeated, and a timeout has already kept the user waiting. */
 function isWorthRetrying(error: Error): boolean {
   return error instanceof CallFailure && (error.code === 'unreachable' || error.status === 503);
+}
+
+/** Such as what a late callback wrote for a user who has signed out since. */
+function isAnotherUsers({ queryKey: [root, user] }: Query): boolean {
+  return root === PRIVATE_ROOT && user !== useSession.getState().userId;
 }
 
 export const cache = new QueryClient({
@@ -48,7 +54,7 @@ export const cacheOnDisk = {
   dehydrateOptions: {
     // By default a failed refresh drops its query from the disk, just when it is needed.
     shouldDehydrateQuery: (query: Query) =>
-      query.state.data !== undefined && query.meta?.saved !== false,
+      query.state.data !== undefined && query.meta?.saved !== false && !isAnotherUsers(query),
     shouldDehydrateMutation: () => false,
   },
 };

@@ -14,6 +14,11 @@ export const keys = {
   // Specifications
 
   // Account
+  profile: (user: User) => mine(user, 'profile'),
+  addresses: (user: User) => mine(user, 'addresses'),
+  devices: (user: User) => mine(user, 'devices'),
+  favorites: (user: User) => mine(user, 'favorites'),
+  sessionEndings: (ids: string[]) => ['session-endings', ids],
 
   // Offers, cart and checkout
   cartSync: (user: User) => mine(user, 'cart'),

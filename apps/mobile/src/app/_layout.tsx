@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { SessionKeeper } from '@/components/account/SessionKeeper';
 import { CartKeeper } from '@/components/cart/CartKeeper';
 import { AppProviders } from '@/components/shell/AppProviders';
 import { ScreenStack } from '@/components/shell/ScreenStack';
@@ -10,6 +11,7 @@ export default function RootLayout(): ReactNode {
   return (
     <AppProviders>
       <ScreenStack />
+      <SessionKeeper />
       <CartKeeper />
     </AppProviders>
   );

@@ -5,6 +5,7 @@ import { listOf, replyId } from '../replies';
 import type { RouteGroup } from '../route';
 
 export const MAX_ADDRESSES = 50;
+export const MAX_LABEL_LENGTH = 60;
 
 const supply = z.enum(SUPPLIES).nullable();
 const gas = z.enum(GASES).nullable();
@@ -25,7 +26,7 @@ export const premisesField = z.object({
 });
 
 export const addressForm = z.object({
-  label: lineOfText(1, 60),
+  label: lineOfText(1, MAX_LABEL_LENGTH),
   line: lineOfText(3, 200),
   city: cityField,
   directions: orBlank(freeText(1, 300)),

@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { emailedCodeField, emailField, languageField, lineOfText, orBlank } from '../fields';
+import {
+  emailedCodeField,
+  emailField,
+  idParams,
+  languageField,
+  lineOfText,
+  orBlank,
+} from '../fields';
 import { emptyReply } from '../replies';
 import type { RouteGroup } from '../route';
 import { codeSentReply, newPasswordField, withProof } from './credentials';
@@ -21,6 +28,11 @@ const signedInReply = z.object({
   }),
 });
 export type SignedIn = z.output<typeof signedInReply>;
+
+/** A token is its session's id, a dot and a secret. The id alone can only end the session. */
+export function sessionIdOf(token: string): string {
+  return token.slice(0, token.indexOf('.'));
+}
 
 export const signInRoutes = {
   signUp: {
@@ -65,6 +77,14 @@ export const signInRoutes = {
     summary: 'Ends this session, with its socket and push token',
     access: 'user',
     whileLeaving: true,
+    reply: emptyReply,
+  },
+  endSessionById: {
+    method: 'DELETE',
+    path: '/auth/sessions/:id',
+    summary: 'Ends a session whose token is already forgotten, as after a sign-out made offline',
+    access: 'public',
+    params: idParams,
     reply: emptyReply,
   },
 } as const satisfies RouteGroup;

@@ -1,8 +1,25 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/ui';
+import { useProfile } from '@/api/account';
+import { BusinessHead, GuestHead } from '@/components/account/AccountHeads';
+import { AccountMenu } from '@/components/account/AccountMenu';
+import { QueryView, Screen, Skeleton } from '@/components/ui';
+import { useUserId } from '@/stores/session';
 
 export default function AccountTab(): ReactNode {
   const { t } = useTranslation();
-  return <Screen tab title={t('common.tabs.account')} />;
+  const user = useUserId();
+  const query = useProfile();
+  return (
+    <Screen key={user} tab title={t('common.tabs.account')}>
+      {user === null ? (
+        <GuestHead />
+      ) : (
+        <QueryView query={query} skeleton={<Skeleton rows={1} height={120} />}>
+          {(profile) => <BusinessHead profile={profile} />}
+        </QueryView>
+      )}
+      <AccountMenu />
+    </Screen>
+  );
 }

@@ -1,0 +1,69 @@
+/** Staff share phones, so whatever a user leaves on this one is listed here and goes with them. */
+import { sessionIdOf } from '@tajhiz/contract';
+import { MINUTE_MS, SECOND_MS } from '@tajhiz/rules';
+import { onlineManager, useQuery } from '@tanstack/react-query';
+import { hideToast } from '@/components/ui/Toast';
+import { forgetSharedFiles } from '@/lib/shareFile';
+import { useCartStore, wipeCart } from '@/stores/cart';
+import { setPreferences } from '@/stores/preferences';
+import { useServerDues } from '@/stores/serverDues';
+import { closeSession, useSession } from '@/stores/session';
+import { forgetPrivateQueries } from './cache';
+import { syncCart } from './cart';
+import { api } from './client';
+import { keys } from './keys';
+
+/** Run however a session ends. */
+const WIPED_WITH_THE_SESSION: (() => void)[] = [forgetPrivateQueries, hideToast, forgetSharedFiles];
+
+/** Run when the user chooses to leave. After a 401 they may be back in a moment. */
+const WIPED_AT_SIGN_OUT: (() => void)[] = [wipeCart, () => setPreferences({ deliverTo: null })];
+
+const CART_PATIENCE_MS = 3 * SECOND_MS;
+
+useSession.subscribe(({ userId }, before) => {
+  if (before.userId === null || userId === before.userId) return;
+  for (const wipe of WIPED_WITH_THE_SESSION) wipe();
+});
+
+export function hasUnsentCartEdits(): boolean {
+  return Object.keys(useCartStore.getState().unsent).length > 0;
+}
+
+/** Needs no network: the server hears of it when it can. */
+export async function signOut(): Promise<void> {
+  const { token } = useSession.getState();
+  if (token && hasUnsentCartEdits() && onlineManager.isOnline()) {
+    const patience = new Promise((resolve) => setTimeout(resolve, CART_PATIENCE_MS));
+    await Promise.race([syncCart().catch(() => {}), patience]);
+  }
+  const closing = closeSession();
+  for (const wipe of WIPED_AT_SIGN_OUT) wipe();
+  if (token) {
+    useServerDues.setState((dues) => ({
+      sessionsToEnd: [...dues.sessionsToEnd, sessionIdOf(token)],
+    }));
+  }
+  await closing;
+}
+
+async function endSessions(ids: string[]): Promise<null> {
+  await Promise.all(ids.map((id) => api.endSessionById({ params: { id } })));
+  useServerDues.setState((dues) => ({
+    sessionsToEnd: dues.sessionsToEnd.filter((id) => !ids.includes(id)),
+  }));
+  return null;
+}
+
+/** As a query, it tries again at start, on foreground and when the connection returns. */
+export function useSessionEndings(): void {
+  const ids = useServerDues((dues) => dues.sessionsToEnd);
+  useQuery({
+    queryKey: keys.sessionEndings(ids),
+    queryFn: () => endSessions(ids),
+    enabled: ids.length > 0,
+    refetchInterval: MINUTE_MS,
+    gcTime: 0,
+    meta: { saved: false },
+  });
+}

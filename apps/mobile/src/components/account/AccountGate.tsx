@@ -1,0 +1,59 @@
+import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import { Activity, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useProfile } from '@/api/account';
+import { BlankState, Screen } from '@/components/ui';
+import { useSession } from '@/stores/session';
+import { askForProfile, askToSignIn, type SignInReason } from './errand';
+
+interface AccountGateProps {
+  /** The screen's title, shown while it is closed. */
+  title: string;
+  reason?: SignInReason;
+  children: ReactNode;
+}
+
+/**
+ * Goes around a private screen. After a 401 the screen is hidden and not dropped, so what was typed
+ * is still there for the same user. For any other user it starts afresh.
+ */
+export function AccountGate({ title, reason = 'account', children }: AccountGateProps): ReactNode {
+  const { t } = useTranslation();
+  const { userId, lapsed } = useSession();
+  const unfinished = useProfile().data?.isComplete === false && reason === 'checkout';
+  const open = userId !== null && !unfinished;
+  const [owner, setOwner] = useState<string | null>(null);
+  const keptFor = open ? userId : lapsed ? owner : null;
+  if (keptFor !== owner) setOwner(keptFor);
+
+  const prompt = unfinished ? (
+    <BlankState
+      icon={ClipboardPen}
+      title={t('account.setup.title')}
+      message={t('account.setup.neededToOrder')}
+      action={{ label: t('account.setup.open'), onPress: () => askForProfile({ reason }) }}
+    />
+  ) : (
+    <BlankState
+      icon={LockKeyhole}
+      title={t(lapsed ? 'account.gate.lapsed' : 'account.gate.title')}
+      message={t(`account.gate.reasons.${reason}`)}
+      action={{ label: t('account.signIn.submit'), onPress: () => askToSignIn({ reason }) }}
+    />
+  );
+  return (
+    <>
+      {keptFor !== null && (
+        <Activity key={keptFor} mode={open ? 'visible' : 'hidden'}>
+          {children}
+        </Activity>
+      )}
+      {!open && (
+        <Screen title={title} backTo="/account">
+          {prompt}
+        </Screen>
+      )}
+    </>
+  );
+}

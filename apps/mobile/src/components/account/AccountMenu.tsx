@@ -1,0 +1,31 @@
+import type { ComponentType, ReactNode } from 'react';
+import { useProfile } from '@/api/account';
+import { MenuGroup } from '@/components/ui';
+import { useUserId } from '@/stores/session';
+import { AddressesRow, PreferencesRow, ProfileRow, SecurityRow, SignOutRow } from './accountRows';
+
+type Audience = 'everyone' | 'user' | 'vendor';
+
+/** The menu's groups. Each entry is a component that draws one `MenuRow`, and who sees it. */
+const MENU: Record<string, [Row: ComponentType, Audience][]> = {
+  selling: [],
+  buying: [],
+  settings: [
+    [ProfileRow, 'user'],
+    [AddressesRow, 'user'],
+    [SecurityRow, 'user'],
+    [PreferencesRow, 'everyone'],
+  ],
+  privacy: [],
+  leaving: [[SignOutRow, 'user']],
+};
+
+export function AccountMenu(): ReactNode {
+  const user = useUserId() !== null;
+  const vendor = Boolean(useProfile().data?.vendorId);
+  const shownTo: Record<Audience, boolean> = { everyone: true, user, vendor };
+  return Object.entries(MENU).map(([group, entries]) => {
+    const rows = entries.map(([Row, audience], index) => shownTo[audience] && <Row key={index} />);
+    return rows.some(Boolean) && <MenuGroup key={group}>{rows}</MenuGroup>;
+  });
+}

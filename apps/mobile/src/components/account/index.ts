@@ -1,0 +1,3 @@
+export { AccountGate } from './AccountGate';
+export { openWithAccount, runWithAccount } from './errand';
+export { ProofFields } from './ProofFields';
