@@ -15,7 +15,9 @@ export function formatPhone(e164: string): string {
   return e164.startsWith('+212') ? `0${e164.slice(4)}`.replace(/\d\d(?=\d)/g, '$& ') : e164;
 }
 
-/** Keeps the pairs of each formatted number in their order, inside a line that may be Arabic. */
+/** Keeps the pairs of each formatted number together and in order, inside a line that may be Arabic. */
 export function isolatePhones(text: string): string {
-  return text.replace(/\d\d(?: \d\d){4}|\+\d+/g, isolateLtr);
+  return text.replace(/\d\d(?: \d\d){4}|\+\d+/g, (phone) =>
+    isolateLtr(phone.replace(/ /g, '\u00a0')),
+  );
 }

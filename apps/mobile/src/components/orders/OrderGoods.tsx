@@ -10,6 +10,7 @@ import {
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import {
   Card,
   Column,
@@ -34,11 +35,13 @@ function GoodsLine({ line }: { line: OrderSlipLine }): ReactNode {
         <Picture imageKey={line.imageKey} size={56} />
         <Column fill gap="xs">
           <Text voice="label">{inLanguage(language, line.productName, line.productNameAr)}</Text>
-          <Row spread wrap>
+          <Row wrap gap="xs">
             <LtrText voice="code" ink="faint">
               {`${line.quantity} × ${formatFigure(line.unitPriceMad)}`}
             </LtrText>
-            <Price mad={line.lineTotalMad} />
+            <View style={styles.lineTotal}>
+              <Price mad={line.lineTotalMad} />
+            </View>
           </Row>
         </Column>
       </Row>
@@ -88,3 +91,5 @@ export function OrderGoods({ order }: { order: OrderSlip }): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ lineTotal: { marginStart: 'auto' } });
