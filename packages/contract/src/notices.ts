@@ -25,15 +25,20 @@ export type TradeSide = 'buyer' | 'vendor';
 
 /** What happened. It holds no personal data: the app refetches what it names. */
 export type TradeChange =
-  | { type: 'order.created' | 'order.updated'; orderId: string; status: OrderStatus }
+  | {
+      type: 'order.created' | 'order.updated';
+      orderId: string;
+      number: string;
+      status: OrderStatus;
+    }
   | {
       type: 'request.created' | 'request.reply' | 'request.status';
       requestId: string;
       status: RequestStatus;
     };
 
-/** A change as one side hears it, on the socket and as the data of a push. */
-export type TradeEvent = TradeChange & { side: TradeSide };
+/** A change as `side` hears it, on the socket and as the data of a push. `by` made it. */
+export type TradeEvent = TradeChange & { side: TradeSide; by: TradeSide };
 
 export type SocketFrame = TradeEvent | { type: 'ready' } | { type: 'beat' };
 

@@ -1,6 +1,7 @@
 import type { RouteTable } from '@tajhiz/contract';
 import { accountHandlers } from '../accounts/handlers';
 import { cityHandlers } from '../catalog/cities';
+import { listingHandlers } from '../hospitality/listings';
 import { requestHandlers } from '../hospitality/requestHandlers';
 import { noticeHandlers } from '../notices/handlers';
 import { catalogHandlers } from '../catalog/handlers';
@@ -17,6 +18,7 @@ export const handlerTable: Partial<HandlersFor<RouteTable>> = {
   ...catalogHandlers,
   ...checkoutHandlers,
   ...cityHandlers,
+  ...listingHandlers,
   ...noticeHandlers,
   ...orderHandlers,
   ...purchaseHandlers,

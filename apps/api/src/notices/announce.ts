@@ -7,7 +7,6 @@ import { occasionOf, type Occasion } from './occasions';
 import { relayToSockets, type Concerned } from './relay';
 
 export interface Happening extends Concerned {
-  by: TradeSide;
   /** Where the change alone does not tell. */
   occasion?: Occasion;
 }
@@ -23,8 +22,8 @@ export async function announce(services: Services, tx: Tx, ...all: Happening[]):
 }
 
 export function orderHappening(order: OrderSlip, by: TradeSide, occasion?: Occasion): Happening {
-  const { id, status, userId, vendorId } = order;
+  const { id, number, status, userId, vendorId } = order;
   const type = status === 'placed' ? 'order.created' : 'order.updated';
-  const change: TradeChange = { type, orderId: id, status };
+  const change: TradeChange = { type, orderId: id, number, status };
   return { change, by, occasion, userId, vendorId };
 }

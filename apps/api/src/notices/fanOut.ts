@@ -33,7 +33,7 @@ function address(
   side: TradeSide,
   { id: userId, email, language, tokens, muted }: Recipient,
 ): { pushes: QueuedPush[]; letters: Letter[] } {
-  const { change, occasion } = notice;
+  const { change, by, occasion } = notice;
   const channels = channelsFor(notice, side).filter(
     (channel) => !muted.includes(`${kindOf(change, side)} ${channel}`),
   );
@@ -44,7 +44,7 @@ function address(
       userId,
       vendorId,
       token,
-      event: { ...change, side },
+      event: { ...change, by, side },
       ...pushWording(voice),
     })),
     letters:

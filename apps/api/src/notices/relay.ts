@@ -2,17 +2,18 @@
  * Carries committed changes to the sockets of every server. It does so just after their commit and
  * not within it, because PostgreSQL commits the transactions that notify one at a time.
  */
-import type { TradeChange, TradeEvent } from '@tajhiz/contract';
+import type { TradeChange, TradeEvent, TradeSide } from '@tajhiz/contract';
 import DataLoader from 'dataloader';
 import { sendSignal, type SignalKind } from '../db/signals';
 import { perServer, type Services } from '../services';
 import { vendorStaff } from './audience';
 
 const GATHER_MS = 10;
-const DELIVERIES_PER_SIGNAL = 40;
+const DELIVERIES_PER_SIGNAL = 30;
 
 export interface Concerned {
   change: TradeChange;
+  by: TradeSide;
   /** The buyer, unless their account has been erased. */
   userId: string | null;
   vendorId: string;
@@ -26,12 +27,12 @@ function broadcast({ db }: Services, changes: readonly Concerned[]): Promise<nul
   return db.asJobs(async (tx) => {
     const vendorIds = changes.map(({ vendorId }) => vendorId);
     const staff = await vendorStaff(tx, vendorIds).select(['id', 'vendorId']).execute();
-    const deliveries = changes.flatMap(({ change, userId, vendorId }) => {
+    const deliveries = changes.flatMap(({ change, by, userId, vendorId }) => {
       const forVendor = staff
         .filter((user) => user.vendorId === vendorId)
-        .map(({ id }): Delivery => [id, { ...change, side: 'vendor' }]);
+        .map(({ id }): Delivery => [id, { ...change, by, side: 'vendor' }]);
       return userId
-        ? [[userId, { ...change, side: 'buyer' }] as Delivery, ...forVendor]
+        ? [[userId, { ...change, by, side: 'buyer' }] as Delivery, ...forVendor]
         : forVendor;
     });
     while (deliveries.length > 0) {

@@ -20,7 +20,7 @@ test('both sides hear an order move, and one vendor never hears of another’s',
   const [ofBuyer, ofVendor, ofRival] = await Promise.all(
     [buyer, vendor, rival].map((user) => listenAs(server, user)),
   );
-  const { id } = await order();
+  const { id, number } = await order();
   await vendor.api.moveVendorOrder({ params: { id }, body: { status: 'confirmed' } });
   const own = await order(rivalOffer);
   // Events arrive in order, so by the last one each socket has had all that it will get.
@@ -28,8 +28,15 @@ test('both sides hear an order move, and one vendor never hears of another’s',
   await ofVendor.heard({ status: 'confirmed' });
 
   expect(ofVendor.events()).toEqual([
-    { type: 'order.created', orderId: id, status: 'placed', side: 'vendor' },
-    { type: 'order.updated', orderId: id, status: 'confirmed', side: 'vendor' },
+    { type: 'order.created', orderId: id, number, status: 'placed', by: 'buyer', side: 'vendor' },
+    {
+      type: 'order.updated',
+      orderId: id,
+      number,
+      status: 'confirmed',
+      by: 'vendor',
+      side: 'vendor',
+    },
   ]);
   expect(ofBuyer.events().map((event) => event.side)).toEqual(['buyer', 'buyer', 'buyer']);
   expect(ofRival.events().map((event) => event.orderId)).toEqual([own.id]);

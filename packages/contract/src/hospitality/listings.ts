@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { searchParam } from '../catalog';
 import { cityField, idField, idParams, orBlank, pageParam, typedAmountField } from '../fields';
-import { pageOf, replyAmount, replyId } from '../replies';
+import { listOf, pageOf, replyAmount, replyId } from '../replies';
 import type { RouteGroup } from '../route';
 
 export const LISTING_SECTIONS = [
@@ -45,7 +45,6 @@ export const listingReply = z.object({
   section: z.enum(LISTING_SECTIONS),
   vendorId: replyId,
   vendorName: z.string(),
-  vendorRating: z.number().nullable(),
   title: z.string(),
   titleAr: z.string().nullable(),
   description: z.string(),
@@ -58,7 +57,7 @@ export const listingReply = z.object({
 });
 export type TradeListing = z.output<typeof listingReply>;
 
-export const listingListQuery = z.object({
+const listingListQuery = z.object({
   q: searchParam,
   section: z.enum(LISTING_SECTIONS).optional(),
   city: cityField.optional(),
@@ -85,6 +84,13 @@ export const listingRoutes = {
     access: 'public',
     query: listingListQuery,
     reply: pageOf(listingReply),
+  },
+  listProviders: {
+    method: 'GET',
+    path: '/listings/providers',
+    summary: 'Vendors with an active listing, by name',
+    access: 'public',
+    reply: listOf(z.object({ id: replyId, name: z.string() })),
   },
   readListing: {
     method: 'GET',
