@@ -10,6 +10,11 @@ export const keys = {
 
   // Catalog and search
   cities: () => ['cities'],
+  categories: () => ['categories'],
+  sellers: (category?: string) => ['sellers', category],
+  productList: (query: object) => ['products', query],
+  productCard: (id: string) => ['product-card', id],
+  product: (id: string) => ['product', id],
 
   // Specifications
 

@@ -1,8 +1,58 @@
+import { BRAND } from '@tajhiz/rules';
+import { router } from 'expo-router';
+import Languages from 'lucide-react-native/icons/languages';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/ui';
+import { useCategoryList } from '@/api/catalog';
+import { categoriesUnder } from '@/components/catalog/categories';
+import {
+  CategoryIconTiles,
+  CategoryPictureTiles,
+  EmptyCatalog,
+} from '@/components/catalog/CategoryTiles';
+import { RecentlyViewed } from '@/components/catalog/RecentlyViewed';
+import { DeliverToChip } from '@/components/cities/DeliverToChip';
+import { SearchEntry } from '@/components/search/SearchEntry';
+import { IconButton, QueryView, Screen, SectionHeading } from '@/components/ui';
+import { useBrowsing } from '@/stores/browsing';
+import { useLanguage } from '@/stores/preferences';
 
 export default function HomeTab(): ReactNode {
   const { t } = useTranslation();
-  return <Screen tab title={t('common.tabs.index')} />;
+  const language = useLanguage();
+  const categories = useCategoryList();
+  const hasHistory = useBrowsing((browsing) => browsing.viewed.length > 0);
+  // With no history the categories are all there is, so they take the room.
+  const Tiles = hasHistory ? CategoryIconTiles : CategoryPictureTiles;
+  return (
+    <Screen
+      tab
+      title={BRAND[language]}
+      actions={
+        <>
+          <IconButton
+            icon={Languages}
+            label={t('common.preferences.title')}
+            onPress={() => router.push('/preferences')}
+          />
+          <DeliverToChip />
+        </>
+      }
+      top={<SearchEntry />}
+    >
+      <QueryView query={categories}>
+        {(all) => {
+          const tops = categoriesUnder(all, null);
+          if (tops.length === 0) return <EmptyCatalog refresh={categories.refetch} />;
+          return (
+            <>
+              <SectionHeading title={t('catalog.categories')} />
+              <Tiles categories={tops} />
+            </>
+          );
+        }}
+      </QueryView>
+      <RecentlyViewed />
+    </Screen>
+  );
 }

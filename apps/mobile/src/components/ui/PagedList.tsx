@@ -1,8 +1,8 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useOnline } from '@/lib/useOnline';
 import { SPACE } from '@/theme';
 import { Button } from './Button';
@@ -16,6 +16,8 @@ interface RowListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'render
   renderRow: (item: Item) => ReactElement;
   header?: ReactElement;
   empty?: ReactElement;
+  /** Names what is listed, such as its filters. When it changes, the list returns to its top. */
+  subject?: string;
   /** Turns on pull to refresh. */
   refresh?: () => Promise<unknown>;
 }
@@ -31,12 +33,17 @@ export function RowList<Item extends { id: string }>({
   renderRow,
   header,
   empty,
+  subject,
   refresh,
   ...rest
 }: RowListProps<Item>): ReactNode {
   // The spinner follows the user's pull, not a refetch in the background.
   const [pulled, setPulled] = useState(false);
   const online = useOnline();
+
+  const list = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
 
   function pull(): void {
     setPulled(true);
@@ -46,6 +53,7 @@ export function RowList<Item extends { id: string }>({
   return (
     <View style={styles.list}>
       <FlashList
+        ref={list}
         data={items}
         keyExtractor={idOf}
         renderItem={({ item }) => renderRow(item)}
@@ -56,6 +64,8 @@ export function RowList<Item extends { id: string }>({
         contentContainerStyle={styles.content}
         maintainVisibleContentPosition={FROM_THE_TOP}
         keyboardShouldPersistTaps="handled"
+        // A browser reports any scroll as a drag, even the return to the top while the user types.
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         refreshing={pulled && online}
         onRefresh={refresh && pull}
         {...rest}

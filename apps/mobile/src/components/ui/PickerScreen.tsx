@@ -16,6 +16,7 @@ interface PickerScreenProps<Item> {
   searchLabel: string;
   query: Loadable<Item[]>;
   labelOf: (item: Item) => string;
+  detailOf?: (item: Item) => string;
   /** Every spelling that finds the item. */
   namesOf: (item: Item) => string[];
   selected: string | null;
@@ -28,6 +29,7 @@ export function PickerScreen<Item extends { id: string }>({
   searchLabel,
   query,
   labelOf,
+  detailOf,
   namesOf,
   selected,
   onChoose,
@@ -43,13 +45,13 @@ export function PickerScreen<Item extends { id: string }>({
       <QueryView query={query} skeleton={<Skeleton rows={8} height={44} />}>
         {(items) => (
           <RowList
-            // A new search starts at the top.
-            key={typed}
+            subject={typed}
             items={matchNames(items, typed, namesOf)}
             ItemSeparatorComponent={Hairline}
             renderRow={(item) => (
               <OptionRow
                 label={labelOf(item)}
+                detail={detailOf?.(item)}
                 selected={item.id === selected}
                 onPress={() => onChoose(item.id)}
               />

@@ -11,6 +11,8 @@ interface PictureProps {
   imageKey: string | null | undefined;
   /** The side of the square, in points. `style` may reshape it; this still picks the file. */
   size: number;
+  /** The size at which a list has already shown it. That file stands in until this one loads. */
+  previewSize?: number;
   /** Leave it out where the name beside the picture says it all. */
   label?: string;
   /** `cover` for photographs of places. */
@@ -19,13 +21,14 @@ interface PictureProps {
 }
 
 function mediaUrl(imageKey: string, points: number): string {
-  const width = pictureWidthFor(points * Math.min(PixelRatio.get(), 2.5));
+  const width = pictureWidthFor(points * Math.min(PixelRatio.get(), 2));
   return `${SERVER_URL}/media/${encodeURIComponent(imageKey)}?w=${width}`;
 }
 
 export function Picture({
   imageKey,
   size,
+  previewSize,
   label,
   fit = 'contain',
   style,
@@ -33,20 +36,24 @@ export function Picture({
   const styles = useStyles();
   const { onWell } = usePalette();
   const online = useOnline();
-  const uri = imageKey ? mediaUrl(imageKey, size) : null;
+  const [failures, setFailures] = useState<string[]>([]);
   // A recycled row, or the network's return, is a new attempt.
-  const attempt = `${uri} ${online}`;
-  const [failedAttempt, setFailedAttempt] = useState<string | null>(null);
+  const attemptAt = (url: string): string => `${url} ${online}`;
+  const [uri, preview] = [size, previewSize]
+    .flatMap((points) => (imageKey && points ? mediaUrl(imageKey, points) : []))
+    .filter((url) => !failures.includes(attemptAt(url)));
   return (
     <View style={[styles.well, { width: size, height: size }, style]}>
-      {uri && attempt !== failedAttempt ? (
+      {uri ? (
         <Image
           source={{ uri }}
+          placeholder={preview}
+          placeholderContentFit={fit}
           recyclingKey={uri}
           accessibilityLabel={label ?? ''}
           contentFit={fit}
           cachePolicy="memory-disk"
-          onError={() => setFailedAttempt(attempt)}
+          onError={() => setFailures([...failures.slice(-1), attemptAt(uri)])}
           style={StyleSheet.absoluteFill}
         />
       ) : (

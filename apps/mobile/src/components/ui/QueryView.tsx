@@ -15,6 +15,7 @@ import { Skeleton } from './Skeleton';
 /** What the views need of a query, plain or paged. */
 export type Loadable<Data> = Pick<UseQueryResult, 'error' | 'dataUpdatedAt' | 'isFetching'> & {
   data: Data | undefined;
+  isPlaceholderData?: boolean;
   refetch: () => unknown;
 };
 
@@ -31,7 +32,7 @@ export function RetryBanner({ query }: { query?: Loadable<unknown> }): ReactNode
   const { t } = useTranslation();
   const language = useLanguage();
   const online = useOnline();
-  if (online && !query?.error) return null;
+  if (online && (!query?.error || isNotFound(query.error))) return null;
   const savedAt = query?.dataUpdatedAt;
   return (
     <Notice
@@ -53,6 +54,8 @@ interface QueryViewProps<Data> {
   skeleton?: ReactNode;
   /** Shown when the server says that the thing is not there, even if an old copy is cached. */
   missing?: ReactNode;
+  /** Turn it off where the screen shows the `RetryBanner` itself, in its `top`. */
+  banner?: boolean;
   children: (data: Data) => ReactNode;
 }
 
@@ -61,6 +64,7 @@ export function QueryView<Data>({
   query,
   skeleton,
   missing,
+  banner = true,
   children,
 }: QueryViewProps<Data>): ReactNode {
   const { t } = useTranslation();
@@ -69,10 +73,11 @@ export function QueryView<Data>({
   if (isNotFound(query.error)) {
     return missing ?? <BlankState icon={CircleAlert} title={failureMessage(t, query.error)} />;
   }
-  if (query.data !== undefined) {
+  // Offline, the data kept from the previous key would pass for this key's for good.
+  if (query.data !== undefined && (online || !query.isPlaceholderData)) {
     return (
       <>
-        <RetryBanner query={query} />
+        {banner && <RetryBanner query={query} />}
         {children(query.data)}
       </>
     );

@@ -22,6 +22,7 @@ export { Skeleton } from './Skeleton';
 export { StatusSeal } from './StatusSeal';
 export { SwitchRow } from './SwitchRow';
 export { LtrText, Text } from './Text';
+export { TileGrid } from './TileGrid';
 export { showToast } from './Toast';
 export { TotalBar } from './TotalBar';
 export { Touchable } from './Touchable';

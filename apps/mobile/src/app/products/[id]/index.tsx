@@ -1,0 +1,30 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { tappedCard, useProductSheet } from '@/api/catalog';
+import { OffersBar, ProductDetails, ProductHead } from '@/components/catalog/ProductPanels';
+import { QueryView, RetryBanner, Screen, Skeleton } from '@/components/ui';
+import { isNotFound } from '@/lib/failures';
+import { noteViewed } from '@/stores/browsing';
+
+export default function ProductRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useProductSheet(id);
+  const product = isNotFound(query.error) ? undefined : (query.data ?? tappedCard(id));
+  const loaded = query.data !== undefined;
+
+  useEffect(() => {
+    if (loaded) noteViewed(id);
+  }, [id, loaded]);
+
+  return (
+    <Screen
+      top={loaded && <RetryBanner query={query} />}
+      footer={product && <OffersBar product={product} />}
+    >
+      {product && <ProductHead product={product} imageKeys={query.data?.imageKeys} />}
+      <QueryView query={query} banner={false} skeleton={<Skeleton rows={3} />}>
+        {(sheet) => <ProductDetails product={sheet} />}
+      </QueryView>
+    </Screen>
+  );
+}

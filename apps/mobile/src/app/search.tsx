@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SearchOffline, SearchStart } from '@/components/search/SearchPanels';
+import { SearchResults } from '@/components/search/SearchResults';
+import { useSearchWords, wordsOf } from '@/components/search/useSearchWords';
+import { Screen, SearchBox } from '@/components/ui';
+import { useOnline } from '@/lib/useOnline';
+import { noteSearch } from '@/stores/browsing';
+
+export default function SearchRoute(): ReactNode {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const { typed, type, words, searchNow } = useSearchWords();
+
+  function submit(): void {
+    const submitted = wordsOf(typed);
+    searchNow(typed);
+    if (submitted) noteSearch(submitted);
+  }
+
+  return (
+    <Screen
+      scroll={!online || !words}
+      title={
+        <SearchBox
+          autoFocus={!words}
+          label={t('catalog.search.label')}
+          placeholder={t('catalog.search.placeholder')}
+          value={typed}
+          onChangeText={type}
+          onSubmitEditing={submit}
+        />
+      }
+    >
+      {!online && <SearchOffline />}
+      {online && (words ? <SearchResults words={words} /> : <SearchStart onSearch={searchNow} />)}
+    </Screen>
+  );
+}

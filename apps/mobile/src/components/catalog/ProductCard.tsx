@@ -1,0 +1,71 @@
+import type { ProductSummary } from '@tajhiz/contract';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { keepTappedCard } from '@/api/catalog';
+import { Card, Column, Picture, Price, Row, StatusSeal, Text, Touchable } from '@/components/ui';
+import { SPACE, TOUCH_SIZE } from '@/theme';
+import { useNameOf } from './categories';
+
+export const CARD_PICTURE_SIZE = 88;
+
+export function MakerLine({ product, lines }: { product: ProductSummary; lines?: 1 }): ReactNode {
+  return (
+    <Text voice="eyebrow" ink="faint" numberOfLines={lines}>
+      {[product.brand, product.model].filter(Boolean).join(' · ')}
+    </Text>
+  );
+}
+
+interface ProductCardProps {
+  product: ProductSummary;
+  onOpen?: () => void;
+}
+
+export function ProductCard({ product, onOpen }: ProductCardProps): ReactNode {
+  const { t } = useTranslation();
+  const nameOf = useNameOf();
+
+  function open(): void {
+    keepTappedCard(product);
+    onOpen?.();
+    router.push(`/products/${product.id}`);
+  }
+
+  return (
+    <Card flush testID="product-card">
+      <Touchable role="link" onPress={open} style={styles.body}>
+        <Picture imageKey={product.imageKey} size={CARD_PICTURE_SIZE} />
+        <Column fill gap="xs">
+          <View style={styles.besideCorner}>
+            <MakerLine product={product} lines={1} />
+            <Text voice="strong" numberOfLines={3}>
+              {nameOf(product)}
+            </Text>
+          </View>
+          {product.lowestPriceMad === null ? (
+            <StatusSeal tone="neutral" label={t('catalog.unavailable')} />
+          ) : (
+            <Row spread wrap gap="xs" align="baseline">
+              <Price voice="price" mad={product.lowestPriceMad} testID="lowest-price" />
+              <Text voice="caption" ink={product.inStock ? 'faint' : 'danger'}>
+                {product.inStock
+                  ? t('catalog.offerCount', { count: product.offerCount })
+                  : t('catalog.outOfStock')}
+              </Text>
+            </Row>
+          )}
+        </Column>
+      </Touchable>
+      {/* Beside the link and not in it, so that a screen reader reaches both. */}
+      <View style={styles.corner}></View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.md, padding: SPACE.md },
+  besideCorner: { paddingEnd: TOUCH_SIZE - SPACE.lg },
+  corner: { position: 'absolute', top: 0, end: 0 },
+});

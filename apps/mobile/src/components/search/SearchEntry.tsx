@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon, IconButton, Text, Touchable } from '@/components/ui';
+import { useInputFrame } from '@/components/ui/Input';
+
+const openSearch = (): void => router.push('/search');
+
+/** Looks like the search box that it opens. */
+export function SearchEntry(): ReactNode {
+  const { t } = useTranslation();
+  const frame = useInputFrame();
+  return (
+    <Touchable
+      aria-label={t('catalog.search.label')}
+      onPress={openSearch}
+      style={[frame.box, frame.padded]}
+    >
+      <Icon icon={Search} ink="faint" />
+      <Text fill voice="input" ink="faint" numberOfLines={1}>
+        {t('catalog.search.placeholder')}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function SearchButton(): ReactNode {
+  const { t } = useTranslation();
+  return <IconButton icon={Search} label={t('catalog.search.label')} onPress={openSearch} />;
+}
