@@ -25,7 +25,7 @@ const { supply, amperes, gas, doorMm } = premisesField.shape;
 
 function numberParam(
   field: z.ZodType<number | null, number | null | undefined>,
-): z.ZodType<number | undefined, number | undefined> {
+): z.ZodOptional<z.ZodType<number, number>> {
   return z.coerce
     .number<number>()
     .refine((value) => field.safeParse(value).success)
