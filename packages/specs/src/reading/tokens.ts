@@ -13,7 +13,7 @@ export interface Token {
 }
 
 const DIGIT = '[0-9٠-٩۰-۹]';
-const LETTER = '[A-Za-zÀ-ÖØ-öø-ɏ\\u0300-\\u036f\\u0621-\\u065f\\u0670-\\u06d3]';
+const LETTER = '(?:[\\u0300-\\u036f]|[\\u0670-\\u06d3]|[A-Za-zÀ-ÖØ-öø-ɏ\\u0621-\\u065f])';
 // After "1/", as in "GN 1/1 530×325", a space does not group thousands.
 const GROUPED = `(?<!(?:^|[^0-9])[12]/)${DIGIT}{1,3}(?:[ \\u00a0\\u202f\\u2009٬']${DIGIT}{3})+(?!${DIGIT})`;
 const NUMBER = `(?:${GROUPED}|${DIGIT}+)(?:[.,٫]${DIGIT}+)*`;
