@@ -3,7 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Sql } from '../db/transaction';
 import { allHold, conditionsOf, priceUnder, specConditionsOf } from './filters';
 import { LEXICON_EDITION } from './lexiconStore';
-import { rungOn, SOLD_OUT_STANDING } from './rank';
+import { productRankOn } from './rank';
 import type { Ladder } from './text/textQuery';
 
 export interface CardPage {
@@ -37,10 +37,7 @@ export async function findProducts(
 ): Promise<CardPage & { edition: number }> {
   const ranked = search && (list.sort ?? 'relevance') === 'relevance';
   const order = ranked ? sql`rank, offer_count desc, product_id` : orderOf(list.sort);
-  const sortKey = ranked
-    ? sql`${rungOn(search.ladder)} + standing
-        + (stocked_prices is null)::int * ${sql.lit(SOLD_OUT_STANDING)} as rank`
-    : sql`listed_at`;
+  const sortKey = ranked ? sql`${productRankOn(search.ladder)} as rank` : sql`listed_at`;
   const { rows } = await sql<CardPage & { edition: number }>`
     with hits as materialized (
       select product_id, ${priceUnder(list)} as price, cardinality(prices) as offer_count,

@@ -36,7 +36,7 @@ export function readProductQuery(text: string, removed: string[], lexicon: Lexic
   };
 }
 
-/** A name may state a measure that the specifications leave out. */
+/** The words count too, for a name in which the measure cannot be told apart: "3 × 12 L". */
 function matchOfMeasure({ token, typed }: Measure): string {
   const asTyped = stemsIn(typed).map((stem) => lexeme(stem));
   return anyOf([lexeme(mark.measure(token)), allOf(asTyped, '<->')]);

@@ -11,6 +11,7 @@ import {
   needsOf,
   partKeys,
   readFacts,
+  readQueryMeasures,
   type Facts,
   type FamilyId,
   type SpecPair,
@@ -72,6 +73,8 @@ export function productEntryOf(product: IndexedProduct, lineage: Lineage): Produ
   const needs = needsOf(facts, family);
   const ownKeys = machineKeys(brand, model);
   const fittedKeys = partKeys(facts).slice(0, MOST_COMPATIBLE_MODELS);
+  // A fridge is called "600 L" when its sheet says 570.
+  const namedMeasures = readQueryMeasures(name).measures.map((measure) => measure.token);
   const document = documentOf(
     product.active
       ? {
@@ -83,7 +86,7 @@ export function productEntryOf(product: IndexedProduct, lineage: Lineage): Produ
             ...shelfIds.slice(1).map(mark.category),
             ...ownKeys.map(mark.model),
             ...fittedKeys.map(mark.fitsModel),
-            ...measureTokens(facts).map(mark.measure),
+            ...[...measureTokens(facts), ...namedMeasures].map(mark.measure),
           ],
         }
       : { names: [], details: [] },

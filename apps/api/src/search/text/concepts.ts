@@ -1,6 +1,6 @@
 /** Groups a query's words into the things that it asks for, each with the ways to find it. */
 import { machineKeys } from '@tajhiz/specs';
-import type { Lexicon, Meaning } from './lexicon';
+import type { Lexicon } from './lexicon';
 import { hasDigit, stemsIn } from './normalise';
 import { joined, type QueryWord } from './queryWords';
 import { splitInTwo } from './spelling';
@@ -9,6 +9,7 @@ const LONGEST_PHRASE = 5;
 const MOST_COMPLETIONS = 6;
 const MOST_MEANINGS_AHEAD = 8;
 const SHORTEST_GUESS = 3;
+const SHORTEST_FINISHED = 4;
 
 /** Stems that a document must all have. The last may be a prefix, marked `*`. */
 export type Run = string[];
@@ -19,6 +20,8 @@ export interface Concept {
   synonyms: Run[];
   /** Longer words that begin with what was typed. */
   completions: Run[];
+  /** The likeliest kind of thing that an unfinished word is on its way to. */
+  guesses: Run[];
   /** Names that count only when they open a product's name. */
   related: Run[];
   /** The vocabulary has it, so it names a kind of thing and does not just describe one. */
@@ -40,30 +43,26 @@ function codeConcept(word: QueryWord): Concept {
     exact: [pieces],
     synonyms: [],
     completions: mayGoOn ? [pieces.with(-1, `${pieces.at(-1)}*`)] : [],
+    guesses: [],
     related: [],
     isKind: false,
     modelKey: pieces.length > 1 ? modelKeyOf(word.spelling) : undefined,
   };
 }
 
-/** A few whole words are quicker to look up than a prefix is. */
 function completionsOf(stem: string, lexicon: Lexicon): string[] {
-  const longer: string[] = [];
-  for (const word of lexicon.completionsOf(stem)) {
-    if (word.indexed && word.stem !== stem) longer.push(word.stem);
-    if (longer.length > MOST_COMPLETIONS) return [`${stem}*`];
-  }
-  return longer;
+  const words = [...lexicon.completionsOf(stem)].filter((word) => word.indexed);
+  return words.map((word) => word.stem).filter((longer) => longer !== stem);
 }
 
+/** The terms behind the shortest phrases of the vocabulary that begin with these words. */
 function termsAhead(stems: string[], lexicon: Lexicon): Run[] {
   if (stems.join('').length < SHORTEST_GUESS) return [];
-  const terms = new Set<Run>();
-  for (const meaning of lexicon.meaningsAhead(stems)) {
-    meaning.terms.forEach((term) => terms.add(term));
-    if (terms.size >= MOST_MEANINGS_AHEAD) break;
-  }
-  return [...terms];
+  const ahead = [...lexicon.phrasesAhead(stems)].filter(([, { terms }]) => terms.length > 0);
+  const wordCount = (phrase: string): number => phrase.split(' ').length;
+  const fewest = Math.min(...ahead.map(([phrase]) => wordCount(phrase)));
+  const terms = ahead.flatMap(([phrase, { terms }]) => (wordCount(phrase) === fewest ? terms : []));
+  return [...new Set(terms)].slice(0, MOST_MEANINGS_AHEAD);
 }
 
 /** One word that some suppliers write as two, or two that some write as one. */
@@ -76,23 +75,29 @@ function otherWaysToWrite([first, second, third]: QueryWord[], lexicon: Lexicon)
 function wordConcept(words: QueryWord[], isLast: boolean, lexicon: Lexicon): Concept {
   const stems = words.map((word) => word.stem);
   const lastStem = stems.at(-1) ?? '';
-  const meaning: Meaning | undefined = lexicon.meaningOf(stems);
-  const isWhole = lexicon.words.has(lastStem);
-  const mayGoOn = (isLast || !isWhole) && !words.at(-1)?.insteadOf;
+  const meaning = lexicon.meaningOf(stems);
+  const known = lexicon.words.get(lastStem);
   const findable = (run: Run): boolean => lexicon.indexesAll(run);
-  const completions =
-    mayGoOn && (stems.length === 1 || findable(stems.slice(0, -1)))
-      ? completionsOf(lastStem, lexicon).map((longer) => stems.with(-1, longer))
-      : [];
-  const typed = words.flatMap(({ stem }) => (hasDigit(stem) ? stemsIn(stem) : stem));
+  const typed = stems.flatMap((stem) => (hasDigit(stem) ? stemsIn(stem) : stem));
   const exact = [typed, ...otherWaysToWrite(words, lexicon)].filter(findable);
-  const isUnfinished = !meaning && (!isWhole || exact.length === 0);
+
+  // "four" names a kind of product, so it is not on its way to "fourchette".
+  const isFinished = meaning && known?.indexed && lastStem.length >= SHORTEST_FINISHED;
+  const mayGoOn = !known || (isLast && !isFinished && !words.at(-1)?.insteadOf);
+  const endingIn = (stem: string): Run => stems.with(-1, stem);
+  const longer = (mayGoOn ? completionsOf(lastStem, lexicon) : []).map(endingIn).filter(findable);
+  const [shortestKind] = longer
+    .filter((run) => lexicon.meaningOf(run))
+    .sort((a, b) => a.join().length - b.join().length);
+  const ahead = !meaning && exact.length === 0 ? termsAhead(stems, lexicon) : [];
   return {
     words,
     exact,
     synonyms: meaning?.terms ?? [],
-    completions,
-    related: isUnfinished ? termsAhead(stems, lexicon) : (meaning?.otherNames ?? []),
+    // A few whole words are quicker to look up than a prefix is.
+    completions: longer.length > MOST_COMPLETIONS ? [endingIn(`${lastStem}*`)] : longer,
+    guesses: shortestKind ? [shortestKind] : ahead,
+    related: meaning?.otherNames ?? ahead,
     isKind: meaning !== undefined,
   };
 }

@@ -1,6 +1,6 @@
 import { hasArabicLetters } from '@tajhiz/rules';
 import SearchableMap from 'minisearch/SearchableMap';
-import { hasDigit, isFiller, stemsIn, wordsIn, type Word } from './normalise';
+import { isFiller, stemsIn, wordsIn, type Word } from './normalise';
 
 export interface VocabularyEntry {
   term: string;
@@ -8,12 +8,12 @@ export interface VocabularyEntry {
 }
 
 export interface KnownWord extends Word {
+  /** Otherwise only the vocabulary has it. */
   indexed: boolean;
-  inVocabulary: boolean;
 }
 
 /** What a phrase of the vocabulary stands for, as runs of stems that the index has. */
-export interface Meaning {
+interface Meaning {
   terms: string[][];
   /** Other names of the same thing, in case a supplier used one of those. */
   otherNames: string[][];
@@ -56,11 +56,11 @@ export class Lexicon {
     vocabulary: VocabularyEntry[],
   ) {
     for (const word of indexed) {
-      this.words.set(word.stem, { ...word, indexed: true, inVocabulary: false });
+      this.words.set(word.stem, { ...word, indexed: true });
     }
     for (const entry of vocabulary) this.learn(entry);
     for (const word of this.words.values()) {
-      if (word.inVocabulary) append(this.sounds, soundOf(word.stem), word);
+      if (!word.indexed) append(this.sounds, soundOf(word.stem), word);
     }
   }
 
@@ -73,8 +73,7 @@ export class Lexicon {
       const words = wordsIn(name).filter((word) => !isFiller(word));
       const stems = words.map((word) => word.stem);
       words.forEach((word, at) => {
-        const known = this.words.get(word.stem) ?? { ...word, indexed: false };
-        this.words.set(word.stem, { ...known, inVocabulary: true });
+        if (!this.words.has(word.stem)) this.words.set(word.stem, { ...word, indexed: false });
         if (at > 0) this.neighbours.add(`${stems[at - 1]} ${word.stem}`);
       });
       const meaning = this.meaningOf(stems) ?? { terms: [], otherNames: [] };
@@ -88,7 +87,7 @@ export class Lexicon {
   /** Numbers are not kept here, so any number may be in the index. */
   indexesAll(stems: string[]): boolean {
     return (
-      stems.length > 0 && stems.every((stem) => hasDigit(stem) || this.words.get(stem)?.indexed)
+      stems.length > 0 && stems.every((stem) => /^[\d.]+$/.test(stem) || this.words.get(stem)?.indexed)
     );
   }
 
@@ -97,9 +96,9 @@ export class Lexicon {
     return this.meanings.get(stems.toSorted().join(' '));
   }
 
-  /** The meanings of the phrases that begin with these words, the last of which is unfinished. */
-  meaningsAhead(stems: string[]): Iterable<Meaning> {
-    return this.phrases.atPrefix(stems.join(' ')).values();
+  /** The phrases that begin with these words, the last of which may be unfinished. */
+  phrasesAhead(stems: string[]): Iterable<[phrase: string, Meaning]> {
+    return this.phrases.atPrefix(stems.join(' ')).entries();
   }
 
   completionsOf(stem: string): Iterable<KnownWord> {

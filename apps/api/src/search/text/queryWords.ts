@@ -76,11 +76,13 @@ function mendWord(word: QueryWord, beside: Beside, lexicon: Lexicon): QueryWord[
   if (word.isCode || beginsAWord(word, lexicon)) return [word];
   const bare = withoutClitic(word, lexicon);
   if (bare) return [bare];
+  const halves = splitInTwo(word, lexicon);
+  if (halves && lexicon.areNeighbours(halves[0], halves[1])) return halves;
   const corrected = (meant: Word | undefined): QueryWord[] | undefined =>
     meant && [{ spelling: meant.spelling, stem: meant.stem, insteadOf: word.spelling }];
   return (
     corrected(oneSlipFrom(word, beside, lexicon)) ??
-    splitInTwo(word, lexicon) ??
+    halves ??
     corrected(twoSlipsFrom(word, beside, lexicon)) ?? [word]
   );
 }

@@ -88,9 +88,9 @@ export function oneSlipFrom(word: Word, beside: Beside, lexicon: Lexicon): Known
 }
 
 export function twoSlipsFrom(word: Word, beside: Beside, lexicon: Lexicon): KnownWord | undefined {
-  const { stem, spelling } = word;
+  const { stem } = word;
   const near =
-    spelling.length >= SHORTEST_WITH_TWO_SLIPS
+    stem.length >= SHORTEST_WITH_TWO_SLIPS
       ? wordsWithin(2, stem, lexicon).filter((known) => known.stem[0] === stem[0])
       : [];
   return (

@@ -50,9 +50,10 @@ export interface Ladder {
   synonymName: string;
   /** It is the kind of thing asked for, and the rest of the query is in its details. */
   kind: string;
-  relatedKind: string;
   /** The name mentions it, as that of a part or a cleaner does. */
   mention: string;
+  guessedKind: string;
+  relatedKind: string;
 }
 
 export function ladderOf(text: string, concepts: Concept[]): Ladder {
@@ -80,7 +81,8 @@ export function ladderOf(text: string, concepts: Concept[]): Ladder {
     exactName: allOf([some(({ exact }) => exact), every(({ exact }) => exact)]),
     synonymName: allOf([kind, named]),
     kind,
+    mention: every(({ exact, synonyms }) => [...exact, ...synonyms]),
+    guessedKind: some(({ guesses }) => guesses),
     relatedKind: some(({ completions, related }) => [...completions, ...related]),
-    mention: named,
   };
 }
