@@ -85,7 +85,7 @@ export async function writeOrders(tx: Tx, purchase: Purchase): Promise<void> {
 
   // A second statement, because the policies on lines and events must be able to see the orders.
   await sql`
-    with placing as (
+    with first_event as (
       insert into order_events (order_id, status, at, by_user_id)
       select id, status, created_at, user_id from orders where group_id = ${groupId}
     )
