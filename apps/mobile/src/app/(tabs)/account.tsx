@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useProfile } from '@/api/account';
 import { BusinessHead, GuestHead } from '@/components/account/AccountHeads';
 import { AccountMenu } from '@/components/account/AccountMenu';
+import { OrdersUnderWay } from '@/components/orders/OrdersUnderWay';
 import { QueryView, Screen, Skeleton } from '@/components/ui';
 import { useUserId } from '@/stores/session';
 
@@ -19,6 +20,7 @@ export default function AccountTab(): ReactNode {
           {(profile) => <BusinessHead profile={profile} />}
         </QueryView>
       )}
+      <OrdersUnderWay />
       <AccountMenu />
     </Screen>
   );

@@ -3,21 +3,24 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrderList } from '@/components/orders/OrderList';
 import { BlankState, Screen } from '@/components/ui';
+import { VendorGate } from '@/components/vendor/VendorGate';
 
 export default function VendorInboxRoute(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Screen title={t('orders.vendor.title')} backTo="/account" scroll={false}>
-      <OrderList
-        party="vendor"
-        empty={
-          <BlankState
-            icon={Inbox}
-            title={t('orders.vendor.empty.title')}
-            message={t('orders.vendor.empty.message')}
-          />
-        }
-      />
-    </Screen>
+    <VendorGate>
+      <Screen title={t('orders.vendor.title')} backTo="/account" scroll={false}>
+        <OrderList
+          party="vendor"
+          empty={
+            <BlankState
+              icon={Inbox}
+              title={t('orders.vendor.empty.title')}
+              message={t('orders.vendor.empty.message')}
+            />
+          }
+        />
+      </Screen>
+    </VendorGate>
   );
 }

@@ -1,5 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
 import { useProfile } from '@/api/account';
+import { OrdersRow, PurchasesRow, VendorInboxRow } from '@/components/orders/orderRows';
 import { MenuGroup } from '@/components/ui';
 import { useUserId } from '@/stores/session';
 import { AddressesRow, PreferencesRow, ProfileRow, SecurityRow, SignOutRow } from './accountRows';
@@ -8,8 +9,11 @@ type Audience = 'everyone' | 'user' | 'vendor';
 
 /** The menu's groups. Each entry is a component that draws one `MenuRow`, and who sees it. */
 const MENU: Record<string, [Row: ComponentType, Audience][]> = {
-  selling: [],
-  buying: [],
+  selling: [[VendorInboxRow, 'vendor']],
+  buying: [
+    [OrdersRow, 'user'],
+    [PurchasesRow, 'user'],
+  ],
   settings: [
     [ProfileRow, 'user'],
     [AddressesRow, 'user'],

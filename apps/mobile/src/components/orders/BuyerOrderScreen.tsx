@@ -2,6 +2,7 @@ import type { OrderSlip } from '@tajhiz/contract';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useProfile } from '@/api/account';
 import { useOrderSlip } from '@/api/orders';
 import { Button, QueryView, Screen } from '@/components/ui';
 import { canBeCancelled, CancelOrderButton } from './CancelOrderButton';
@@ -33,17 +34,21 @@ export function BuyerOrderScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const query = useOrderSlip('buyer', id);
   const reorder = useReorder();
+  // An account that awaits deletion has no cart.
+  const leaving = Boolean(useProfile().data?.eraseAt);
 
   const mainAction = (order: OrderSlip): ReactNode =>
     canBeCancelled(order) ? (
       <CancelOrderButton order={order} />
     ) : (
-      <Button
-        icon={RotateCcw}
-        label={t('orders.again.action')}
-        busy={reorder.busy}
-        onPress={() => reorder.run(order.lines)}
-      />
+      !leaving && (
+        <Button
+          icon={RotateCcw}
+          label={t('orders.again.action')}
+          busy={reorder.busy}
+          onPress={() => reorder.run(order.lines)}
+        />
+      )
     );
 
   return (
