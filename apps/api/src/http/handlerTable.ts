@@ -5,6 +5,7 @@ import { listingHandlers } from '../hospitality/listings';
 import { requestHandlers } from '../hospitality/requestHandlers';
 import { noticeHandlers } from '../notices/handlers';
 import { catalogHandlers } from '../catalog/handlers';
+import { dataSheetHandlers } from '../datasheet/dataSheetHandlers';
 import { cartHandlers } from '../ordering/cartHandlers';
 import { checkoutHandlers } from '../ordering/checkoutHandlers';
 import { orderHandlers } from '../ordering/orderHandlers';
@@ -20,6 +21,7 @@ export const handlerTable: Partial<HandlersFor<RouteTable>> = {
   ...cityHandlers,
   ...listingHandlers,
   ...noticeHandlers,
+  ...dataSheetHandlers,
   ...orderHandlers,
   ...purchaseHandlers,
   ...requestHandlers,

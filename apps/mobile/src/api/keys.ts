@@ -17,6 +17,7 @@ export const keys = {
   product: (id: string) => ['product', id],
 
   // Specifications
+  facets: (query: object) => ['facets', query],
 
   // Account
   profile: (user: User) => mine(user, 'profile'),

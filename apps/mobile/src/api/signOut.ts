@@ -5,7 +5,9 @@ import { onlineManager, useQuery } from '@tanstack/react-query';
 import { hideToast } from '@/components/ui/Toast';
 import { forgetSharedFiles } from '@/lib/shareFile';
 import { useCartStore, wipeCart } from '@/stores/cart';
+import { forgetComparison } from '@/stores/comparison';
 import { setPreferences } from '@/stores/preferences';
+import { forgetPremises } from '@/stores/premises';
 import { useServerDues } from '@/stores/serverDues';
 import { closeSession, useSession } from '@/stores/session';
 import { forgetPrivateQueries } from './cache';
@@ -17,7 +19,12 @@ import { keys } from './keys';
 const WIPED_WITH_THE_SESSION: (() => void)[] = [forgetPrivateQueries, hideToast, forgetSharedFiles];
 
 /** Run when the user chooses to leave. After a 401 they may be back in a moment. */
-const WIPED_AT_SIGN_OUT: (() => void)[] = [wipeCart, () => setPreferences({ deliverTo: null })];
+const WIPED_AT_SIGN_OUT: (() => void)[] = [
+  wipeCart,
+  forgetPremises,
+  forgetComparison,
+  () => setPreferences({ deliverTo: null }),
+];
 
 const CART_PATIENCE_MS = 3 * SECOND_MS;
 

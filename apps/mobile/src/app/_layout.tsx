@@ -3,6 +3,7 @@ import { SessionKeeper } from '@/components/account/SessionKeeper';
 import { CartKeeper } from '@/components/cart/CartKeeper';
 import { AppProviders } from '@/components/shell/AppProviders';
 import { ScreenStack } from '@/components/shell/ScreenStack';
+import { SiteProvider } from '@/components/specs/site';
 
 /** A link into any screen finds the tabs under it. */
 export const unstable_settings = { anchor: '(tabs)' };
@@ -10,7 +11,9 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function RootLayout(): ReactNode {
   return (
     <AppProviders>
-      <ScreenStack />
+      <SiteProvider>
+        <ScreenStack />
+      </SiteProvider>
       <SessionKeeper />
       <CartKeeper />
     </AppProviders>

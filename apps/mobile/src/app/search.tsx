@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { SearchOffline, SearchStart } from '@/components/search/SearchPanels';
 import { SearchResults } from '@/components/search/SearchResults';
 import { useSearchWords, wordsOf } from '@/components/search/useSearchWords';
+import { useComparisonBar } from '@/components/specs/CompareControls';
 import { Screen, SearchBox } from '@/components/ui';
 import { useOnline } from '@/lib/useOnline';
 import { noteSearch } from '@/stores/browsing';
 
 export default function SearchRoute(): ReactNode {
   const { t } = useTranslation();
+  const comparisonBar = useComparisonBar();
   const online = useOnline();
   const { typed, type, words, searchNow } = useSearchWords();
 
@@ -21,6 +23,7 @@ export default function SearchRoute(): ReactNode {
   return (
     <Screen
       scroll={!online || !words}
+      footer={words && comparisonBar}
       title={
         <SearchBox
           autoFocus={!words}

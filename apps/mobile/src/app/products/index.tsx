@@ -8,6 +8,7 @@ import { SubcategoryChips } from '@/components/catalog/FilterChips';
 import { ProductList } from '@/components/catalog/ProductList';
 import { useListFilters } from '@/components/catalog/useListFilters';
 import { SearchButton } from '@/components/search/SearchEntry';
+import { useComparisonBar } from '@/components/specs/CompareControls';
 import { BlankState, Screen, Text } from '@/components/ui';
 import { goToTab } from '@/lib/navigation';
 
@@ -17,12 +18,14 @@ export default function ProductListRoute(): ReactNode {
   const list = useListFilters();
   const pages = useProductPages(list.query);
   const category = useCategoryList().data?.find(({ id }) => id === list.filters.category);
+  const comparisonBar = useComparisonBar();
   const total = pages.data?.pages[0]?.total;
   return (
     <Screen
       scroll={false}
       backTo="/catalog"
       title={category ? nameOf(category) : t('catalog.categories')}
+      footer={comparisonBar}
       actions={<SearchButton />}
       top={
         <>

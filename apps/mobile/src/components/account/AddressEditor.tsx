@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { removeAddress, saveAddress } from '@/api/account';
 import { CityField, FormScreen, SwitchField, TypedField, useSchemaForm } from '@/components/form';
+import { PremisesFields } from '@/components/specs/PremisesFields';
 import { askToConfirm, IconButton, SectionHeading, showToast } from '@/components/ui';
 import { failureMessage } from '@/lib/failures';
 import { goBack } from '@/lib/navigation';
@@ -116,6 +117,8 @@ export function AddressEditor({ site, sites }: AddressEditorProps): ReactNode {
         kind="phone"
         label={t('account.address.contactPhone')}
       />
+      <SectionHeading title={t('specs.premises.title')} />
+      <PremisesFields control={control} />
     </FormScreen>
   );
 }

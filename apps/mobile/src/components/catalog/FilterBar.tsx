@@ -4,6 +4,7 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SpecChips } from '@/components/specs/SpecChips';
 import { Button, Chip, ChipRow, MenuGroup, OptionRow, Sheet, Text } from '@/components/ui';
 import { CategoryChip, PriceChip, VendorChip } from './FilterChips';
 import type { FilterControl } from './useListFilters';
@@ -28,6 +29,7 @@ export function FilterBar({ list, children }: FilterBarProps): ReactNode {
     <>
       <ChipRow>
         {children}
+        <SpecChips list={list} />
         <Chip
           icon={ArrowUpDown}
           label={sortLabel}

@@ -4,6 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { keepTappedCard } from '@/api/catalog';
+import { KeyLine, UnitPriceLine } from '@/components/specs/CardSpecs';
+import { CompareToggle } from '@/components/specs/CompareControls';
+import { FitSeal } from '@/components/specs/FitPanel';
 import { Card, Column, Picture, Price, Row, StatusSeal, Text, Touchable } from '@/components/ui';
 import { SPACE, TOUCH_SIZE } from '@/theme';
 import { useNameOf } from './categories';
@@ -44,6 +47,7 @@ export function ProductCard({ product, onOpen }: ProductCardProps): ReactNode {
               {nameOf(product)}
             </Text>
           </View>
+          <KeyLine product={product} />
           {product.lowestPriceMad === null ? (
             <StatusSeal tone="neutral" label={t('catalog.unavailable')} />
           ) : (
@@ -56,8 +60,13 @@ export function ProductCard({ product, onOpen }: ProductCardProps): ReactNode {
               </Text>
             </Row>
           )}
+          <UnitPriceLine product={product} />
+          <FitSeal product={product} />
         </Column>
       </Touchable>
+      <View style={styles.onPicture}>
+        <CompareToggle onPicture product={product} />
+      </View>
       {/* Beside the link and not in it, so that a screen reader reaches both. */}
       <View style={styles.corner}></View>
     </Card>
@@ -67,5 +76,6 @@ export function ProductCard({ product, onOpen }: ProductCardProps): ReactNode {
 const styles = StyleSheet.create({
   body: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.md, padding: SPACE.md },
   besideCorner: { paddingEnd: TOUCH_SIZE - SPACE.lg },
+  onPicture: { position: 'absolute', top: CARD_PICTURE_SIZE - SPACE.xl, start: SPACE.xs },
   corner: { position: 'absolute', top: 0, end: 0 },
 });

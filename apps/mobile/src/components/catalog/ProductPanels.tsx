@@ -3,12 +3,13 @@ import { inLanguage } from '@tajhiz/rules';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UnitPriceLine } from '@/components/specs/CardSpecs';
+import { RelatedProducts } from '@/components/specs/RelatedProducts';
+import { SpecTable } from '@/components/specs/SpecTable';
 import {
   Button,
-  Card,
   ChipRow,
   Column,
-  LeaderRow,
   Notice,
   Picture,
   SectionHeading,
@@ -65,6 +66,7 @@ export function ProductHead({ product, imageKeys = [] }: ProductHeadProps): Reac
         <Text role="heading" aria-level={1} voice="title" selectable>
           {name}
         </Text>
+        <UnitPriceLine product={product} />
       </Column>
     </>
   );
@@ -75,16 +77,7 @@ export function ProductDetails({ product }: { product: ProductSheet }): ReactNod
   const description = inLanguage(useLanguage(), product.description, product.descriptionAr);
   return (
     <>
-      {product.specs.length > 0 && (
-        <Card>
-          <SectionHeading title={t('catalog.product.specifications')} />
-          {product.specs.map(({ key, value }, index) => (
-            <LeaderRow key={index} label={key}>
-              {value}
-            </LeaderRow>
-          ))}
-        </Card>
-      )}
+      <SpecTable product={product} />
       {description !== '' && (
         <>
           <SectionHeading title={t('catalog.product.description')} />
@@ -93,6 +86,7 @@ export function ProductDetails({ product }: { product: ProductSheet }): ReactNod
           </Text>
         </>
       )}
+      <RelatedProducts product={product} />
     </>
   );
 }

@@ -26,6 +26,8 @@ const filterParams = z.object({
   sort: orNothing<ProductSort>(z.enum(PRODUCT_SORTS)),
   /** Tokens of the specification filters. */
   spec: tokens,
+  /** Keeps only what fits the buyer's premises. */
+  fits: flag,
   /** Tokens of the measures in a search that the user has removed. */
   without: tokens,
 });
@@ -40,6 +42,7 @@ export const NO_FILTERS = {
   maxPrice: undefined,
   inStock: false,
   spec: [],
+  fits: false,
 } satisfies Partial<ListFilters>;
 
 export function readFilters(params: object): ListFilters {

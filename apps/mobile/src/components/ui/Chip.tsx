@@ -14,12 +14,22 @@ interface ChipOptions extends Omit<TouchableProps, 'children'> {
   selected?: boolean;
   /** An applied filter: it shows a cross, and a press removes it. */
   removable?: boolean;
+  /** How many results it leads to. */
+  count?: number;
 }
 
 /** A browser knows no selected button, only a pressed one. */
 const SELECTED_STATE = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
 
-export function Chip({ label, icon, selected, removable, style, ...rest }: ChipOptions): ReactNode {
+export function Chip({
+  label,
+  icon,
+  selected,
+  removable,
+  count,
+  style,
+  ...rest
+}: ChipOptions): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const active = selected || removable;
@@ -35,6 +45,11 @@ export function Chip({ label, icon, selected, removable, style, ...rest }: ChipO
       <Text voice="label" ink={ink} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
+      {count !== undefined && (
+        <Text voice="code" ink={active ? 'accent' : 'faint'}>
+          {count}
+        </Text>
+      )}
       {removable && <Icon icon={X} size={14} ink={ink} />}
     </Touchable>
   );

@@ -2,6 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { tappedCard, useProductSheet } from '@/api/catalog';
 import { OffersBar, ProductDetails, ProductHead } from '@/components/catalog/ProductPanels';
+import { CompareToggle } from '@/components/specs/CompareControls';
+import { DataSheetButton } from '@/components/specs/DataSheet';
 import { QueryView, RetryBanner, Screen, Skeleton } from '@/components/ui';
 import { isNotFound } from '@/lib/failures';
 import { noteViewed } from '@/stores/browsing';
@@ -18,6 +20,14 @@ export default function ProductRoute(): ReactNode {
 
   return (
     <Screen
+      actions={
+        product && (
+          <>
+            <CompareToggle product={product} />
+            <DataSheetButton product={product} />
+          </>
+        )
+      }
       top={loaded && <RetryBanner query={query} />}
       footer={product && <OffersBar product={product} />}
     >
