@@ -38,6 +38,15 @@ export const keys = {
   purchases: (user: User) => mine(user, 'purchases'),
 
   // Hospitality and notifications
+  listings: (query: object) => ['listings', query],
+  listing: (id: string) => ['listing', id],
+  providers: () => ['providers'],
+  requests: (user: User) => mine(user, 'requests'),
+  requestList: (user: User, side: string) => mine(user, 'requests', side, 'list'),
+  request: (user: User, side: string, id: string) => mine(user, 'requests', side, 'one', id),
+  unreadRequests: (user: User) => mine(user, 'requests', 'unread'),
+  noticeSettings: (user: User) => mine(user, 'notice-settings'),
+  pushPermission: () => ['push-permission'],
 
   // Deletion
 };

@@ -1,12 +1,18 @@
 import type { ReactNode } from 'react';
 import { SessionKeeper } from '@/components/account/SessionKeeper';
 import { CartKeeper } from '@/components/cart/CartKeeper';
+import { CrashedApp, CrashedScreen } from '@/components/notices/CrashScreen';
+import { NoticeKeeper } from '@/components/notices/NoticeKeeper';
 import { AppProviders } from '@/components/shell/AppProviders';
 import { ScreenStack } from '@/components/shell/ScreenStack';
 import { SiteProvider } from '@/components/specs/site';
+import { startCrashReports } from '@/lib/crashReports';
 
 /** A link into any screen finds the tabs under it. */
-export const unstable_settings = { anchor: '(tabs)' };
+export const unstable_settings = { anchor: '(tabs)', screenErrorBoundary: CrashedScreen };
+export const ErrorBoundary = CrashedApp;
+
+startCrashReports();
 
 export default function RootLayout(): ReactNode {
   return (
@@ -16,6 +22,7 @@ export default function RootLayout(): ReactNode {
       </SiteProvider>
       <SessionKeeper />
       <CartKeeper />
+      <NoticeKeeper />
     </AppProviders>
   );
 }

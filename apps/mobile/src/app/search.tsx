@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SearchTabs } from '@/components/hospitality/SearchTabs';
 import { SearchOffline, SearchStart } from '@/components/search/SearchPanels';
-import { SearchResults } from '@/components/search/SearchResults';
 import { useSearchWords, wordsOf } from '@/components/search/useSearchWords';
 import { useComparisonBar } from '@/components/specs/CompareControls';
 import { Screen, SearchBox } from '@/components/ui';
@@ -36,7 +36,7 @@ export default function SearchRoute(): ReactNode {
       }
     >
       {!online && <SearchOffline />}
-      {online && (words ? <SearchResults words={words} /> : <SearchStart onSearch={searchNow} />)}
+      {online && (words ? <SearchTabs words={words} /> : <SearchStart onSearch={searchNow} />)}
     </Screen>
   );
 }

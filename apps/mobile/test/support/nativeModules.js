@@ -38,3 +38,4 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });
+jest.mock('expo-notifications', () => require('./notifications'));

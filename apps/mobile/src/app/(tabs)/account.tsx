@@ -4,6 +4,7 @@ import { useProfile } from '@/api/account';
 import { BusinessHead, GuestHead } from '@/components/account/AccountHeads';
 import { AccountMenu } from '@/components/account/AccountMenu';
 import { OrdersUnderWay } from '@/components/orders/OrdersUnderWay';
+import { PushOffNotice } from '@/components/notices/PushHints';
 import { QueryView, Screen, Skeleton } from '@/components/ui';
 import { useUserId } from '@/stores/session';
 
@@ -21,6 +22,7 @@ export default function AccountTab(): ReactNode {
         </QueryView>
       )}
       <OrdersUnderWay />
+      <PushOffNotice />
       <AccountMenu />
     </Screen>
   );

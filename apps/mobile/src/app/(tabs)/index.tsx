@@ -12,6 +12,7 @@ import {
 } from '@/components/catalog/CategoryTiles';
 import { RecentlyViewed } from '@/components/catalog/RecentlyViewed';
 import { DeliverToChip } from '@/components/cities/DeliverToChip';
+import { SectionShortcuts } from '@/components/hospitality/SectionTiles';
 import { SearchEntry } from '@/components/search/SearchEntry';
 import { IconButton, QueryView, Screen, SectionHeading } from '@/components/ui';
 import { useBrowsing } from '@/stores/browsing';
@@ -52,6 +53,7 @@ export default function HomeTab(): ReactNode {
           );
         }}
       </QueryView>
+      {hasHistory && <SectionShortcuts />}
       <RecentlyViewed />
     </Screen>
   );

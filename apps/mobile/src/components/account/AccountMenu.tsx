@@ -1,6 +1,8 @@
 import type { ComponentType, ReactNode } from 'react';
 import { useProfile } from '@/api/account';
+import { NotificationsRow } from '@/components/notices/PushHints';
 import { OrdersRow, PurchasesRow, VendorInboxRow } from '@/components/orders/orderRows';
+import { RequestsRow } from '@/components/requests/requestEntries';
 import { MenuGroup } from '@/components/ui';
 import { useUserId } from '@/stores/session';
 import { AddressesRow, PreferencesRow, ProfileRow, SecurityRow, SignOutRow } from './accountRows';
@@ -13,10 +15,12 @@ const MENU: Record<string, [Row: ComponentType, Audience][]> = {
   buying: [
     [OrdersRow, 'user'],
     [PurchasesRow, 'user'],
+    [RequestsRow, 'user'],
   ],
   settings: [
     [ProfileRow, 'user'],
     [AddressesRow, 'user'],
+    [NotificationsRow, 'user'],
     [SecurityRow, 'user'],
     [PreferencesRow, 'everyone'],
   ],

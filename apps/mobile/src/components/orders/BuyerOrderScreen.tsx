@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '@/api/account';
 import { useOrderSlip } from '@/api/orders';
+import { ContactVendorButton } from '@/components/requests/requestEntries';
 import { Button, QueryView, Screen } from '@/components/ui';
 import { canBeCancelled, CancelOrderButton } from './CancelOrderButton';
 import { OrderDestination } from './OrderDestination';
@@ -26,6 +27,7 @@ function OwnOrder({ order }: { order: OrderSlip }): ReactNode {
       <SummaryButton order={order} />
       {hasLeft && <TransferDetails order={order} />}
       <OrderDestination order={order} />
+      <ContactVendorButton orderId={order.id} />
     </>
   );
 }

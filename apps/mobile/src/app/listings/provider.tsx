@@ -1,0 +1,1 @@
+export { ProviderPicker as default } from '@/components/hospitality/ProviderPicker';
