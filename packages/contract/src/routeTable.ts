@@ -4,6 +4,7 @@ import { catalogRoutes } from './catalog';
 import { checkoutRoutes } from './checkout';
 import { cityRoutes } from './cities';
 import { dataSheetRoutes } from './dataSheets';
+import { favoriteRoutes } from './favorites';
 import { hospitalityRoutes } from './hospitality';
 import { noticeRoutes } from './notices';
 import { orderRoutes } from './orders';
@@ -18,6 +19,7 @@ export const routeTable = {
   ...checkoutRoutes,
   ...cityRoutes,
   ...dataSheetRoutes,
+  ...favoriteRoutes,
   ...hospitalityRoutes,
   ...noticeRoutes,
   ...orderRoutes,

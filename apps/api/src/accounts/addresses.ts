@@ -9,7 +9,7 @@ import type { z } from 'zod';
 import type { Tx } from '../db/transaction';
 import type { HandlersFor } from '../http/handler';
 import { found, Refusal } from '../http/refusal';
-import { refuseUnknownCity } from './profile';
+import { lockOwnRow, refuseUnknownCity } from './profile';
 
 type AddressFields = z.output<typeof addressForm>;
 
@@ -30,7 +30,7 @@ export async function readAddresses(tx: Tx, userId: string): Promise<SiteAddress
 }
 
 async function lockAddresses(tx: Tx, userId: string): Promise<SiteAddress[]> {
-  await tx.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
+  await lockOwnRow(tx, userId);
   return readAddresses(tx, userId);
 }
 

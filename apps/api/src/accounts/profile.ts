@@ -23,6 +23,11 @@ export async function readProfile(tx: Tx, userId: string): Promise<ProfileRow> {
   return rows[0];
 }
 
+/** Makes one user's writes take turns, for a rule that spans their rows. */
+export async function lockOwnRow(tx: Tx, userId: string): Promise<void> {
+  await tx.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
+}
+
 /** For a statement's `catch`: the foreign key is what knows the cities. */
 export function refuseUnknownCity(error: unknown): never {
   const unknown = violates(error, 'users_city_fkey') || violates(error, 'addresses_city_fkey');

@@ -10,6 +10,7 @@ import { cartHandlers } from '../ordering/cartHandlers';
 import { checkoutHandlers } from '../ordering/checkoutHandlers';
 import { orderHandlers } from '../ordering/orderHandlers';
 import { purchaseHandlers } from '../purchases/purchaseHandlers';
+import { favoriteHandlers } from '../favorites/handlers';
 import type { HandlersFor } from './handler';
 import { systemHandlers } from './system';
 
@@ -19,6 +20,7 @@ export const handlerTable: Partial<HandlersFor<RouteTable>> = {
   ...catalogHandlers,
   ...checkoutHandlers,
   ...cityHandlers,
+  ...favoriteHandlers,
   ...listingHandlers,
   ...noticeHandlers,
   ...dataSheetHandlers,

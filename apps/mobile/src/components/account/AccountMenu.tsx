@@ -1,5 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
 import { useProfile } from '@/api/account';
+import { FavoritesRow } from '@/components/favorites/FavoritesRow';
 import { NotificationsRow } from '@/components/notices/PushHints';
 import { OrdersRow, PurchasesRow, VendorInboxRow } from '@/components/orders/orderRows';
 import { RequestsRow } from '@/components/requests/requestEntries';
@@ -15,6 +16,7 @@ const MENU: Record<string, [Row: ComponentType, Audience][]> = {
   buying: [
     [OrdersRow, 'user'],
     [PurchasesRow, 'user'],
+    [FavoritesRow, 'everyone'],
     [RequestsRow, 'user'],
   ],
   settings: [

@@ -5,7 +5,37 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCityName } from '@/api/cities';
-import { Card, Column, Icon, Row, StatusSeal, Text } from '@/components/ui';
+import { Card, Column, Hairline, Icon, LeaderRow, Row, StatusSeal, Text } from '@/components/ui';
+
+function PremisesRows({ premises }: Pick<SiteAddress, 'premises'>): ReactNode {
+  const { t } = useTranslation();
+  const { supply, amperes, gas, doorMm } = premises;
+  const power = [
+    supply && t(`specs.premises.supply.${supply}`),
+    amperes && isolateLtr(`${amperes} A`),
+  ];
+  const stated = [
+    [t('specs.premises.supply.label'), power.filter(Boolean).join(' · ')],
+    [t('specs.premises.gas.label'), gas && t(`specs.premises.gas.${gas}`)],
+    [t('specs.premises.doorMm.label'), doorMm && isolateLtr(`${doorMm / 10} cm`.replace('.', ','))],
+  ].filter(([, value]) => value);
+  if (stated.length === 0) {
+    return (
+      <Text voice="caption" ink="faint">
+        {t('account.address.noPremises')}
+      </Text>
+    );
+  }
+  return (
+    <Column gap="none">
+      {stated.map(([label, value]) => (
+        <LeaderRow key={label} label={label}>
+          {value}
+        </LeaderRow>
+      ))}
+    </Column>
+  );
+}
 
 export function AddressCard({ site }: { site: SiteAddress }): ReactNode {
   const { t } = useTranslation();
@@ -35,6 +65,8 @@ export function AddressCard({ site }: { site: SiteAddress }): ReactNode {
         </Column>
         <Icon icon={ChevronRight} size={18} ink="faint" mirrored />
       </Row>
+      <Hairline />
+      <PremisesRows premises={site.premises} />
     </Card>
   );
 }

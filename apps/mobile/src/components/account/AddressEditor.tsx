@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { removeAddress, saveAddress } from '@/api/account';
 import { CityField, FormScreen, SwitchField, TypedField, useSchemaForm } from '@/components/form';
 import { PremisesFields } from '@/components/specs/PremisesFields';
-import { askToConfirm, IconButton, SectionHeading, showToast } from '@/components/ui';
+import { askToConfirm, IconButton, SectionHeading, showToast, Text } from '@/components/ui';
 import { failureMessage } from '@/lib/failures';
 import { goBack } from '@/lib/navigation';
 
@@ -117,7 +117,10 @@ export function AddressEditor({ site, sites }: AddressEditorProps): ReactNode {
         kind="phone"
         label={t('account.address.contactPhone')}
       />
-      <SectionHeading title={t('specs.premises.title')} />
+      <SectionHeading title={t('account.address.premises')} />
+      <Text voice="caption" ink="faint">
+        {t('specs.premises.purpose')}
+      </Text>
       <PremisesFields control={control} />
     </FormScreen>
   );

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { keepTappedCard } from '@/api/catalog';
+import { FavoriteHeart } from '@/components/favorites/FavoriteHeart';
 import { KeyLine, UnitPriceLine } from '@/components/specs/CardSpecs';
 import { CompareToggle } from '@/components/specs/CompareControls';
 import { FitSeal } from '@/components/specs/FitPanel';
@@ -68,7 +69,9 @@ export function ProductCard({ product, onOpen }: ProductCardProps): ReactNode {
         <CompareToggle onPicture product={product} />
       </View>
       {/* Beside the link and not in it, so that a screen reader reaches both. */}
-      <View style={styles.corner}></View>
+      <View style={styles.corner}>
+        <FavoriteHeart product={product} />
+      </View>
     </Card>
   );
 }

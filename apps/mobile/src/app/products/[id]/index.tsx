@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { tappedCard, useProductSheet } from '@/api/catalog';
 import { OffersBar, ProductDetails, ProductHead } from '@/components/catalog/ProductPanels';
+import { FavoriteHeart } from '@/components/favorites/FavoriteHeart';
 import { CompareToggle } from '@/components/specs/CompareControls';
 import { DataSheetButton } from '@/components/specs/DataSheet';
 import { QueryView, RetryBanner, Screen, Skeleton } from '@/components/ui';
@@ -25,6 +26,7 @@ export default function ProductRoute(): ReactNode {
           <>
             <CompareToggle product={product} />
             <DataSheetButton product={product} />
+            <FavoriteHeart product={product} />
           </>
         )
       }
