@@ -87,7 +87,8 @@ export class Lexicon {
   /** Numbers are not kept here, so any number may be in the index. */
   indexesAll(stems: string[]): boolean {
     return (
-      stems.length > 0 && stems.every((stem) => /^[\d.]+$/.test(stem) || this.words.get(stem)?.indexed)
+      stems.length > 0 &&
+      stems.every((stem) => /^[\d.]+$/.test(stem) || this.words.get(stem)?.indexed)
     );
   }
 
