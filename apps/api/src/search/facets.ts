@@ -94,8 +94,8 @@ function tally(profiles: Profile[], family: FamilyId | null, spec: string[]): Pr
 
 async function profilesOfSearch(services: Services, filters: ProductFilters): Promise<Profiles> {
   const { result } = await settleQuery(services, filters, (query, reading) => {
-    const { model, kind, relatedKind } = ladderFor(query, reading);
-    const wanted = kind === NOTHING ? anyOf([model, relatedKind]) : kind;
+    const { model, kind, guessedKind } = ladderFor(query, reading);
+    const wanted = anyOf([model, kind, guessedKind]);
     return readProfiles(services.db.guest, filters, matchOf(query, reading), wanted);
   });
   return { ...result, categoryFamily: null };

@@ -89,7 +89,7 @@ it('follows a checkout that sells out and its cancellation, and ignores one that
   const { orders } = await placeOrders(api, [[offers[0], 1]]);
   expect((await list({ category, inStock: true })).total).toBe(0);
   expect((await list({ category })).items).toMatchObject([{ inStock: false }]);
-  await api.cancelOrder({ params: { id: orders[0].id } });
+  await api.cancelOwnOrder({ params: { id: orders[0].id } });
   expect((await list({ category, inStock: true })).total).toBe(1);
 });
 

@@ -24,7 +24,7 @@ describe('ranking', () => {
     async (q) => expect((await search(q)).items[0].model).toBe('FM-623'),
   );
 
-  it.each(['four mixte', 'lave vaisselle', 'friteuse', 'frigo', 'moulin'])(
+  it.each(['four mixte', 'lave vaisselle frontal', 'friteuse', 'frigo', 'moulin'])(
     'puts every machine before its parts and cleaners for %s',
     async (q) => {
       const families = (await search(q)).items.map((item) => item.family);
