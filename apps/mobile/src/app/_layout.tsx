@@ -3,6 +3,7 @@ import { SessionKeeper } from '@/components/account/SessionKeeper';
 import { CartKeeper } from '@/components/cart/CartKeeper';
 import { CrashedApp, CrashedScreen } from '@/components/notices/CrashScreen';
 import { NoticeKeeper } from '@/components/notices/NoticeKeeper';
+import { OpenCheckoutAtStart } from '@/components/checkout/OpenCheckout';
 import { AppProviders } from '@/components/shell/AppProviders';
 import { ScreenStack } from '@/components/shell/ScreenStack';
 import { SiteProvider } from '@/components/specs/site';
@@ -22,6 +23,7 @@ export default function RootLayout(): ReactNode {
       </SiteProvider>
       <SessionKeeper />
       <CartKeeper />
+      <OpenCheckoutAtStart />
       <NoticeKeeper />
     </AppProviders>
   );

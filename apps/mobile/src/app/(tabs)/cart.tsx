@@ -1,8 +1,1 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/ui';
-
-export default function CartTab(): ReactNode {
-  const { t } = useTranslation();
-  return <Screen tab title={t('common.tabs.cart')} />;
-}
+export { CartScreen as default } from '@/components/cart/CartScreen';
