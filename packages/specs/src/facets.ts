@@ -4,7 +4,7 @@
  */
 import type { Language } from '@tajhiz/rules';
 import { derivedFrom } from './derived';
-import { ATTRIBUTES, findAttribute } from './dictionary/attributes';
+import { ATTRIBUTES, attributeOf, findAttribute } from './dictionary/attributes';
 import { familyOf, type FamilyId } from './dictionary/families';
 import type { Attribute, Facts, MeasuredAttribute } from './dictionary/types';
 import { choicesIn } from './reading/sheet';
@@ -43,7 +43,10 @@ export function facetTokens(facts: Facts): string[] {
 export function facetIdsOf(family: FamilyId | null): string[] {
   const { key, rest } = familyOf(family);
   const ids = [...key.flatMap((slot) => slot), ...rest];
-  return [...new Set(ids)].filter((id) => isFacet(findAttribute(id) as Attribute));
+  const facets = [...new Set(ids)].map(attributeOf).filter(isFacet);
+  // Few products of most families burn gas, so its filters come last.
+  const isGas = ({ onlyWith }: Attribute): number => Number(onlyWith === 'gas');
+  return facets.sort((a, b) => isGas(a) - isGas(b)).map(({ id }) => id);
 }
 
 function parse(token: string): { attribute: Attribute; option: string } | null {

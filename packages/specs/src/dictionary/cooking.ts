@@ -22,7 +22,7 @@ export const COOKING_ATTRIBUTES = {
     label: { fr: 'Format des bacs', ar: 'مقاس الصواني' },
     help: {
       fr: 'GN est la taille normalisée des bacs : GN 1/1 mesure 530 × 325 mm. 600×400 est la plaque de pâtisserie.',
-      ar: 'GN هو المقاس الموحد للصواني: GN 1/1 يساوي 530 على 325 مم. أما 600×400 فهو صينية الحلويات.',
+      ar: 'GN هو المقاس الموحد للصواني: GN 1/1 يساوي 530 على 325 مم. أما \u2066600×400\u2069 فهو صينية الحلويات.',
     },
     names:
       'format plaques, format grilles, format gn, format plateaux, format niveaux, dimensions plaques, dimensions grilles, dimensions bacs, gn, gastronorme',

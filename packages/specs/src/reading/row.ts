@@ -119,18 +119,22 @@ function tidy(text: string): string {
   return withoutDirectionMarks(text).replace(/℃/g, '°C').trim();
 }
 
-/** A catalog repeats a few thousand labels over and over. */
-const labels = new Map<string, Label>();
-const MOST_LABELS = 5000;
+const MOST_REMEMBERED = 5000;
 
-function labelOf(key: string): Label {
-  if (labels.size >= MOST_LABELS) labels.clear();
-  const label = labels.get(key) ?? readLabel(tidy(key));
-  labels.set(key, label);
-  return label;
+/** A catalog repeats the same labels, and the same whole rows, over and over. */
+function remembering<T>(): (text: string, read: () => T) => T {
+  const known = new Map<string, T>();
+  return (text, read) => {
+    if (known.size >= MOST_REMEMBERED) known.clear();
+    if (!known.has(text)) known.set(text, read());
+    return known.get(text) as T;
+  };
 }
 
-export function readRow({ key, value }: SpecPair): RowReading {
+const rememberedLabel = remembering<Label>();
+const rememberedRow = remembering<RowReading>();
+
+function readAfresh({ key, value }: SpecPair): RowReading {
   if (key.length > LONGEST.key || value.length > LONGEST.text)
     return { source: value, tokens: [], claims: [] };
   const source = tidy(value);
@@ -139,7 +143,7 @@ export function readRow({ key, value }: SpecPair): RowReading {
     tokens.every((token) => token.kind === 'sign') || findBlank(tokens, 0)?.to === tokens.length;
   if (isBlank) return { source, tokens, claims: [] };
 
-  const label = labelOf(key);
+  const label = rememberedLabel(key, () => readLabel(tidy(key)));
   const claims =
     source.length > LONGEST.figures
       ? []
@@ -153,4 +157,10 @@ export function readRow({ key, value }: SpecPair): RowReading {
     claims.push({ fact: text.attribute.id, value: source, covers: span(0, tokens.length) });
   }
   return { source, tokens, claims, needsLabel: !isPlain };
+}
+
+export function readRow(pair: SpecPair): RowReading {
+  const { key, value } = pair;
+  if (key.length + value.length > LONGEST.figures) return readAfresh(pair);
+  return rememberedRow(`${key.length} ${key}${value}`, () => readAfresh(pair));
 }

@@ -80,16 +80,21 @@ function remarkOf({ source, tokens }: RowReading, claims: readonly Claim[]): str
   return remarks.join(' · ');
 }
 
-export function readSheet(specs: readonly SpecPair[]): SheetReading {
-  const rows = specs.map(readRow);
+/** Each row's claims, once those that depend on other rows are settled. */
+function claimsOf(rows: readonly RowReading[]): Claim[][] {
   const firm = rows.flatMap((row) => row.claims.filter((claim) => !claim.unlessFuel));
   const claimed = new Set(firm.map((claim) => claim.fact));
   const power = plainPower(firm);
-  const claimsByRow = rows.map((row) =>
+  return rows.map((row) =>
     row.claims
       .filter((claim) => claim.alongside?.some((id) => claimed.has(id)) ?? true)
       .flatMap((claim) => (!claim.unlessFuel ? claim : power ? { ...claim, fact: power } : [])),
   );
+}
+
+export function readSheet(specs: readonly SpecPair[]): SheetReading {
+  const rows = specs.map(readRow);
+  const claimsByRow = claimsOf(rows);
   const facts = agreedFacts(claimsByRow.flat());
   const pairs = rows.map((row, at) => {
     const upheld = (claimsByRow[at] ?? []).filter((claim) => claim.fact in facts);
@@ -107,5 +112,5 @@ export function readSheet(specs: readonly SpecPair[]): SheetReading {
 export function readFacts(
   specs: { key: string; value: string }[],
 ): Record<string, number | string | boolean> {
-  return readSheet(specs).facts;
+  return agreedFacts(claimsOf(specs.map(readRow)).flat());
 }

@@ -53,9 +53,10 @@ function wordOf(raw: string): Pick<Token, 'kind' | 'text'> {
 
 export function tokenize(source: string): Token[] {
   const tokens: Token[] = [];
-  const push = (raw: string, start: number, read: Pick<Token, 'kind' | 'text'>): void => {
+  const push = (raw: string, start: number, { kind, text }: Pick<Token, 'kind' | 'text'>): void => {
     tokens.push({
-      ...read,
+      kind,
+      text,
       raw,
       start,
       end: start + raw.length,

@@ -53,7 +53,7 @@ export function CompareToggle({
     >
       <View style={[styles.mark, onPicture && styles.small, picked && styles.picked]}>
         <Icon
-          icon={picked ? Check : Columns2}
+          icon={picked && onPicture ? Check : Columns2}
           size={onPicture ? 15 : 22}
           ink={picked ? 'onAccent' : onPicture ? 'soft' : 'main'}
         />

@@ -1,4 +1,5 @@
 import type { ProductSheet } from '@tajhiz/contract';
+import { withoutDirectionMarks } from '@tajhiz/rules';
 import { compareSheets, judgeFit } from '@tajhiz/specs';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,6 +23,9 @@ function useLayout(columns: number): 'roomy' | 'narrow' | 'list' {
   return each >= WIDTHS.roomy ? 'roomy' : each >= WIDTHS.narrowest ? 'narrow' : 'list';
 }
 
+const isWordy = (text: string): boolean =>
+  text.length > 30 || /[^ -]{12}/.test(withoutDirectionMarks(text));
+
 const tagOf = ({ model, name }: ProductSheet): string => model || name;
 
 /** Stays above the table, so that a column is never anonymous. */
@@ -40,11 +44,14 @@ export function ColumnTags({ products }: Compared): ReactNode {
 
 interface CellsProps extends Compared {
   label: string;
+  /** Its cells hold more than a narrow column can. */
+  wordy?: boolean;
   cellOf: (column: number) => { content: ReactNode; said?: string };
 }
 
-function Cells({ products, label, cellOf }: CellsProps): ReactNode {
-  const asList = useLayout(products.length) === 'list';
+function Cells({ products, label, wordy, cellOf }: CellsProps): ReactNode {
+  const layout = useLayout(products.length);
+  const asList = layout === 'list' || (layout === 'narrow' && wordy === true);
   const cells = products.map((product, column) => {
     const { content, said } = cellOf(column);
     return (
@@ -96,6 +103,7 @@ export function ComparisonTable({
       {judged && (
         <Cells
           products={products}
+          wordy
           label={t('specs.compare.fit', { name: site.name })}
           cellOf={(column) => ({
             content: <FitSeal brief product={products[column] as ProductSheet} />,
@@ -111,6 +119,9 @@ export function ComparisonTable({
               <Cells
                 products={products}
                 label={row.label}
+                wordy={row.cells.some(({ value, remark }) =>
+                  isWordy(`${value ?? ''} ${remark ?? ''}`),
+                )}
                 cellOf={(column) => {
                   const stated = row.cells[column] as (typeof row.cells)[number];
                   return {

@@ -1,6 +1,5 @@
 import type { ProductSummary } from '@tajhiz/contract';
 import { dependsOnPremises, explainCheck, fitStamp, judgeFit, type Verdict } from '@tajhiz/specs';
-import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import PlugZap from 'lucide-react-native/icons/plug-zap';
@@ -21,13 +20,11 @@ import {
 } from '@/components/ui';
 import { useLanguage } from '@/stores/preferences';
 import { RADIUS, SPACE, usePalette } from '@/theme';
-import { useSite, VERDICT_TONES } from './site';
+import { describePremises, useSite, VERDICT_TONES } from './site';
 
 const MARKS: Record<Verdict, Glyph> = { fits: Check, misfit: X, not_stated: CircleQuestionMark };
 
 type Checked = { product: Pick<ProductSummary, 'facts' | 'family'> };
-
-const describePremises = (): void => router.push('/premises');
 
 /** The verdict in a few words. `brief` leaves out the name of the premises. */
 export function FitSeal({
@@ -63,19 +60,23 @@ export function FitPanel({ product: { facts, family } }: Checked): ReactNode {
           icon={PlugZap}
           label={t('specs.fit.invite')}
           detail={t('specs.fit.inviteDetail')}
-          onPress={describePremises}
+          onPress={() => describePremises()}
         />
       </MenuGroup>
     );
   }
 
   const tone = VERDICT_TONES[fit.verdict];
+  // What decides comes first. The buyer gave no door height, so an ordinary one goes unsaid.
+  const checks = fit.checks
+    .filter(({ subject, verdict }) => subject !== 'height' || verdict !== 'fits')
+    .sort((a, b) => Number(b.verdict === fit.verdict) - Number(a.verdict === fit.verdict));
   return (
     <Column testID="fit" gap="xs" style={[styles.panel, { backgroundColor: tones[tone].fill }]}>
       <Text role="heading" aria-level={2} voice="strong" ink={tone}>
         {t(`specs.fit.title.${fit.verdict}`, { name: site.name })}
       </Text>
-      {fit.checks.map((check) => {
+      {checks.map((check) => {
         const explanation = explainCheck(check, facts, site.premises, language);
         return (
           <Row
@@ -91,7 +92,7 @@ export function FitPanel({ product: { facts, family } }: Checked): ReactNode {
           </Row>
         );
       })}
-      <Button kind="link" label={t('specs.fit.edit')} onPress={describePremises} />
+      <Button kind="link" label={t('specs.fit.edit')} onPress={() => describePremises()} />
     </Column>
   );
 }

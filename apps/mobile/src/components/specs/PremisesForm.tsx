@@ -9,7 +9,7 @@ import { askToConfirm, Chip, ChipRow, Text } from '@/components/ui';
 import { goBack } from '@/lib/navigation';
 import { usePremisesChoice } from '@/stores/premises';
 import { PremisesFields } from './PremisesFields';
-import { saysAnything } from './site';
+import { finishDescribing, saysAnything } from './site';
 
 const premisesForm = addressForm.pick({ premises: true });
 
@@ -30,6 +30,7 @@ export function PremisesForm({ address, addresses }: PremisesFormProps): ReactNo
   async function save({ premises }: { premises: Premises }): Promise<void> {
     if (address) await saveAddress({ ...address, premises }, address.id);
     usePremisesChoice.setState({ onPhone: address ? NO_PREMISES : premises });
+    finishDescribing();
     goBack();
   }
 

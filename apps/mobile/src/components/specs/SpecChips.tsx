@@ -1,5 +1,4 @@
 import { dependsOnPremises, describeFacet, describeFacetToken } from '@tajhiz/specs';
-import { router } from 'expo-router';
 import PlugZap from 'lucide-react-native/icons/plug-zap';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
@@ -8,7 +7,7 @@ import { useCategoryList } from '@/api/catalog';
 import { editFilter, type FilterControl } from '@/components/catalog/useListFilters';
 import { Chip } from '@/components/ui';
 import { useLanguage } from '@/stores/preferences';
-import { useSite } from './site';
+import { describePremises, useSite } from './site';
 
 /** The way to the specification filters, those applied, and "only what fits". */
 export function SpecChips({ list: control }: { list: FilterControl }): ReactNode {
@@ -20,8 +19,8 @@ export function SpecChips({ list: control }: { list: FilterControl }): ReactNode
   const fitting = filters.fits && site !== null;
 
   function toggleFit(): void {
-    change({ fits: !fitting });
-    if (!site) router.push('/premises');
+    if (site) change({ fits: !fitting });
+    else describePremises(() => change({ fits: true }));
   }
 
   return (

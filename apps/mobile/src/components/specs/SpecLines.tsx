@@ -1,9 +1,10 @@
 /** The two ways a line of the table is drawn: a tile for a key value, and a ruled row. */
+import { withoutDirectionMarks } from '@tajhiz/rules';
 import type { SpecLine } from '@tajhiz/specs';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, LeaderRow, Row, Text, Touchable } from '@/components/ui';
 import { COLUMN_WIDTH, RADIUS, SPACE, themedStyles } from '@/theme';
 import { SpecValue, spoken } from './SpecValue';
@@ -17,6 +18,14 @@ interface LineProps {
 const CHARACTER_WIDTH = 8;
 /** The screen's and the card's padding, the help mark and the shortest leader. */
 const ROW_MARGINS = 4 * SPACE.lg + 40;
+/** The screen's padding, that of two tiles, and the gap between them. */
+const TILE_MARGINS = 2 * SPACE.lg + 4 * SPACE.md + SPACE.sm;
+
+/** About how many characters fit across the screen, once these margins are taken. */
+function useRoom(margins: number): number {
+  const { width, fontScale } = useWindowDimensions();
+  return (Math.min(width, COLUMN_WIDTH) - margins) / (CHARACTER_WIDTH * fontScale);
+}
 
 function Label({ line, voice }: { line: SpecLine; voice: 'body' | 'caption' }): ReactNode {
   const styles = useStyles();
@@ -30,34 +39,34 @@ function Label({ line, voice }: { line: SpecLine; voice: 'body' | 'caption' }): 
   );
 }
 
-function LineButton({
-  line,
-  askable,
-  onPress,
-  kind,
-  children,
-}: LineProps & { kind: 'tile' | 'row'; children: ReactNode }): ReactNode {
+interface LineButtonProps extends LineProps {
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+function LineButton({ line, askable, onPress, ...rest }: LineButtonProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const asks = askable && line.value === null;
   const said = spoken(t, line.label, line);
+  const label = askable && line.value === null ? `${said} · ${t('specs.table.ask')}` : said;
   return (
-    <Touchable
-      testID="spec-line"
-      aria-label={asks ? `${said} · ${t('specs.table.ask')}` : said}
-      onPress={() => onPress(line)}
-      style={[styles[kind], kind === 'tile' && line.value === null && styles.blank]}
-    >
-      {children}
-    </Touchable>
+    <Touchable testID="spec-line" aria-label={label} onPress={() => onPress(line)} {...rest} />
   );
 }
 
+/** Two to a line, or the whole line for a long value or a word that half of it would cut. */
 export function KeyTile(props: LineProps): ReactNode {
+  const { line, askable } = props;
+  const styles = useStyles();
+  const half = useRoom(TILE_MARGINS) / 2;
+  const words = withoutDirectionMarks(`${line.label} ${line.value ?? ''}`).split(' ');
+  const isWide = (line.value?.length ?? 0) > 1.6 * half || words.some((word) => word.length > half);
   return (
-    <LineButton {...props} kind="tile">
-      <Label line={props.line} voice="caption" />
-      <SpecValue stated={props.line} askable={props.askable} />
+    <LineButton
+      {...props}
+      style={[styles.tile, isWide && styles.wide, line.value === null && styles.blank]}
+    >
+      <Label line={line} voice="caption" />
+      <SpecValue stated={line} askable={askable} />
     </LineButton>
   );
 }
@@ -65,12 +74,12 @@ export function KeyTile(props: LineProps): ReactNode {
 /** A value that cannot share a line with its label goes under it, where it has the whole width. */
 export function SpecRow(props: LineProps): ReactNode {
   const { line, askable } = props;
-  const { width, fontScale } = useWindowDimensions();
-  const room = (Math.min(width, COLUMN_WIDTH) - ROW_MARGINS) / (CHARACTER_WIDTH * fontScale);
+  const styles = useStyles();
+  const room = useRoom(ROW_MARGINS);
   const valueLength = Math.max(line.value?.length ?? room, line.remark?.length ?? 0);
   const stacks = line.label.length + valueLength > room || valueLength > room * 0.7;
   return (
-    <LineButton {...props} kind="row">
+    <LineButton {...props} style={styles.row}>
       {stacks ? (
         <>
           <Label line={line} voice="body" />
@@ -88,11 +97,9 @@ export function SpecRow(props: LineProps): ReactNode {
 const useStyles = themedStyles((palette) => ({
   label: { flexShrink: 1 },
   row: { justifyContent: 'center', paddingVertical: SPACE.xs },
-  // Tiles take the width of their words, so larger text gives fewer to a line and none is cut.
   tile: {
     flexGrow: 1,
-    minWidth: '30%',
-    maxWidth: '100%',
+    flexBasis: '40%',
     gap: 2,
     justifyContent: 'flex-start',
     paddingHorizontal: SPACE.md,
@@ -102,5 +109,6 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.hairline,
     backgroundColor: palette.card,
   },
+  wide: { flexBasis: '100%' },
   blank: { borderColor: palette.line, backgroundColor: palette.page },
 }));

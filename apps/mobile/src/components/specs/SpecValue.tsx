@@ -35,7 +35,7 @@ export function SpecValue({ stated, align = 'start', small, askable }: SpecValue
     <Column gap="none">
       {stated.value === null ? (
         <Text voice="caption" ink="faint" align={align}>
-          {t('specs.table.notStated')}
+          {t(small ? 'specs.compare.notStated' : 'specs.table.notStated')}
           {askable && ' · '}
           {askable && (
             <Text voice="caption" ink="accent" style={UNDERLINED}>

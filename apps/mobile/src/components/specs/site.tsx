@@ -1,6 +1,7 @@
 /** The premises that products are checked against. It is a context, as every card reads it. */
 import type { SiteAddress } from '@tajhiz/contract';
 import { limitsOf, type Premises, type Verdict } from '@tajhiz/specs';
+import { router } from 'expo-router';
 import { createContext, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAddresses } from '@/api/account';
@@ -19,6 +20,19 @@ export const VERDICT_TONES: Record<Verdict, Tone> = {
 };
 
 const SiteContext = createContext<Site | null>(null);
+
+let afterSaving: (() => void) | undefined;
+
+/** Opens the form. `then` runs only if it is saved. */
+export function describePremises(then?: () => void): void {
+  afterSaving = then;
+  router.push('/premises');
+}
+
+export function finishDescribing(): void {
+  afterSaving?.();
+  afterSaving = undefined;
+}
 
 export function saysAnything(premises: Premises): boolean {
   return limitsOf(premises).length > 0;

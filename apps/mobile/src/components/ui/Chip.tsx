@@ -47,7 +47,7 @@ export function Chip({
       </Text>
       {count !== undefined && (
         <Text voice="code" ink={active ? 'accent' : 'faint'}>
-          {count}
+          {`(${count})`}
         </Text>
       )}
       {removable && <Icon icon={X} size={14} ink={ink} />}
