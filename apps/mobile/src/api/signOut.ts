@@ -4,6 +4,7 @@ import { MINUTE_MS, SECOND_MS } from '@tajhiz/rules';
 import { onlineManager, useQuery } from '@tanstack/react-query';
 import { hideToast } from '@/components/ui/Toast';
 import { forgetSharedFiles } from '@/lib/shareFile';
+import { forgetBrowsing } from '@/stores/browsing';
 import { useCartStore, wipeCart } from '@/stores/cart';
 import { forgetComparison } from '@/stores/comparison';
 import { setPreferences } from '@/stores/preferences';
@@ -15,15 +16,15 @@ import { syncCart } from './cart';
 import { api } from './client';
 import { keys } from './keys';
 
-/** Run however a session ends. */
-const WIPED_WITH_THE_SESSION: (() => void)[] = [forgetPrivateQueries, hideToast, forgetSharedFiles];
-
-/** Run when the user chooses to leave. After a 401 they may be back in a moment. */
-const WIPED_AT_SIGN_OUT: (() => void)[] = [
-  wipeCart,
-  forgetPremises,
+/** Run however a session ends. The cart is not here: after a 401 it waits for the same user. */
+const WIPED_WITH_THE_SESSION: (() => void)[] = [
+  forgetPrivateQueries,
+  forgetBrowsing,
   forgetComparison,
+  forgetPremises,
   () => setPreferences({ deliverTo: null }),
+  hideToast,
+  forgetSharedFiles,
 ];
 
 const CART_PATIENCE_MS = 3 * SECOND_MS;
@@ -45,7 +46,7 @@ export async function signOut(): Promise<void> {
     await Promise.race([syncCart().catch(() => {}), patience]);
   }
   const closing = closeSession();
-  for (const wipe of WIPED_AT_SIGN_OUT) wipe();
+  wipeCart();
   if (token) {
     useServerDues.setState((dues) => ({
       sessionsToEnd: [...dues.sessionsToEnd, sessionIdOf(token)],
