@@ -24,6 +24,7 @@ export function useAction<Input, Answer>(
       const answer = await call(input);
       if (useSession.getState().userId === userId) await then?.(answer, input);
     },
+    gcTime: 0,
     onError: (error) => showToast({ message: failureMessage(t, error), failed: true }),
   });
   return { run: mutate, busy: isPending };
