@@ -1,4 +1,4 @@
-import { routeTable } from '@tajhiz/contract';
+import { serverRoutes } from '@tajhiz/contract/office';
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { sendSignal } from '../src/db/signals';
@@ -30,7 +30,7 @@ describe('HTTP', () => {
     const { paths } = await (await fetch(`${server.url}/openapi.json`)).json();
     const operations = Object.values(paths).flatMap((path) => Object.values(path));
     expect(operations.map((operation) => operation.operationId).sort()).toEqual(
-      Object.keys(routeTable).sort(),
+      Object.keys(serverRoutes).sort(),
     );
   });
 

@@ -1,6 +1,12 @@
 import axios from 'axios';
 import { toCallFailure } from './callFailure';
-import { isFileReply, type CallInput, type CallReply, type RouteSpec } from './route';
+import {
+  isFileReply,
+  type CallInput,
+  type CallReply,
+  type RouteGroup,
+  type RouteSpec,
+} from './route';
 import { routeTable, type RouteName, type RouteTable } from './routeTable';
 
 export const CALL_TIMEOUT_MS = 15_000;
@@ -18,7 +24,8 @@ type Call<Route extends RouteSpec> =
     ? (input?: CallInput<Route>) => Promise<CallReply<Route>>
     : (input: CallInput<Route>) => Promise<CallReply<Route>>;
 
-export type Caller = { [Name in RouteName]: Call<RouteTable[Name]> };
+export type CallerOf<Table extends RouteGroup> = { [Name in keyof Table]: Call<Table[Name]> };
+export type Caller = CallerOf<RouteTable>;
 export type InputOf<Name extends RouteName> = CallInput<RouteTable[Name]>;
 export type ReplyOf<Name extends RouteName> = CallReply<RouteTable[Name]>;
 
@@ -35,7 +42,10 @@ export function fillPath(path: string, params: AnyInput['params'] = {}): string 
 }
 
 /** One function for each route of the table. Each throws only `CallFailure`. */
-export function createCaller(options: CallerOptions): Caller {
+export function callerOf<Table extends RouteGroup>(
+  table: Table,
+  options: CallerOptions,
+): CallerOf<Table> {
   const http = axios.create({
     baseURL: options.baseUrl,
     timeout: options.timeoutMs ?? CALL_TIMEOUT_MS,
@@ -71,9 +81,13 @@ export function createCaller(options: CallerOptions): Caller {
     }
   }
 
-  const calls = Object.entries(routeTable).map(([name, route]) => [
+  const calls = Object.entries(table).map(([name, route]) => [
     name,
     (input?: AnyInput) => call(route, input),
   ]);
-  return Object.fromEntries(calls) as Caller;
+  return Object.fromEntries(calls) as CallerOf<Table>;
+}
+
+export function createCaller(options: CallerOptions): Caller {
+  return callerOf(routeTable, options);
 }

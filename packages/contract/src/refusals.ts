@@ -44,6 +44,14 @@ export const REFUSALS = {
   too_many_messages: [429, 'Too many messages in the last hour. Try again later'],
 
   // Back office
+  file_empty: [422, 'The file is empty'],
+  file_unreadable: [422, 'The file is neither XLSX nor CSV, or is damaged. Save it again as XLSX'],
+  file_quote_open: [422, 'A cell opens a quotation mark and never closes it'],
+  file_too_large: [413, 'The file is past the limit of bytes, rows or columns. Split it'],
+  columns_unclear: [422, 'Say what the columns hold'],
+  rows_refused: [409, 'Some rows are refused, so nothing was imported'],
+  picture_unreadable: [422, 'The picture is not JPEG, PNG or WebP, or is damaged'],
+  picture_too_large: [413, 'The picture has too many pixels'],
 } as const satisfies Record<string, readonly [status: number, message: string]>;
 
 export type RefusalCode = keyof typeof REFUSALS;

@@ -1,5 +1,6 @@
-import { cityField, type cityRoutes } from '@tajhiz/contract';
+import { cityField, type City, type cityRoutes } from '@tajhiz/contract';
 import { z } from 'zod';
+import type { Sql } from '../db/transaction';
 import type { HandlersFor } from '../http/handler';
 import type { Services } from '../services';
 import { readShippedData } from '../shippedData';
@@ -13,10 +14,14 @@ const shippedCities = z.array(
   }),
 );
 
+export function readShippedCities(): Promise<City[]> {
+  return readShippedData('data/cities.yaml', shippedCities);
+}
+
 /** Gives a new installation its cities. From then on they are the administrator's. */
 export async function installCities({ db }: Services): Promise<void> {
   if (await db.guest.selectFrom('cities').select('id').limit(1).executeTakeFirst()) return;
-  const cities = await readShippedData('data/cities.yaml', shippedCities);
+  const cities = await readShippedCities();
   await db.asOffice((tx) =>
     tx
       .insertInto('cities')
@@ -26,13 +31,15 @@ export async function installCities({ db }: Services): Promise<void> {
   );
 }
 
+export function readCities(db: Sql): Promise<City[]> {
+  return db
+    .selectFrom('cities')
+    .select(['id', 'name', 'nameAr', 'spellings'])
+    .orderBy('sortOrder')
+    .orderBy('name')
+    .execute();
+}
+
 export const cityHandlers: HandlersFor<typeof cityRoutes> = {
-  listCities: async (_, { db }) => ({
-    items: await db.guest
-      .selectFrom('cities')
-      .select(['id', 'name', 'nameAr', 'spellings'])
-      .orderBy('sortOrder')
-      .orderBy('name')
-      .execute(),
-  }),
+  listCities: async (_, { db }) => ({ items: await readCities(db.guest) }),
 };

@@ -15,6 +15,8 @@ interface CatalogChanges {
   /** Categories that were renamed, moved or given another family. */
   categoryIds?: string[];
   listingIds?: string[];
+  /** Told how many more products have been indexed. */
+  onIndexed?: (count: number) => void;
 }
 
 async function productsUnder(tx: Tx, categoryIds: string[]): Promise<string[]> {
@@ -39,7 +41,7 @@ export async function refreshCatalog(tx: Tx, changes: CatalogChanges): Promise<v
   const { productIds = [], repricedProductIds = [], categoryIds = [], listingIds = [] } = changes;
   await takeTheLock(tx);
   const reindexed = new Set([...productIds, ...(await productsUnder(tx, categoryIds))]);
-  await indexProducts(tx, [...reindexed]);
+  await indexProducts(tx, [...reindexed], changes.onIndexed);
   const repriced = repricedProductIds.filter((id) => !reindexed.has(id));
   if (repriced.length > 0) await sql`select reprice_products(${repriced}::uuid[])`.execute(tx);
   await indexListings(tx, listingIds);

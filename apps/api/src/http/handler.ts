@@ -1,4 +1,5 @@
 import type { RequestPart, RouteAccess, RouteGroup, RouteSpec } from '@tajhiz/contract';
+import type { Readable } from 'node:stream';
 import type { z } from 'zod';
 import type { Actor } from '../accounts/sessions';
 import type { Services } from '../services';
@@ -6,7 +7,7 @@ import type { ReadyJson } from './readyJson';
 
 /** What a route with a file for an answer returns. */
 export interface ServedFile {
-  bytes: Uint8Array;
+  bytes: Uint8Array | Readable;
   /** Makes it a download of this name. */
   name?: string;
   /** Its address changes whenever its content does, so anyone may cache it for good. */

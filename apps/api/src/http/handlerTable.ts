@@ -1,4 +1,4 @@
-import type { RouteTable } from '@tajhiz/contract';
+import type { ServerRoutes } from '@tajhiz/contract/office';
 import { accountHandlers } from '../accounts/handlers';
 import { cityHandlers } from '../catalog/cities';
 import { listingHandlers } from '../hospitality/listings';
@@ -6,6 +6,7 @@ import { requestHandlers } from '../hospitality/requestHandlers';
 import { noticeHandlers } from '../notices/handlers';
 import { catalogHandlers } from '../catalog/handlers';
 import { dataSheetHandlers } from '../datasheet/dataSheetHandlers';
+import { officeHandlers } from '../office/handlers';
 import { cartHandlers } from '../ordering/cartHandlers';
 import { checkoutHandlers } from '../ordering/checkoutHandlers';
 import { orderHandlers } from '../ordering/orderHandlers';
@@ -14,7 +15,7 @@ import { favoriteHandlers } from '../favorites/handlers';
 import type { HandlersFor } from './handler';
 import { systemHandlers } from './system';
 
-export const handlerTable: Partial<HandlersFor<RouteTable>> = {
+export const handlerTable: Partial<HandlersFor<ServerRoutes>> = {
   ...accountHandlers,
   ...cartHandlers,
   ...catalogHandlers,
@@ -24,6 +25,7 @@ export const handlerTable: Partial<HandlersFor<RouteTable>> = {
   ...listingHandlers,
   ...noticeHandlers,
   ...dataSheetHandlers,
+  ...officeHandlers,
   ...orderHandlers,
   ...purchaseHandlers,
   ...requestHandlers,

@@ -1,10 +1,5 @@
-import {
-  isFileReply,
-  refusalReply,
-  routeTable,
-  type RouteName,
-  type RouteSpec,
-} from '@tajhiz/contract';
+import { isFileReply, refusalReply, type RouteSpec } from '@tajhiz/contract';
+import { serverRoutes, type ServerRoutes } from '@tajhiz/contract/office';
 import { create as contentDisposition } from 'content-disposition';
 import type { FastifyInstance, FastifyReply, FastifySchema } from 'fastify';
 import { z } from 'zod';
@@ -52,8 +47,8 @@ function sendFile(reply: FastifyReply, mediaType: string, file: ServedFile): Fas
 export function mountRoutes(app: FastifyInstance, services: Services): void {
   const costlyLimit = { max: Math.ceil(services.settings.RATE_LIMIT * COSTLY_SHARE) };
   app.decorateRequest('actor', null);
-  for (const [name, route] of Object.entries<RouteSpec>(routeTable)) {
-    const handle = handlerTable[name as RouteName] as AnyHandler;
+  for (const [name, route] of Object.entries<RouteSpec>(serverRoutes)) {
+    const handle = handlerTable[name as keyof ServerRoutes] as AnyHandler;
     app.route({
       method: route.method,
       url: route.path,

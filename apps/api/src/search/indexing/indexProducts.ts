@@ -49,7 +49,11 @@ async function writeEntries(tx: Tx, rows: object[]): Promise<void> {
     where row(held.*) is distinct from row(excluded.*)`.execute(tx);
 }
 
-export async function indexProducts(tx: Tx, ids: string[]): Promise<void> {
+export async function indexProducts(
+  tx: Tx,
+  ids: string[],
+  onIndexed?: (count: number) => void,
+): Promise<void> {
   if (ids.length === 0) return;
   const lineages = await readLineages(tx);
   const ledger = new WordLedger('products');
@@ -68,7 +72,7 @@ export async function indexProducts(tx: Tx, ids: string[]): Promise<void> {
       ledger.replace(product.lexemes, document);
       return row;
     },
-    write: (rows) => writeEntries(tx, rows),
+    write: (rows) => writeEntries(tx, rows).then(() => onIndexed?.(rows.length)),
   });
   await ledger.settle(tx);
 }

@@ -1,0 +1,154 @@
+import { freeText, lineOfText, type City } from '@tajhiz/contract';
+import {
+  CATALOG_LIMITS as MOST,
+  type ColumnRole,
+  type PriceListLayout,
+  type RowProblem,
+} from '@tajhiz/contract/office';
+import { withoutDirectionMarks } from '@tajhiz/rules';
+import type { SpecPair } from '@tajhiz/specs';
+import type { z } from 'zod';
+import { isFilled, type Cell } from '../files/sheet';
+import {
+  delayReader,
+  priceWithTax,
+  readPrice,
+  readStock,
+  readVat,
+  readYesOrNo,
+  warrantyReader,
+  type Reading,
+  type StatedPrice,
+  type Tax,
+} from './cells';
+import { cityListReader, type Coverage } from './cityLists';
+
+/** What one row says. A blank cell is `undefined`, and keeps the old value. */
+export interface ListedRow {
+  row: number;
+  sku?: string;
+  name?: string;
+  brand?: string;
+  model?: string;
+  category?: string;
+  description?: string;
+  price?: StatedPrice & Omit<RowProblem, 'code'>;
+  vatPercent?: number;
+  onHand?: number;
+  deliveryDays?: number;
+  warrantyMonths?: number;
+  cities?: Coverage;
+  active?: boolean;
+  specs: SpecPair[];
+  problems: RowProblem[];
+}
+
+type Column = PriceListLayout['columns'][number] & { index: number };
+type CellReader<Value> = (cell: Cell) => Reading<Value>;
+
+const MOROCCAN_VAT_RATES = [20, 14, 10, 7, 0];
+const SHOWN_CHARACTERS = 80;
+const NOTHING = /^([-–—/]+|n\/a)$/i;
+const SPREADSHEET_ERROR = /^#(n\/a|ref!|val(ue|eur)!|div\/0!|n(ame|om)\?|n(um|ombre|ull?)!|#+)$/i;
+/** What Excel leaves of a long code that it took for a number. */
+const ROUNDED_CODE = /^\d([.,]\d+)?e\+\d+$/i;
+
+function textReader(field: z.ZodString): CellReader<string> {
+  return (cell) => {
+    // 15 digits are all that a spreadsheet keeps, and the rest is binary noise.
+    const text = typeof cell === 'number' ? String(Number(cell.toPrecision(15))) : cell;
+    const clean = withoutDirectionMarks(text)
+      .normalize()
+      .replace(/[^\S\n]/g, ' ');
+    const { data } = field.safeParse(clean);
+    return data === undefined ? { problem: 'too_long' } : { value: data };
+  };
+}
+
+const readName = textReader(lineOfText(0, MOST.name));
+const readShortText = textReader(lineOfText(0, MOST.code));
+const readSpecValue = textReader(lineOfText(0, MOST.specValue));
+const readDescription = textReader(freeText(0, MOST.description));
+
+function readCode(cell: Cell): Reading<string> {
+  if (typeof cell === 'number' ? cell >= 1e15 : ROUNDED_CODE.test(cell.trim())) {
+    return { problem: 'damaged_code' };
+  }
+  // ="00123" is how exports keep Excel from dropping the zeros.
+  return readShortText(typeof cell === 'number' ? cell : cell.replace(/^="(.*)"$/, '$1'));
+}
+
+/** A list with both prices and no rate still states the rate. */
+function vatBetween(before: StatedPrice, after: StatedPrice): number | undefined {
+  return MOROCCAN_VAT_RATES.find((rate) => {
+    const taxed = priceWithTax({ ...before, tax: 'ht' }, rate);
+    const slack = after.centimes % 100 === 0 ? Math.min(100, after.centimes / 100) : 1;
+    return 'value' in taxed && Math.abs(taxed.value - after.centimes) <= slack;
+  });
+}
+
+export function rowReader(
+  layout: PriceListLayout['columns'],
+  { cities, tax }: { cities: City[]; tax?: Tax },
+): (cells: Cell[], row: number) => ListedRow {
+  const columns = layout.map((column, index) => ({ ...column, index }));
+  const byRole = new Map<ColumnRole, Column>(columns.map((column) => [column.role, column]));
+  const specColumns = columns.filter(({ role }) => role === 'spec');
+  const readCities = cityListReader(cities);
+  const readDelay = delayReader(byRole.get('delay')?.title ?? '');
+  const readWarranty = warrantyReader(byRole.get('warranty')?.title ?? '');
+
+  return (cells, row) => {
+    const problems: RowProblem[] = [];
+    const shown = (cell: Cell = ''): string => String(cell).trim().slice(0, SHOWN_CHARACTERS);
+
+    function take<Value>(column: Column | undefined, read: CellReader<Value>): Value | undefined {
+      const cell = column && cells[column.index];
+      if (!column || !isFilled(cell) || NOTHING.test(shown(cell))) return undefined;
+      const reading: Reading<Value> = SPREADSHEET_ERROR.test(shown(cell))
+        ? { problem: 'cell_error' }
+        : String(cell).length > 2 * MOST.description
+          ? { problem: 'too_long' }
+          : read(cell);
+      if ('value' in reading) return reading.value === '' ? undefined : reading.value;
+      problems.push({
+        code: reading.problem,
+        column: column.title,
+        value: shown(reading.part ?? cell),
+      });
+      return undefined;
+    }
+
+    function takePrice(role: ColumnRole, columnTax?: Tax): ListedRow['price'] {
+      const column = byRole.get(role);
+      const price = take(column, readPrice);
+      if (!column || !price) return undefined;
+      const source = { column: column.title, value: shown(cells[column.index]) };
+      return { centimes: price.centimes, tax: price.tax ?? columnTax, ...source };
+    }
+
+    const [after, before] = [takePrice('price_ttc', 'ttc'), takePrice('price_ht', 'ht')];
+    return {
+      row,
+      sku: take(byRole.get('sku'), readCode),
+      name: take(byRole.get('name'), readName),
+      brand: take(byRole.get('brand'), readShortText),
+      model: take(byRole.get('model'), readCode),
+      category: take(byRole.get('category'), readName),
+      description: take(byRole.get('description'), readDescription),
+      price: after ?? before ?? takePrice('price', tax),
+      vatPercent:
+        take(byRole.get('vat'), readVat) ?? (after && before && vatBetween(before, after)),
+      onHand: take(byRole.get('stock'), readStock),
+      deliveryDays: take(byRole.get('delay'), readDelay),
+      warrantyMonths: take(byRole.get('warranty'), readWarranty),
+      cities: take(byRole.get('cities'), readCities),
+      active: take(byRole.get('active'), readYesOrNo),
+      specs: specColumns.flatMap((column) => {
+        const value = take(column, readSpecValue);
+        return value === undefined ? [] : { key: column.title, value };
+      }),
+      problems,
+    };
+  };
+}

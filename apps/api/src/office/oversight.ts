@@ -1,0 +1,34 @@
+import type { oversightRoutes } from '@tajhiz/contract/office';
+import { HOUR_MS, shiftDate } from '@tajhiz/rules';
+import { sql, type NotNull } from 'kysely';
+import type { HandlersFor } from '../http/handler';
+import { holdsWords, pageOfQuery } from './search';
+
+export const oversightHandlers: HandlersFor<typeof oversightRoutes> = {
+  searchOrders: ({ query: { q, page, status } }, { db }) =>
+    db.asOffice((tx) => {
+      const orders = tx
+        .selectFrom('orders')
+        .innerJoin('cities', 'cities.id', 'orders.city')
+        .selectAll('orders')
+        .select('cities.name as cityName')
+        .where(holdsWords(sql`plain_text(concat_ws(' ', number, vendor_name, business_name))`, q))
+        .orderBy('createdAt', 'desc')
+        .orderBy('orders.id');
+      return pageOfQuery(status ? orders.where('status', '=', status) : orders, page);
+    }),
+
+  searchErasures: ({ query: { q, page, state } }, { db, clock }) =>
+    db.asOffice((tx) => {
+      const isLate = sql<boolean>`erase_at < ${shiftDate(clock.now(), -HOUR_MS)}`;
+      const leaving = tx
+        .selectFrom('users')
+        .select(['id', 'email', 'deletionRequestedAt as requestedAt', 'eraseAt', isLate.as('late')])
+        .where('eraseAt', 'is not', null)
+        .$narrowType<{ requestedAt: NotNull; eraseAt: NotNull }>()
+        .where(holdsWords(sql`email`, q))
+        .orderBy('eraseAt')
+        .orderBy('id');
+      return pageOfQuery(state === 'late' ? leaving.where(isLate) : leaving, page);
+    }),
+};
