@@ -56,7 +56,7 @@ async function endReservation(tx: Tx, orderId: string, leaving: number): Promise
   );
 }
 
-export async function moveOrder(
+export async function applyOrderMove(
   services: Services,
   tx: Tx,
   side: OrderSide,
@@ -109,7 +109,7 @@ export async function cancelPlacedOrders(
   const ids = placed.map((order) => order.id);
   await lockOffersOf(tx, ids);
   for (const id of ids) {
-    await moveOrder(services, tx, asBuyer({ userId }), id, { status: 'cancelled' });
+    await applyOrderMove(services, tx, asBuyer({ userId }), id, { status: 'cancelled' });
   }
 }
 

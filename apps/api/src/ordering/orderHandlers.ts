@@ -1,6 +1,6 @@
 import type { orderRoutes } from '@tajhiz/contract';
 import type { HandlersFor } from '../http/handler';
-import { changeTracking, moveOrder } from './moveOrder';
+import { changeTracking, applyOrderMove } from './moveOrder';
 import { listOrders, readOrdersUnderWay } from './orderLists';
 import { asBuyer, asVendor, readOrderOf } from './orderSide';
 
@@ -14,7 +14,7 @@ export const orderHandlers: HandlersFor<typeof orderRoutes> = {
     db.asUser(actor.userId, (tx) => readOrderOf(tx, asBuyer(actor), params.id)),
   cancelOwnOrder: ({ actor, params }, services) =>
     services.db.asUser(actor.userId, (tx) =>
-      moveOrder(services, tx, asBuyer(actor), params.id, { status: 'cancelled' }),
+      applyOrderMove(services, tx, asBuyer(actor), params.id, { status: 'cancelled' }),
     ),
   async printOrderSummary({ actor, params, query }, { db, clock }) {
     const order = await db.asUser(actor.userId, (tx) => readOrderOf(tx, asBuyer(actor), params.id));
@@ -30,7 +30,7 @@ export const orderHandlers: HandlersFor<typeof orderRoutes> = {
     db.asUser(actor.userId, (tx) => readOrderOf(tx, asVendor(actor), params.id)),
   moveVendorOrder: ({ actor, params, body }, services) =>
     services.db.asUser(actor.userId, (tx) =>
-      moveOrder(services, tx, asVendor(actor), params.id, body),
+      applyOrderMove(services, tx, asVendor(actor), params.id, body),
     ),
   correctTracking: ({ actor, params, body }, services) =>
     services.db.asUser(actor.userId, (tx) =>
