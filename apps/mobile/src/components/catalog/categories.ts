@@ -15,6 +15,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { Glyph } from '@/components/ui';
+import { bindMeasures } from '@/lib/typesetting';
 import { useLanguage } from '@/stores/preferences';
 
 const ICONS: Partial<Record<string, Glyph>> = {
@@ -57,5 +58,5 @@ export function openCategory(id: string): void {
 /** Gives a product's or a category's name in the user's language. */
 export function useNameOf(): (named: { name: string; nameAr: string | null }) => string {
   const language = useLanguage();
-  return ({ name, nameAr }) => inLanguage(language, name, nameAr);
+  return ({ name, nameAr }) => bindMeasures(inLanguage(language, name, nameAr));
 }

@@ -13,7 +13,7 @@ export function SearchEntry(): ReactNode {
   const frame = useInputFrame();
   return (
     <Touchable
-      aria-label={t('catalog.search.label')}
+      aria-label={`${t('catalog.search.label')}, ${t('catalog.search.placeholder')}`}
       onPress={openSearch}
       style={[frame.box, frame.padded]}
     >

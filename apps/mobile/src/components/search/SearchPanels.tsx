@@ -27,8 +27,9 @@ import {
 } from '@/components/ui';
 import { recheckConnection } from '@/lib/connection';
 import { forgetSearches, useBrowsing } from '@/stores/browsing';
+import { SPACE } from '@/theme';
 
-const CENTRED = { justifyContent: 'center' } as const;
+const CENTRED = { justifyContent: 'center', marginTop: SPACE.sm } as const;
 
 /** Before there is anything to search for. */
 export function SearchStart({ onSearch }: { onSearch: (words: string) => void }): ReactNode {

@@ -56,7 +56,8 @@ export function Sheet({ open, onClose, title, tall, children }: SheetProps): Rea
       aria-label={title}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={styles.root}>
+      {/* Takes a browser's first focus, which would scroll to the sheet while it is off screen. */}
+      <GestureHandlerRootView tabIndex={-1} style={styles.root}>
         <BottomSheet
           accessible={false}
           accessibilityRole={null}
@@ -90,10 +91,12 @@ export function Sheet({ open, onClose, title, tall, children }: SheetProps): Rea
 }
 
 const useStyles = themedStyles((palette) => ({
-  root: { flex: 1 },
+  root: { flex: 1, outlineWidth: 0, outlineStyle: 'solid' },
   sheet: {
     borderTopStartRadius: SPACE.xl,
     borderTopEndRadius: SPACE.xl,
+    borderTopWidth: 1,
+    borderColor: palette.line,
     backgroundColor: palette.page,
   },
   content: {

@@ -1,6 +1,7 @@
 import { hasArabicLetters, isolateLtr } from '@tajhiz/rules';
 import { Children, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { isolateMeasures } from '@/lib/typesetting';
 import { useRightToLeft } from '@/stores/preferences';
 import { inkColour, usePalette, type Ink, type Voice } from '@/theme';
 import { textSide, VOICE_STYLES, type Alignment } from '@/theme/typography';
@@ -41,7 +42,7 @@ export function Text({
       ]}
       {...rest}
     >
-      {children}
+      {script === 'arabic' && typeof children === 'string' ? isolateMeasures(children) : children}
     </NativeText>
   );
 }
