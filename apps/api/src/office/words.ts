@@ -80,8 +80,9 @@ export const wordHandlers: HandlersFor<typeof officeWordRoutes> = {
 
   searchSynonyms: async ({ query }, { db }) => {
     const entries = await db.guest.selectFrom('searchVocabulary').selectAll().execute();
-    entries.sort((one, other) => one.term.localeCompare(other.term, 'fr'));
-    return pageOfList(entries, ({ term, shipped, added }) => [term, ...shipped, ...added], query);
+    const wanted = entries.filter(({ term }) => term === (query.term ?? term));
+    wanted.sort((one, other) => one.term.localeCompare(other.term, 'fr'));
+    return pageOfList(wanted, ({ term, shipped, added }) => [term, ...shipped, ...added], query);
   },
 
   async addSynonyms({ body: { term, added } }, { db }) {

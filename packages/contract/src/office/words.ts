@@ -46,7 +46,7 @@ export const officeWordRoutes = {
 
   searchSynonyms: listRoute(
     'synonyms',
-    officeSearch,
+    officeSearch.extend({ term: lineOfText(1, 100).optional() }),
     z.object({ term: z.string(), shipped: z.array(z.string()), added: z.array(z.string()) }),
   ),
   addSynonyms: { ...addRoute('synonyms', synonymsBody), reply: emptyReply },
