@@ -7,6 +7,6 @@ export async function readShippedData<Schema extends z.ZodType>(
   path: string,
   schema: Schema,
 ): Promise<z.output<Schema>> {
-  const { parse } = await import('yaml');
-  return schema.parse(parse(await readFile(shippedFile(path), 'utf8')));
+  const { default: yaml } = await import('yaml');
+  return schema.parse(yaml.parse(await readFile(shippedFile(path), 'utf8')));
 }
