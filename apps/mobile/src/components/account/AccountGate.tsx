@@ -1,9 +1,11 @@
+import { useIsFocused } from 'expo-router';
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
-import { Activity, useState, type ReactNode } from 'react';
+import { Activity, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '@/api/account';
 import { BlankState, Screen } from '@/components/ui';
+import { hideToast } from '@/components/ui/Toast';
 import { useSession } from '@/stores/session';
 import { askForProfile, askToSignIn, type SignInReason } from './errand';
 
@@ -26,6 +28,12 @@ export function AccountGate({ title, reason = 'account', children }: AccountGate
   const [owner, setOwner] = useState<string | null>(null);
   const keptFor = open ? userId : lapsed ? owner : null;
   if (keptFor !== owner) setOwner(keptFor);
+
+  // The prompt says what the toast about the lapse would repeat.
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (lapsed && focused) hideToast();
+  }, [lapsed, focused]);
 
   const prompt = unfinished ? (
     <BlankState

@@ -14,10 +14,10 @@ type Audience = 'everyone' | 'user' | 'vendor';
 const MENU: Record<string, [Row: ComponentType, Audience][]> = {
   selling: [[VendorInboxRow, 'vendor']],
   buying: [
-    [OrdersRow, 'user'],
+    [OrdersRow, 'everyone'],
     [PurchasesRow, 'user'],
     [FavoritesRow, 'everyone'],
-    [RequestsRow, 'user'],
+    [RequestsRow, 'everyone'],
   ],
   settings: [
     [ProfileRow, 'user'],

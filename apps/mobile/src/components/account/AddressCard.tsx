@@ -49,7 +49,7 @@ export function AddressCard({ site }: { site: SiteAddress }): ReactNode {
     >
       <Row>
         <Column fill gap="xs">
-          <Row spread>
+          <Row>
             <Text voice="eyebrow" ink="faint">
               {cityName(site.city)}
             </Text>

@@ -45,21 +45,20 @@ export function ProofFields<Typed extends IdentityProof, Read>(props: {
     );
   }
   return (
-    <Column gap="sm">
-      {sender.resendAt === null ? (
-        <Text ink="soft">{t('account.proof.byCode')}</Text>
-      ) : (
-        <CodeSentCard email={email} />
-      )}
-      <ResendCode sender={sender} />
-      <CodeField control={control} name="code" label={t('account.code.label')} />
-      {hasPassword && (
-        <Button
-          kind="link"
-          label={t('account.proof.usePassword')}
-          onPress={() => setPrefersCode(false)}
-        />
-      )}
+    <Column>
+      {sender.resendAt === null && <Text ink="soft">{t('account.proof.byCode')}</Text>}
+      {sender.resendAt !== null && <CodeSentCard email={email} />}
+      <Column gap="none">
+        <CodeField control={control} name="code" label={t('account.code.label')} />
+        <ResendCode sender={sender} />
+        {hasPassword && (
+          <Button
+            kind="link"
+            label={t('account.proof.usePassword')}
+            onPress={() => setPrefersCode(false)}
+          />
+        )}
+      </Column>
     </Column>
   );
 }

@@ -2,8 +2,12 @@ import { SECOND_MS } from '@tajhiz/rules';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice } from '@/components/ui';
+import { Button, Notice, Row, Text } from '@/components/ui';
 import { failureMessage } from '@/lib/failures';
+import { TOUCH_SIZE } from '@/theme';
+
+/** As tall as the button that follows it, so that nothing moves. */
+const WAITING = { minHeight: TOUCH_SIZE };
 
 export interface CodeSender {
   /** Resolves to whether the code left. A failure shows in `ResendCode`. */
@@ -39,12 +43,19 @@ function useSecondsUntil(at: number): number {
 function ResendButton({ sender }: { sender: CodeSender }): ReactNode {
   const { t } = useTranslation();
   const seconds = useSecondsUntil(sender.resendAt ?? 0);
-  const ready = t(sender.resendAt === null ? 'account.code.ask' : 'account.code.resend');
+  if (seconds > 0) {
+    return (
+      <Row style={WAITING}>
+        <Text voice="caption" ink="faint">
+          {t('account.code.resendIn', { seconds })}
+        </Text>
+      </Row>
+    );
+  }
   return (
     <Button
       kind="link"
-      label={seconds > 0 ? t('account.code.resendIn', { seconds }) : ready}
-      disabled={seconds > 0}
+      label={t(sender.resendAt === null ? 'account.code.ask' : 'account.code.resend')}
       busy={sender.sending}
       onPress={() => void sender.send()}
     />

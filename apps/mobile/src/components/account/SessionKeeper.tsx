@@ -10,16 +10,13 @@ import { useServerDues } from '@/stores/serverDues';
 import { useSession, useUserId } from '@/stores/session';
 import { askToSignIn } from './errand';
 
-function useLapseNotice(): void {
-  const lapsed = useSession((session) => session.lapsed);
-  useEffect(() => {
-    if (!lapsed) return;
-    showToast({
-      message: i18n.t('account.gate.lapsed'),
-      action: { label: i18n.t('account.signIn.submit'), onPress: () => askToSignIn({}) },
-    });
-  }, [lapsed]);
-}
+useSession.subscribe(({ lapsed }, before) => {
+  if (!lapsed || before.lapsed) return;
+  showToast({
+    message: i18n.t('account.gate.lapsed'),
+    action: { label: i18n.t('account.signIn.submit'), onPress: () => askToSignIn({}) },
+  });
+});
 
 /** Sends only a change made here, or two phones in different languages would take turns. */
 function useMailLanguage(): void {
@@ -48,7 +45,6 @@ function useHomeCity(): void {
 /** Keeps the phone and the account in step for as long as the app runs. */
 export function SessionKeeper(): null {
   useSessionEndings();
-  useLapseNotice();
   useMailLanguage();
   useHomeCity();
   return null;

@@ -1,4 +1,6 @@
 import { currentPasswordField, emailField, newPasswordField } from '@tajhiz/contract';
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import Mail from 'lucide-react-native/icons/mail';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +14,7 @@ import {
   useSchemaForm,
 } from '@/components/form';
 import { Button, Column, SectionHeading, SegmentedTabs, Text } from '@/components/ui';
+import { useSession } from '@/stores/session';
 import { CodeScreen } from './CodeScreen';
 import { arrive, useErrand } from './errand';
 import { ResendCode, SendingProblem, useCodeSender } from './ResendCode';
@@ -33,6 +36,13 @@ export function SignInFlow(): ReactNode {
   const form = useSchemaForm(FORMS[mode], { email: '', password: '' });
   const typedEmail = (): string => emailField.parse(form.getValues('email'));
   const sender = useCodeSender(() => sendSignInCode(typedEmail()));
+
+  // Back from a code leads to the first step. Only signing in leaves the route from there.
+  const navigation = useNavigation();
+  usePreventRemove(mailed !== null, ({ data }) => {
+    if (useSession.getState().userId === null) setMailed(null);
+    else navigation.dispatch(data.action);
+  });
 
   async function mailCodeFor(step: MailedStep): Promise<void> {
     form.clearErrors();

@@ -25,12 +25,12 @@ export const useErrand = create<{ errand: Errand | null }>(() => ({ errand: null
 export function askToSignIn(errand: Errand | null): void {
   useErrand.setState({ errand });
   hideToast();
-  router.push('/sign-in');
+  router.navigate('/sign-in');
 }
 
 export function askForProfile(errand: Errand): void {
   useErrand.setState({ errand });
-  router.push('/profile-setup');
+  router.navigate('/profile-setup');
 }
 
 /** Does something in place, such as saving a favorite, after signing in if need be. */

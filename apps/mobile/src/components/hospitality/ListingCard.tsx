@@ -3,10 +3,11 @@ import { inLanguage } from '@tajhiz/rules';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useCityName } from '@/api/cities';
 import { keepTappedListing } from '@/api/listings';
 import { CARD_PICTURE_SIZE } from '@/components/catalog/ProductCard';
+import { FavoriteHeart } from '@/components/favorites/FavoriteHeart';
 import { Card, Column, Picture, Price, Row, StatusSeal, Text, Touchable } from '@/components/ui';
 import { useLanguage } from '@/stores/preferences';
 import { SPACE } from '@/theme';
@@ -80,11 +81,15 @@ export function ListingCard({
           </Column>
         </Row>
       </Touchable>
+      <View style={styles.corner}>
+        <FavoriteHeart listing={listing} />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   link: { padding: SPACE.md },
+  corner: { position: 'absolute', top: 0, end: 0 },
   besideHeart: { paddingEnd: SPACE.xl },
 });

@@ -10,6 +10,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useCityName } from '@/api/cities';
 import { useTradeListing } from '@/api/listings';
 import { CARD_PICTURE_SIZE } from '@/components/catalog/ProductCard';
+import { FavoriteHeart } from '@/components/favorites/FavoriteHeart';
 import {
   BlankState,
   Button,
@@ -119,6 +120,7 @@ export function ListingScreen({ id }: { id: string }): ReactNode {
   return (
     <Screen
       backTo="/services"
+      actions={listing && <FavoriteHeart listing={listing} />}
       footer={
         listing && (
           <Button

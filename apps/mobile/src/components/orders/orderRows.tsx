@@ -6,6 +6,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOrdersUnderWay } from '@/api/orders';
+import { openWithAccount } from '@/components/account';
 import { MenuRow } from '@/components/ui';
 
 export function OrdersRow(): ReactNode {
@@ -16,7 +17,7 @@ export function OrdersRow(): ReactNode {
       icon={ReceiptText}
       label={t('orders.title')}
       value={count ? t('orders.underWay', { count }) : undefined}
-      onPress={() => router.push('/orders')}
+      onPress={() => openWithAccount('orders', '/orders')}
     />
   );
 }

@@ -7,6 +7,7 @@ import { useOnline } from '@/lib/useOnline';
 import { SPACE } from '@/theme';
 import { Button } from './Button';
 import { Column } from './Layout';
+import { ListCell } from './ListCell';
 import { QueryView } from './QueryView';
 import { Skeleton } from './Skeleton';
 
@@ -57,6 +58,7 @@ export function RowList<Item extends { id: string }>({
         data={items}
         keyExtractor={idOf}
         renderItem={({ item }) => renderRow(item)}
+        CellRendererComponent={ListCell}
         ItemSeparatorComponent={Gap}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={header && styles.header}
