@@ -4,7 +4,6 @@ import type { Sql } from '../db/transaction';
 import { ReadyJson } from '../http/readyJson';
 import { narrowsAShelf } from '../search/filters';
 import { findProducts, orderOf, pageClause, type CardPage } from '../search/findProducts';
-import { ladderFor, matchOf } from '../search/readings';
 import { settleQuery } from '../search/settleQuery';
 import { suggestCategories } from '../search/suggestions';
 import type { Services } from '../services';
@@ -36,8 +35,8 @@ async function browseShelf(db: Sql, { category, sort, page }: ProductListQuery):
 
 async function searchProducts(services: Services, list: ProductListQuery): Promise<ReadyJson> {
   const { guest } = services.db;
-  const { query, reading, result } = await settleQuery(services, list, (asked, part) =>
-    findProducts(guest, list, { match: matchOf(asked, part), ladder: ladderFor(asked, part) }),
+  const { query, reading, result } = await settleQuery(services, list, (part) =>
+    findProducts(guest, list, part),
   );
   return pageJson(result, {
     correction: query.correction,

@@ -5,7 +5,6 @@ import type { Sql } from '../db/transaction';
 import type { Services } from '../services';
 import { allHold, conditionsOf, tokensOfFacetLine } from './filters';
 import { LEXICON_EDITION } from './lexiconStore';
-import { ladderFor, matchOf } from './readings';
 import { settleQuery } from './settleQuery';
 import { anyOf, NOTHING } from './text/lexemes';
 
@@ -93,10 +92,9 @@ function tally(profiles: Profile[], family: FamilyId | null, spec: string[]): Pr
 }
 
 async function profilesOfSearch(services: Services, filters: ProductFilters): Promise<Profiles> {
-  const { result } = await settleQuery(services, filters, (query, reading) => {
-    const { model, kind, guessedKind } = ladderFor(query, reading);
-    const wanted = anyOf([model, kind, guessedKind]);
-    return readProfiles(services.db.guest, filters, matchOf(query, reading), wanted);
+  const { result } = await settleQuery(services, filters, ({ match, ladder }) => {
+    const kind = anyOf([ladder.model, ladder.kind, ladder.guessedKind]);
+    return readProfiles(services.db.guest, filters, match, kind);
   });
   return { ...result, categoryFamily: null };
 }

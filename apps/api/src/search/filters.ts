@@ -52,7 +52,9 @@ export function conditionsOf(filters: ProductFilters, match?: string): RawBuilde
   const most = maxPrice ? toCentimes(maxPrice) : MAX_PRICE_CENTIMES;
   return [
     ...(wanted.length > 0 ? [matching(allOf(wanted))] : []),
-    sql`${priceUnder(filters)} <@ int8range(${least}, ${Math.max(least, most + 1)})`,
+    minPrice || maxPrice
+      ? sql`${priceUnder(filters)} <@ (select int8range(${least}, ${Math.max(least, most + 1)}))`
+      : sql`${priceUnder(filters)} is not null`,
     ...fitLimits(filters).map(
       ([need, limit]) => sql<boolean>`needs[${NEED_KEYS.indexOf(need) + 1}] <= ${limit}`,
     ),

@@ -4,17 +4,12 @@ import type { Sql } from '../db/transaction';
 import { allHold, conditionsOf, priceUnder, specConditionsOf } from './filters';
 import { LEXICON_EDITION } from './lexiconStore';
 import { productRankOn } from './rank';
-import type { Ladder } from './text/textQuery';
+import type { Reading } from './readings';
 
 export interface CardPage {
   total: number;
   /** The cards' JSON, with commas between. */
   cards: string;
-}
-
-interface Search {
-  match: string;
-  ladder: Ladder;
 }
 
 /** The id settles ties, so that paging never repeats or skips a product. */
@@ -33,7 +28,7 @@ export function pageClause(page: number): RawBuilder<unknown> {
 export async function findProducts(
   db: Sql,
   list: ProductListQuery,
-  search?: Search,
+  search?: Reading,
 ): Promise<CardPage & { edition: number }> {
   const ranked = search && (list.sort ?? 'relevance') === 'relevance';
   const order = ranked ? sql`rank, offer_count desc, product_id` : orderOf(list.sort);

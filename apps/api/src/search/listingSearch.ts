@@ -5,7 +5,7 @@ import { matching, rungOn } from './rank';
 import { conceptsOf } from './text/concepts';
 import { allOf } from './text/lexemes';
 import { readQueryWords, respell } from './text/queryWords';
-import { ladderOf, matchOfConcept } from './text/textQuery';
+import { ladderOf, matchesOfConcepts } from './text/textQuery';
 
 interface ListingSearch {
   /** A table of the listings that match, whatever their status. The lower rank is the better. */
@@ -23,7 +23,7 @@ export async function searchListings(services: Services, text: string): Promise<
   return {
     hits: sql`(
       select listing_id, ${rungOn(ladderOf(text, concepts))} as rank
-      from listing_index where ${matching(allOf(concepts.map(matchOfConcept)))})`,
+      from listing_index where ${matching(allOf(matchesOfConcepts(concepts)))})`,
     correction: respell(text, words),
   };
 }

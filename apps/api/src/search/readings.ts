@@ -5,7 +5,13 @@ import { allOf, anyOf, lexeme, mark, NOTHING } from './text/lexemes';
 import type { Lexicon } from './text/lexicon';
 import { stemsIn } from './text/normalise';
 import { readQueryWords, respell } from './text/queryWords';
-import { ladderOf, matchOfConcept, matchOfModel, type Ladder } from './text/textQuery';
+import {
+  ladderOf,
+  matchesOfConcepts,
+  matchOfConcept,
+  matchOfModel,
+  type Ladder,
+} from './text/textQuery';
 
 const MOST_MEASURES = 4;
 
@@ -14,26 +20,17 @@ interface Measure {
   token: string;
 }
 
-export interface ProductQuery {
-  text: string;
+/** The part of a query that is searched for, and the tsqueries that do it. */
+export interface Reading {
   concepts: Concept[];
   measures: Measure[];
-  correction: string | null;
+  match: string;
+  ladder: Ladder;
 }
 
-/** The part of a query that is searched for. */
-export type Reading = Pick<ProductQuery, 'concepts' | 'measures'>;
-
-export function readProductQuery(text: string, removed: string[], lexicon: Lexicon): ProductQuery {
-  const { rest, measures } = readQueryMeasures(text);
-  const words = readQueryWords(rest, lexicon);
-  const distinct = new Map(measures.map((measure) => [measure.token, measure]));
-  return {
-    text,
-    concepts: conceptsOf(words, lexicon),
-    measures: [...distinct.values()].filter(({ token }) => !removed.includes(token)),
-    correction: respell(text, words),
-  };
+export interface ProductQuery extends Reading {
+  text: string;
+  correction: string | null;
 }
 
 /** The words count too, for a name in which the measure cannot be told apart: "3 × 12 L". */
@@ -42,13 +39,22 @@ function matchOfMeasure({ token, typed }: Measure): string {
   return anyOf([lexeme(mark.measure(token)), allOf(asTyped, '<->')]);
 }
 
-export function matchOf({ text }: ProductQuery, { concepts, measures }: Reading): string {
-  const parts = [...concepts.map(matchOfConcept), ...measures.map(matchOfMeasure)];
-  return anyOf([allOf(parts), matchOfModel(text)]);
+function readingOf(text: string, concepts: Concept[], measures: Measure[]): Reading {
+  const parts = [...matchesOfConcepts(concepts), ...measures.map(matchOfMeasure)];
+  const match = anyOf([allOf(parts), matchOfModel(text)]);
+  return { concepts, measures, match, ladder: ladderOf(text, concepts) };
 }
 
-export function ladderFor({ text }: ProductQuery, { concepts }: Reading): Ladder {
-  return ladderOf(text, concepts);
+export function readProductQuery(text: string, removed: string[], lexicon: Lexicon): ProductQuery {
+  const { rest, measures } = readQueryMeasures(text);
+  const words = readQueryWords(rest, lexicon);
+  const distinct = new Map(measures.map((measure) => [measure.token, measure]));
+  const kept = [...distinct.values()].filter(({ token }) => !removed.includes(token));
+  return {
+    ...readingOf(text, conceptsOf(words, lexicon), kept),
+    text,
+    correction: respell(text, words),
+  };
 }
 
 /** Every choice among the items, the largest first, and of those the ones that keep the earliest. */
@@ -79,9 +85,11 @@ export function readingsOf(query: ProductQuery): Reading[] {
   const fewer = someMeasures.filter((measures) => measures.length < query.measures.length);
   return [
     query,
-    ...fewer.map((measures) => ({ concepts: query.concepts, measures })),
+    ...fewer.map((measures) => readingOf(query.text, query.concepts, measures)),
     ...shorterQueries(query.concepts).flatMap((concepts) =>
-      (fewer.length > 0 ? [query.measures, []] : [[]]).map((measures) => ({ concepts, measures })),
+      (fewer.length > 0 ? [query.measures, []] : [[]]).map((measures) =>
+        readingOf(query.text, concepts, measures),
+      ),
     ),
   ];
 }

@@ -1,4 +1,4 @@
-import { lexeme, WEIGHT } from './lexemes';
+import { lexeme, mark, WEIGHT } from './lexemes';
 import { hasDigit, termsIn, type Word } from './normalise';
 
 const MOST_TERMS = 300;
@@ -34,16 +34,20 @@ export function documentOf({ names, brand = '', model = '', ...rest }: Searchabl
   }
 
   const brandTerms = termsIn(brand);
+  const modelTerms = termsIn(model);
+  const openings = [brandTerms[0], modelTerms[0]];
   for (const name of names) {
     const terms = termsIn(name ?? '').slice(0, MOST_TERMS);
     const head = terms.find(
       ({ stem }) => !hasDigit(stem) && !brandTerms.some((term) => term.stem === stem),
     );
     for (const term of terms) place(term, term === head ? WEIGHT.head : WEIGHT.name);
+    openings.push(head);
     position++;
   }
-  placeIfNew([...brandTerms, ...termsIn(model)], WEIGHT.name);
+  placeIfNew([...brandTerms, ...modelTerms], WEIGHT.name);
   placeIfNew(rest.details, WEIGHT.detail);
+  for (const term of openings) if (term) entries.push(lexeme(mark.initials(term.stem)));
   return {
     words: entries.join(' '),
     spellings: [...placed.values()].filter(({ stem }) => !hasDigit(stem)),

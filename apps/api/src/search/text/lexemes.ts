@@ -7,11 +7,13 @@
 export const WEIGHT = { head: 'A', name: 'B', detail: 'D' } as const;
 
 const LONGEST_KEY = 60;
+export const INITIALS = 2;
 
 /** Tokens that no typed word can equal. */
 export const mark = {
   model: (key: string): string => `=${key.slice(0, LONGEST_KEY)}`,
   fitsModel: (key: string): string => `+${key.slice(0, LONGEST_KEY)}`,
+  initials: (stem: string): string => `^${[...stem].slice(0, INITIALS).join('')}`,
   measure: (token: string): string => `#${token.slice(0, LONGEST_KEY)}`,
   category: (id: string): string =>
     `@${Buffer.from(id.replaceAll('-', ''), 'hex').toString('base64url')}`,

@@ -1,6 +1,6 @@
 /** Concepts as tsqueries: one that says what matches, and a ladder that says how well. */
 import { modelKeyOf, type Concept, type Run } from './concepts';
-import { allOf, anyOf, lexeme, mark, NOTHING, WEIGHT } from './lexemes';
+import { allOf, anyOf, INITIALS, lexeme, mark, NOTHING, WEIGHT } from './lexemes';
 import { hasDigit } from './normalise';
 
 const IN_NAME = WEIGHT.head + WEIGHT.name;
@@ -30,6 +30,14 @@ export function matchOfConcept(concept: Concept): string {
     ...beginsModel(modelKey),
     ...(modelKey ? [lexeme(mark.fitsModel(modelKey))] : []),
   ]);
+}
+
+/** Two letters begin some word of most names, so alone they must open the name, brand or model. */
+export function matchesOfConcepts(concepts: Concept[]): string[] {
+  const [word, ...others] = concepts.flatMap(({ words }) => words);
+  return word && others.length === 0 && !word.isCode && word.stem.length <= INITIALS
+    ? [anyOf([lexeme(word.stem), lexeme(`${mark.initials(word.stem)}*`)])]
+    : concepts.map(matchOfConcept);
 }
 
 /** `text` is the query as typed, which may as a whole be a model, with its brand or without. */
