@@ -26,6 +26,8 @@ const PLAIN_LETTERS: Record<string, string> = {
  * accents, Arabic marks or letter variants. Decomposing also reduces أ, إ and آ to a bare alef.
  */
 export function foldText(text: string): string {
+  // Most codes, figures and words are plain ASCII, and imports fold them by the hundred thousand.
+  if (!/[^ -~]| {2}/.test(text)) return text.toLowerCase().trim();
   return westernDigits(withoutDirectionMarks(text))
     .normalize('NFKD')
     .toLowerCase()
