@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { RouterProvider } from 'react-router/dom';
-import { queryClient } from './api/client';
+import { answers } from './api/client';
 import { router } from './router';
 import { applyLook } from './styles/look';
 
@@ -10,7 +10,7 @@ applyLook();
 
 createRoot(document.getElementById('root') as HTMLElement).render(
   <StrictMode>
-    <QueryClientProvider client={queryClient}>
+    <QueryClientProvider client={answers}>
       <RouterProvider router={router} />
     </QueryClientProvider>
   </StrictMode>,

@@ -60,7 +60,7 @@ export function rowMatcher({ offers, products }: KnownCatalog): (row: ListedRow)
     const { sku } = row;
     const model = modelKey(row);
     const bearing = sku ? (byExactSku.get(sku) ?? bySku.get(skuKey(sku))) : undefined;
-    const namesake = model ? undefined : byName.get(nameKey(row));
+    const namesake = model || bearing ? undefined : byName.get(nameKey(row));
     // Two references may share a name, as the sizes of one plate do.
     const offer = bearing ?? byModel.get(model) ?? (sku && namesake?.sku ? undefined : namesake);
     if (!offer) {

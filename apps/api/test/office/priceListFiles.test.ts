@@ -61,6 +61,7 @@ describe('files as people save them', () => {
       'English titles in capitals',
       FRENCH.replace(/.*/, 'SKU;DESCRIPTION;PRICE (INCL. VAT);CITIES'),
     ],
+    ['a row of units', FRENCH.replace('\n', '\n;-;MAD;-\n')],
     ['accents kept apart', FRENCH.normalize('NFD')],
     ['a separator after each row', FRENCH.replaceAll(/(casa|Fès)/g, '$1;')],
   ])('gives the same rows with %s', async (_, file) => {

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+export { setAdministrator } from '../../src/commands/admin';
+
 const fresh = (name: string) => `${name} ${randomUUID().slice(0, 8)}`;
 
 export const vendorFields = (fields = {}) => ({

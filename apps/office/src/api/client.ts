@@ -18,7 +18,7 @@ export const useAdmission = create(
   }),
 );
 
-export const queryClient = new QueryClient({
+export const answers = new QueryClient({
   // Nothing is kept once it is off the screen, so a form never starts from an old copy.
   defaultOptions: {
     queries: { retry: false, gcTime: 0, networkMode: 'always' },
@@ -28,7 +28,7 @@ export const queryClient = new QueryClient({
 
 export function leaveOffice(): void {
   useAdmission.setState({ token: null, email: null });
-  queryClient.clear();
+  answers.clear();
 }
 
 export const api = callerOf(serverRoutes, {

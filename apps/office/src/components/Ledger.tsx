@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Link } from 'react-router';
 import { spellCount } from '../words/figures';
 
-export interface LedgerColumn<Row> {
+interface LedgerColumn<Row> {
   title: string;
   cell: (row: Row) => ReactNode;
   /** Figures line up on their last digit. */

@@ -12,7 +12,7 @@ import {
 import { FormProvider, get, useForm, type FieldValues } from 'react-hook-form';
 import { Link, useBeforeUnload, useBlocker, useNavigate } from 'react-router';
 import type { z } from 'zod';
-import { queryClient } from '../api/client';
+import { answers } from '../api/client';
 import { Remark } from '../components/marks';
 import { wordFailure } from '../words/errors';
 
@@ -68,7 +68,7 @@ export function EntryForm<Typed extends FieldValues>(props: Props<Typed>): React
     saved.current = true;
     if (exit) return navigate(exit, { state: { saved: true } });
     form.reset();
-    await queryClient.invalidateQueries();
+    await answers.invalidateQueries();
   }
 
   return (

@@ -7,6 +7,8 @@
 html {
   color-scheme: light dark;
   accent-color: var(--accent);
+  /* A focused field stays clear of the pinned bar. */
+  scroll-padding-block: 96px;
 }
 body {
   background: var(--page);

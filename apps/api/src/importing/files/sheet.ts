@@ -27,6 +27,9 @@ export function pastLimit(limit: keyof typeof LIMITS): Refusal {
   return new Refusal('file_too_large', { message: `The file has more than ${LIMITS[limit]}` });
 }
 
+/** People put a dash where they have nothing to say. */
+const BLANK = /^\s*(([-–—/]+|n\/a)\s*)?$/i;
+
 export function isFilled(cell: Cell | undefined): cell is Cell {
-  return typeof cell === 'number' || (cell !== undefined && cell.trim() !== '');
+  return typeof cell === 'number' || (cell !== undefined && !BLANK.test(cell));
 }

@@ -66,6 +66,22 @@ function problemWith(columns: PriceListLayout['columns']): PriceListLayout['prob
   return twice ? { code: 'role_twice', columns: titlesOf(twice.role) } : null;
 }
 
+function isTotal([label, ...sums]: Cell[]): boolean {
+  const text = String(label);
+  return (
+    /tota/i.test(text) &&
+    TOTAL.test(foldText(text)) &&
+    !sums.some((sum) => /\p{L}/u.test(String(sum).replace(/mad|dh/i, '')))
+  );
+}
+
+/** Only units that columns have anyway. A row that names another is refused, and so gets seen. */
+function isUnit(cell: Cell): boolean {
+  return /^[([]?(mad|dhs?|%|j|jours|days|mois|months|u|pcs|unités)[)\]]?$/i.test(
+    String(cell).trim(),
+  );
+}
+
 /** A comma in a value shifts the cells after it, even when the last of them is empty. */
 function overflowTest(header: Cell[], body: Cell[][]): (cells: Cell[]) => boolean {
   const isPadded = body.every((cells) => !cells.some(isFilled) || cells.length > header.length);
@@ -103,6 +119,7 @@ export async function readPriceList(
   const readRow = rowReader(columns, { cities, tax: choices.tax });
   const overflows = overflowTest(header, body);
   const headerText = header.filter(isFilled).join();
+  const isWide = header.filter(isFilled).length > 2;
   const rows: ListedRow[] = [];
   let row = headerRow;
   for await (const slice of slicesOf(body)) {
@@ -110,9 +127,7 @@ export async function readPriceList(
       row += 1;
       const filled = cells.filter(isFilled);
       if (filled.length === 0 || filled.join() === headerText) continue;
-      const isNote = filled.length === 1 && header.filter(isFilled).length > 2;
-      const words = filled.filter((cell) => /\p{L}/u.test(String(cell).replace(/mad|dh/i, '')));
-      if (isNote || (words.length === 1 && TOTAL.test(foldText(shown(filled[0]))))) {
+      if ((isWide && filled.length === 1) || isTotal(filled) || filled.every(isUnit)) {
         layout.skipped.push({ row, text: shown(filled[0]) });
         continue;
       }

@@ -5,10 +5,10 @@ import {
   type PriceListLayout,
   type RowProblem,
 } from '@tajhiz/contract/office';
-import { withoutDirectionMarks } from '@tajhiz/rules';
 import type { SpecPair } from '@tajhiz/specs';
 import type { z } from 'zod';
 import { isFilled, type Cell } from '../files/sheet';
+import { oncePerValue } from '../oncePerValue';
 import {
   delayReader,
   priceWithTax,
@@ -48,19 +48,29 @@ type CellReader<Value> = (cell: Cell) => Reading<Value>;
 
 const MOROCCAN_VAT_RATES = [20, 14, 10, 7, 0];
 const SHOWN_CHARACTERS = 80;
-const NOTHING = /^([-–—/]+|n\/a)$/i;
-const SPREADSHEET_ERROR = /^#(n\/a|ref!|val(ue|eur)!|div\/0!|n(ame|om)\?|n(um|ombre|ull?)!|#+)$/i;
+
+const SPREADSHEET_ERROR =
+  /^\s*#(n\/a|ref!|val(ue|eur)!|div\/0!|n(ame|om)\?|n(um|ombre|ull?)!|#+)\s*$/i;
 /** What Excel leaves of a long code that it took for a number. */
 const ROUNDED_CODE = /^\d([.,]\d+)?e\+\d+$/i;
 
+/** Latin text with single spaces, which cleaning would leave as it is. */
+const ALREADY_CLEAN = /^[!-~À-ÿ]+( [!-~À-ÿ]+)*$/;
+/** Direction marks and the like. Joiners stay, because emoji and some scripts need them. */
+const INVISIBLE = /(?!\p{Join_Control})\p{Cf}/gu;
+
 function textReader(field: z.ZodString): CellReader<string> {
+  const most = field.maxLength ?? 0;
   return (cell) => {
     // 15 digits are all that a spreadsheet keeps, and the rest is binary noise.
     const text = typeof cell === 'number' ? String(Number(cell.toPrecision(15))) : cell;
-    const clean = withoutDirectionMarks(text)
-      .normalize()
-      .replace(/[^\S\n]/g, ' ');
-    const { data } = field.safeParse(clean);
+    if (text.length <= most && ALREADY_CLEAN.test(text)) return { value: text };
+    const { data } = field.safeParse(
+      text
+        .replace(INVISIBLE, '')
+        .normalize()
+        .replace(/[^\S\n]/g, ' '),
+    );
     return data === undefined ? { problem: 'too_long' } : { value: data };
   };
 }
@@ -94,9 +104,10 @@ export function rowReader(
   const columns = layout.map((column, index) => ({ ...column, index }));
   const byRole = new Map<ColumnRole, Column>(columns.map((column) => [column.role, column]));
   const specColumns = columns.filter(({ role }) => role === 'spec');
-  const readCities = cityListReader(cities);
-  const readDelay = delayReader(byRole.get('delay')?.title ?? '');
-  const readWarranty = warrantyReader(byRole.get('warranty')?.title ?? '');
+  const readCities = oncePerValue(cityListReader(cities));
+  const readOnHand = oncePerValue(readStock);
+  const readDelay = oncePerValue(delayReader(byRole.get('delay')?.title ?? ''));
+  const readWarranty = oncePerValue(warrantyReader(byRole.get('warranty')?.title ?? ''));
 
   return (cells, row) => {
     const problems: RowProblem[] = [];
@@ -104,8 +115,8 @@ export function rowReader(
 
     function take<Value>(column: Column | undefined, read: CellReader<Value>): Value | undefined {
       const cell = column && cells[column.index];
-      if (!column || !isFilled(cell) || NOTHING.test(shown(cell))) return undefined;
-      const reading: Reading<Value> = SPREADSHEET_ERROR.test(shown(cell))
+      if (!column || !isFilled(cell)) return undefined;
+      const reading: Reading<Value> = SPREADSHEET_ERROR.test(String(cell))
         ? { problem: 'cell_error' }
         : String(cell).length > 2 * MOST.description
           ? { problem: 'too_long' }
@@ -139,7 +150,7 @@ export function rowReader(
       price: after ?? before ?? takePrice('price', tax),
       vatPercent:
         take(byRole.get('vat'), readVat) ?? (after && before && vatBetween(before, after)),
-      onHand: take(byRole.get('stock'), readStock),
+      onHand: take(byRole.get('stock'), readOnHand),
       deliveryDays: take(byRole.get('delay'), readDelay),
       warrantyMonths: take(byRole.get('warranty'), readWarranty),
       cities: take(byRole.get('cities'), readCities),

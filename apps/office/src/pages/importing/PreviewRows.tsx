@@ -11,7 +11,7 @@ import { useCityNames } from '../../api/cityNames';
 import { Ledger } from '../../components/Ledger';
 import { Dirhams, Seal } from '../../components/marks';
 import { Toggles } from '../../components/Toggles';
-import { spellCount } from '../../words/figures';
+import { spellCount, typedDecimal } from '../../words/figures';
 import { CHANGE_NAMES, OUTCOMES, wordRowProblem } from '../../words/priceLists';
 
 type CitySpeller = ReturnType<typeof useCityNames>;
@@ -30,7 +30,7 @@ function spellChanged(
 
 function remarksOn(row: PreviewRow, spellCities: CitySpeller): string[] {
   if (row.outcome === 'refused') return row.problems.map(wordRowProblem);
-  const terms = `${row.deliveryDays} j · garantie ${row.warrantyMonths} mois · TVA ${row.vatPercent} % · ${spellCities(row.cities ?? [])}`;
+  const terms = `${row.deliveryDays} j · garantie ${row.warrantyMonths} mois · TVA ${typedDecimal(String(row.vatPercent))} % · ${spellCities(row.cities ?? [], 2)}`;
   return [
     ...(row.outcome === 'new'
       ? [row.joins ? `Rejoint « ${row.joins} »` : 'Nouveau produit', terms]

@@ -2,7 +2,7 @@ import { vendorLinkBody } from '@tajhiz/contract/office';
 import { formatRib, spellDate } from '@tajhiz/rules';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { api, queryClient, type Answer } from '../../api/client';
+import { api, answers, type Answer } from '../../api/client';
 import { Ledger } from '../../components/Ledger';
 import { Remark } from '../../components/marks';
 import { LineEntry } from '../../form/entries';
@@ -23,7 +23,7 @@ export function VendorAccess({ vendor }: { vendor: OpenVendor }): ReactElement {
   const { id } = vendor;
   const unlink = useMutation({
     mutationFn: (userId: string) => api.unlinkVendorUser({ params: { id, userId } }),
-    onSettled: () => queryClient.invalidateQueries(),
+    onSettled: () => answers.invalidateQueries(),
   });
   return (
     <>
