@@ -7,6 +7,7 @@ import { LoadedFor } from '@/components/account/LoadedFor';
 import { CartFreshness, EmptyCart } from '@/components/cart/CartStates';
 import { FirstBlock } from '@/components/cart/LineNotices';
 import { FormProblem, TypedField } from '@/components/form';
+import { MisfitNotice } from '@/components/specs/MisfitNotice';
 import { Button, Column, Screen, SectionHeading, TotalBar } from '@/components/ui';
 import { PaymentChoice, SiteChoice } from './CheckoutChoices';
 import { CheckoutSummary } from './CheckoutSummary';
@@ -52,6 +53,14 @@ function CheckoutFields({
     >
       <Column gap="lg">
         <SiteChoice form={form} sites={sites} />
+        {site && (
+          <MisfitNotice
+            address={site}
+            productIds={cart.groups.flatMap(({ lines }) =>
+              lines.map(({ offer }) => offer.productId),
+            )}
+          />
+        )}
         <TypedField
           control={control}
           name="phone"

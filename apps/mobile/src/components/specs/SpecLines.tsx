@@ -16,6 +16,8 @@ interface LineProps {
 }
 
 const CHARACTER_WIDTH = 8;
+/** With fewer characters than this to a row, few would fit, and a mix of both layouts reads badly. */
+const LEAST_ROOM = 20;
 /** The screen's and the card's padding, the help mark and the shortest leader. */
 const ROW_MARGINS = 4 * SPACE.lg + 40;
 /** The screen's padding, that of two tiles, and the gap between them. */
@@ -58,8 +60,10 @@ export function KeyTile(props: LineProps): ReactNode {
   const { line, askable } = props;
   const styles = useStyles();
   const half = useRoom(TILE_MARGINS) / 2;
-  const words = withoutDirectionMarks(`${line.label} ${line.value ?? ''}`).split(' ');
-  const isWide = (line.value?.length ?? 0) > 1.6 * half || words.some((word) => word.length > half);
+  const value = withoutDirectionMarks(line.value ?? '');
+  const words = `${line.label} ${value}`.split(' ');
+  const isWide =
+    half < LEAST_ROOM / 2 || value.length > 1.6 * half || words.some((word) => word.length > half);
   return (
     <LineButton
       {...props}
@@ -76,8 +80,11 @@ export function SpecRow(props: LineProps): ReactNode {
   const { line, askable } = props;
   const styles = useStyles();
   const room = useRoom(ROW_MARGINS);
-  const valueLength = Math.max(line.value?.length ?? room, line.remark?.length ?? 0);
-  const stacks = line.label.length + valueLength > room || valueLength > room * 0.7;
+  const lengthOf = (text: string | null): number => withoutDirectionMarks(text ?? '').length;
+  const valueLength =
+    line.value === null ? room : Math.max(lengthOf(line.value), lengthOf(line.remark));
+  const stacks =
+    room < LEAST_ROOM || lengthOf(line.label) + valueLength > room || valueLength > room * 0.7;
   return (
     <LineButton {...props} style={styles.row}>
       {stacks ? (
@@ -96,7 +103,7 @@ export function SpecRow(props: LineProps): ReactNode {
 
 const useStyles = themedStyles((palette) => ({
   label: { flexShrink: 1 },
-  row: { justifyContent: 'center', paddingVertical: SPACE.xs },
+  row: { justifyContent: 'center', paddingVertical: SPACE.sm },
   tile: {
     flexGrow: 1,
     flexBasis: '40%',
