@@ -1,6 +1,6 @@
 import { MAX_ADDRESSES } from '@tajhiz/contract';
 import { describe, expect, it } from 'vitest';
-import { addSeller, newBuyer, signedUpUser } from '../support';
+import { addOffer, addSeller, newBuyer, placeOrders, signedUpUser } from '../support';
 import { serverForFile } from '../support/serverForFile';
 import { outcomeOf, tally } from './helpers';
 
@@ -91,6 +91,16 @@ describe('addresses', () => {
       too_many_addresses: 2,
     });
     expect(await defaultsOf(api)).toHaveLength(1);
+  });
+
+  it('never change a past order', async () => {
+    const { api, addressId } = await newBuyer(server);
+    const [order] = (await placeOrders(api, [[await addOffer(server), 1]])).orders;
+    await api.saveAddress({ params: { id: addressId }, ...site('Moved') });
+    await api.addAddress(site('Other'));
+    await api.removeAddress({ params: { id: addressId } });
+    const { addressSnapshot } = await api.readOrder({ params: { id: order.id } });
+    expect(addressSnapshot).toContain('12, avenue Hassan II');
   });
 
   it('are out of another user’s reach', async () => {

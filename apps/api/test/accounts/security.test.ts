@@ -1,7 +1,8 @@
+import { sessionIdOf } from '@tajhiz/contract';
 import { describe, expect, it, vi } from 'vitest';
 import { sessionsEnded } from '../../src/accounts/sessions';
 import { setAdministrator } from '../../src/commands/admin';
-import { freshEmail, mailedCode, newBuyer, signedUpUser } from '../support';
+import { freshEmail, listenAs, mailedCode, newBuyer, signedUpUser } from '../support';
 import { serverForFile } from '../support/serverForFile';
 import { anotherCode, outcomeOf, signInCode, tally } from './helpers';
 
@@ -136,6 +137,16 @@ it('lists devices, signs out one or the rest, and announces each ended session',
   await expect
     .poll(() => heard.mock.calls.flatMap(([{ sessionIds }]) => sessionIds))
     .toEqual(items.map(({ id }) => id).reverse());
+});
+
+it('ends a session by its id alone, which does not open it', async () => {
+  const { api, token } = await signedUpUser(server);
+  const id = sessionIdOf(token);
+  expect(await outcomeOf(server.caller(`${id}.`).readProfile())).toBe('session_gone');
+  const socket = await listenAs(server, { token });
+  expect(await tally(2, () => server.guest.endSessionById({ params: { id } }))).toEqual({ ok: 2 });
+  expect(await outcomeOf(api.readProfile())).toBe('session_gone');
+  await socket.closed;
 });
 
 it('appoints an administrator without trusting whoever registered the address', async () => {

@@ -1,10 +1,11 @@
 import HeartOff from 'lucide-react-native/icons/heart-off';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Icon, Row } from '@/components/ui';
+import { ignoreDragClick } from '@/lib/dragClick';
 import { RADIUS, SPACE, themedStyles } from '@/theme';
 
 const SLOP = 14;
@@ -21,7 +22,6 @@ interface SwipeAwayProps {
 export function SwipeAway({ item, onSwiped, children }: SwipeAwayProps): ReactNode {
   const styles = useStyles();
   const offset = useSharedValue(0);
-  const [dragging, setDragging] = useState(false);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   const reveal = useAnimatedStyle(() => ({ opacity: Math.min(1, Math.abs(offset.get()) / 40) }));
 
@@ -30,12 +30,11 @@ export function SwipeAway({ item, onSwiped, children }: SwipeAwayProps): ReactNo
   const pan = Gesture.Pan()
     .activeOffsetX([-SLOP, SLOP])
     .failOffsetY([-SLOP, SLOP])
-    .onStart(() => scheduleOnRN(setDragging, true))
     .onUpdate(({ translationX }) => offset.set(translationX))
     .onEnd(({ translationX }, completed) => {
+      scheduleOnRN(ignoreDragClick);
       if (completed && Math.abs(translationX) > FAR_ENOUGH) scheduleOnRN(onSwiped);
       offset.set(withTiming(0));
-      scheduleOnRN(setDragging, false);
     });
 
   return (
@@ -47,22 +46,19 @@ export function SwipeAway({ item, onSwiped, children }: SwipeAwayProps): ReactNo
             <Icon icon={HeartOff} size={24} ink="danger" />
           </Row>
         </Animated.View>
-        <Animated.View style={slide}>
-          {children}
-          {/* Takes the click that a mouse makes at the end of a drag, which would open the card. */}
-          {dragging && <View style={styles.cover} />}
-        </Animated.View>
+        <Animated.View style={slide}>{children}</Animated.View>
       </View>
     </GestureDetector>
   );
 }
 
-const COVER = { position: 'absolute', top: 0, bottom: 0, start: 0, end: 0 } as const;
-
 const useStyles = themedStyles((palette) => ({
-  cover: COVER,
   behind: {
-    ...COVER,
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    start: 0,
+    end: 0,
     justifyContent: 'center',
     paddingHorizontal: SPACE.xl,
     borderRadius: RADIUS.card,
