@@ -1346,6 +1346,8 @@
 - term: lave-vaisselle
   synonyms:
     [
+      آلة غسل الأواني,
+      آلة غسل الصحون,
       machine à vaisselle,
       machine à laver la vaisselle,
       laveuse,

@@ -12,10 +12,11 @@ create function whole_catalog() returns uuid language sql immutable
 return '00000000-0000-0000-0000-000000000000'::uuid;
 
 create recursive view category_lineage (id, shelf_ids, names, family, shown, place) as
-  select id, array[whole_catalog(), id], array[name, name_ar], family, active, array[sort_order]
+  select id, array[whole_catalog(), id], array[name || ' ' || name_ar], family, active,
+    array[sort_order]
   from categories where parent_id is null
   union all
-  select c.id, above.shelf_ids || c.id, above.names || array[c.name, c.name_ar],
+  select c.id, above.shelf_ids || c.id, above.names || (c.name || ' ' || c.name_ar),
     coalesce(c.family, above.family), above.shown and c.active, above.place || c.sort_order
   from categories c join category_lineage above on above.id = c.parent_id;
 

@@ -39,10 +39,10 @@ async function searchProducts(services: Services, list: ProductListQuery): Promi
     findProducts(guest, list, part),
   );
   return pageJson(result, {
-    correction: query.correction,
+    correction: reading.correction,
     ignoredWords: query.concepts
       .filter((concept) => !reading.concepts.includes(concept))
-      .flatMap(({ words }) => words.map((word) => word.spelling)),
+      .flatMap(({ words }) => words.map((word) => word.insteadOf ?? word.spelling)),
     measures: query.measures.map((measure) => ({
       ...measure,
       applied: reading.measures.includes(measure),

@@ -26,11 +26,11 @@ export interface Reading {
   measures: Measure[];
   match: string;
   ladder: Ladder;
+  correction: string | null;
 }
 
 export interface ProductQuery extends Reading {
   text: string;
-  correction: string | null;
 }
 
 /** The words count too, for a name in which the measure cannot be told apart: "3 × 12 L". */
@@ -42,7 +42,11 @@ function matchOfMeasure({ token, typed }: Measure): string {
 function readingOf(text: string, concepts: Concept[], measures: Measure[]): Reading {
   const parts = [...matchesOfConcepts(concepts), ...measures.map(matchOfMeasure)];
   const match = anyOf([allOf(parts), matchOfModel(text)]);
-  return { concepts, measures, match, ladder: ladderOf(text, concepts) };
+  const correction = respell(
+    text,
+    concepts.flatMap(({ words }) => words),
+  );
+  return { concepts, measures, match, ladder: ladderOf(text, concepts), correction };
 }
 
 export function readProductQuery(text: string, removed: string[], lexicon: Lexicon): ProductQuery {
@@ -50,11 +54,7 @@ export function readProductQuery(text: string, removed: string[], lexicon: Lexic
   const words = readQueryWords(rest, lexicon);
   const distinct = new Map(measures.map((measure) => [measure.token, measure]));
   const kept = [...distinct.values()].filter(({ token }) => !removed.includes(token));
-  return {
-    ...readingOf(text, conceptsOf(words, lexicon), kept),
-    text,
-    correction: respell(text, words),
-  };
+  return { ...readingOf(text, conceptsOf(words, lexicon), kept), text };
 }
 
 /** Every choice among the items, the largest first, and of those the ones that keep the earliest. */
@@ -66,16 +66,26 @@ function subsetsOf<Item>(items: Item[]): Item[][] {
   return subsets.sort((a, b) => b.length - a.length);
 }
 
-/** Words are left out only while a kind of product remains, and so does half of the query. */
+const VAGUE = new Set(stemsIn('machine appareil matériel équipement produit'));
+
+function isVague({ exact, synonyms }: Concept): boolean {
+  return [...exact, ...synonyms].some((run) => VAGUE.has(run.join(' ')));
+}
+
+/**
+ * Vague words go first, and then the last ones. Words are left out only while a kind of product
+ * remains, and so does half of the query.
+ */
 function shorterQueries(concepts: Concept[]): Concept[][] {
   const findable = concepts.filter((concept) => matchOfConcept(concept) !== NOTHING);
-  const allButOne = findable.map((_, at) => findable.toSpliced(at, 1)).reverse();
-  const beginnings = findable.map((_, at) => findable.slice(0, at)).reverse();
-  return [findable, ...allButOne, ...beginnings.slice(1)].filter(
+  const telling = findable.filter((concept) => !isVague(concept));
+  const allButOne = telling.map((_, at) => telling.toSpliced(at, 1)).reverse();
+  const beginnings = telling.map((_, at) => telling.slice(0, at)).reverse();
+  return [findable, telling, ...allButOne, ...beginnings.slice(1)].filter(
     (kept) =>
       kept.length < concepts.length &&
       2 * kept.flatMap(({ words }) => words).length >= concepts.length &&
-      kept.some((concept) => concept.isKind),
+      kept.some((concept) => concept.isKind && !isVague(concept)),
   );
 }
 

@@ -36,6 +36,7 @@ describe('ranking', () => {
 
   it('puts a whole word before a longer one, and a name before a synonym', async () => {
     expect(names(await search('four')).join()).not.toContain('Fourchette');
+    expect(names(await search('tabouret')).join()).not.toContain('Chaise');
     expect(names(await search('cafe'))[0]).toMatch(/^Machine à café/);
     expect(names(await search('mixeur'))[0]).toMatch(/^Mixeur/);
   });
@@ -53,6 +54,13 @@ describe('corrections', () => {
 
   it('does not take one code for another', async () => {
     expect((await search('FM-624')).total).toBe(0);
+  });
+
+  it('tells of no correction to a word that it then left out', async () => {
+    expect(await search('tlaja kbira')).toMatchObject({
+      correction: null,
+      ignoredWords: ['kbira'],
+    });
   });
 
   it('names the words that it left out', async () => {

@@ -96,3 +96,13 @@ darija:
   ماكينة ديال الكفتة: ^hachoir
   mizan: ^balance
   jafil: javel
+
+mixed:
+  machine shwarma: ^grill chawarma
+  makina d9ahwa: ^machine a cafe
+  ماكينة غسل الصحون: ^lave.vaisselle
+  فران pizza: ^four a pizza
+  gobelets cafe: ^gobelet
+  ferran 7alwa: ^four a convection
+  fo: '^four '
+  frig: ^armoire refrigeree

@@ -15,7 +15,10 @@ async function readLineages(tx: Tx): Promise<Map<string, Lineage>> {
       {
         shelfIds,
         family: FAMILY_IDS.find((known) => known === family) ?? null,
-        terms: termsIn(names.join(', ')),
+        levels: names.map((name) => ({
+          terms: termsIn(name),
+          holdsSeveralKinds: / et |[,&]/.test(name),
+        })),
       },
     ]),
   );

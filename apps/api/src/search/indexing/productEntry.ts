@@ -40,8 +40,8 @@ export interface IndexedProduct {
 export interface Lineage {
   shelfIds: string[];
   family: FamilyId | null;
-  /** Of the category's name and its ancestors', in both languages. */
-  terms: Word[];
+  /** The category and its ancestors, each with the words of its name in both languages. */
+  levels: { terms: Word[]; holdsSeveralKinds: boolean }[];
 }
 
 /** The keys are columns of `product_index` and `product_cards`. */
@@ -62,6 +62,13 @@ function termsOfFacts(facts: Facts, family: FamilyId | null): Word[] {
   ];
 }
 
+/** A chair in "Chaises et tabourets" is not to be found as a stool. */
+function termsOfCategories({ levels }: Lineage, head: Word | undefined): Word[] {
+  return levels.flatMap(({ terms, holdsSeveralKinds }) =>
+    holdsSeveralKinds && terms.some(({ stem }) => stem === head?.stem) ? [] : terms,
+  );
+}
+
 function anyMarked(marker: (key: string) => string, keys: string[]): string | null {
   return keys.length > 0 ? anyOf(keys.map((key) => lexeme(marker(key)))) : null;
 }
@@ -69,19 +76,22 @@ function anyMarked(marker: (key: string) => string, keys: string[]): string | nu
 export function productEntryOf(product: IndexedProduct, lineage: Lineage): ProductEntry {
   const { id, categoryId, name, nameAr, brand, model } = product;
   const { family, shelfIds } = lineage;
+  const nameTerms = termsIn(name);
   const facts = readFacts(product.specs);
   const needs = needsOf(facts, family);
   const ownKeys = machineKeys(brand, model);
   const fittedKeys = partKeys(facts).slice(0, MOST_COMPATIBLE_MODELS);
   // A fridge is called "600 L" when its sheet says 570.
-  const namedMeasures = readQueryMeasures(name).measures.map((measure) => measure.token);
+  const namedMeasures = (hasDigit(name) ? readQueryMeasures(name).measures : []).map(
+    (measure) => measure.token,
+  );
   const document = documentOf(
     product.active
       ? {
           names: [name, nameAr],
           brand,
           model,
-          details: [...lineage.terms, ...termsOfFacts(facts, family)],
+          details: [...termsOfCategories(lineage, nameTerms[0]), ...termsOfFacts(facts, family)],
           marks: [
             ...shelfIds.slice(1).map(mark.category),
             ...ownKeys.map(mark.model),
@@ -97,7 +107,7 @@ export function productEntryOf(product: IndexedProduct, lineage: Lineage): Produ
     document,
     row: {
       product_id: id,
-      standing: standingOf(family, termsIn(name).length),
+      standing: standingOf(family, nameTerms.length),
       words: document.words,
       family,
       facets: facetLineOf(facetTokens(facts)),

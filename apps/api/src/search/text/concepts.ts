@@ -22,7 +22,7 @@ export interface Concept {
   completions: Run[];
   /** The likeliest kind of thing that an unfinished word is on its way to. */
   guesses: Run[];
-  /** Names that count only when they open a product's name. */
+  /** Names that count only when they open a product's name, word for word. */
   related: Run[];
   /** The vocabulary has it, so it names a kind of thing and does not just describe one. */
   isKind: boolean;

@@ -38,6 +38,22 @@ export function soundOf(stem: string): string {
   return SOUNDS.reduce((sound, [spelling, plain]) => sound.replace(spelling, plain), stem);
 }
 
+interface Name {
+  text: string;
+  words: Word[];
+  stems: string[];
+}
+
+function nameOf(text: string): Name {
+  const words = wordsIn(text).filter((word) => !isFiller(word));
+  return { text, words, stems: words.map((word) => word.stem) };
+}
+
+/** The order of a phrase's words makes no difference. */
+function keyOf(stems: string[]): string {
+  return stems.toSorted().join(' ');
+}
+
 function append<Value>(lists: Map<string, Value[]>, key: string, value: Value): void {
   lists.set(key, [...(lists.get(key) ?? []), value]);
 }
@@ -46,7 +62,10 @@ function append<Value>(lists: Map<string, Value[]>, key: string, value: Value): 
 export class Lexicon {
   readonly words = new SearchableMap<KnownWord>();
   private readonly meanings = new Map<string, Meaning>();
+  private readonly plainMeanings = new Map<string, Meaning>();
   private readonly phrases = new SearchableMap<Meaning>();
+  /** For a synonym of one word, its term of one word: `makina` is `machine` in any phrase. */
+  private readonly plainWords = new Map<string, string>();
   private readonly sounds = new Map<string, KnownWord[]>();
   private readonly neighbours = new Set<string>();
 
@@ -58,28 +77,38 @@ export class Lexicon {
     for (const word of indexed) {
       this.words.set(word.stem, { ...word, indexed: true });
     }
-    for (const entry of vocabulary) this.learn(entry);
+    const entries = vocabulary.map(({ term, synonyms }) => ({
+      term: nameOf(term),
+      synonyms: synonyms.map(nameOf),
+    }));
+    for (const { term, synonyms } of entries) {
+      const [plain, second] = term.stems;
+      if (!plain || second) continue;
+      for (const { stems } of synonyms) {
+        if (stems.length === 1) this.plainWords.set(stems.join(), plain);
+      }
+    }
+    for (const { term, synonyms } of entries) this.learn(term, synonyms);
     for (const word of this.words.values()) {
       if (!word.indexed) append(this.sounds, soundOf(word.stem), word);
     }
   }
 
-  private learn({ term, synonyms }: VocabularyEntry): void {
-    const findable = (names: string[]): string[][] =>
-      names.map(stemsIn).filter((stems) => this.indexesAll(stems));
+  private learn(term: Name, synonyms: Name[]): void {
+    const findable = (names: Name[]): string[][] =>
+      names.map(({ text }) => stemsIn(text)).filter((stems) => this.indexesAll(stems));
     const terms = findable([term]);
-    const otherNames = findable(synonyms.filter((name) => !hasArabicLetters(name)));
-    for (const name of [term, ...synonyms]) {
-      const words = wordsIn(name).filter((word) => !isFiller(word));
-      const stems = words.map((word) => word.stem);
+    const otherNames = findable(synonyms.filter(({ text }) => !hasArabicLetters(text)));
+    for (const { words, stems } of [term, ...synonyms]) {
       words.forEach((word, at) => {
         if (!this.words.has(word.stem)) this.words.set(word.stem, { ...word, indexed: false });
         if (at > 0) this.neighbours.add(`${stems[at - 1]} ${word.stem}`);
       });
-      const meaning = this.meaningOf(stems) ?? { terms: [], otherNames: [] };
+      const meaning = this.meanings.get(keyOf(stems)) ?? { terms: [], otherNames: [] };
       meaning.terms.push(...terms);
       meaning.otherNames.push(...otherNames);
-      this.meanings.set(stems.toSorted().join(' '), meaning);
+      this.meanings.set(keyOf(stems), meaning);
+      if (stems.length > 1) this.plainMeanings.set(this.plainKeyOf(stems), meaning);
       this.phrases.set(stems.join(' '), meaning);
     }
   }
@@ -92,9 +121,12 @@ export class Lexicon {
     );
   }
 
-  /** The order of the words makes no difference. */
+  private plainKeyOf(stems: string[]): string {
+    return keyOf(stems.map((stem) => this.plainWords.get(stem) ?? stem));
+  }
+
   meaningOf(stems: string[]): Meaning | undefined {
-    return this.meanings.get(stems.toSorted().join(' '));
+    return this.meanings.get(keyOf(stems)) ?? this.plainMeanings.get(this.plainKeyOf(stems));
   }
 
   /** The phrases that begin with these words, the last of which may be unfinished. */

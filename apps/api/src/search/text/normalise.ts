@@ -3,6 +3,7 @@
  * no use here: they part `réfrigéré` from `refrigere` and damage model codes.
  */
 import { foldText, hasArabicLetters, westernDigits } from '@tajhiz/rules';
+import { LRUCache } from 'lru-cache';
 
 export interface Word {
   /** As written, in lower case. */
@@ -62,16 +63,23 @@ export function joinThousands(text: string): string {
   return westernDigits(text).replace(SPACED_THOUSANDS, '$1$2');
 }
 
+/** A catalog repeats a few thousand words over and over. */
+const stems = new LRUCache<string, string>({
+  max: 20_000,
+  memoMethod: (spelling) =>
+    stemOf(
+      foldText(spelling)
+        .replaceAll(',', '.')
+        .replace(/[^\p{L}\d.]/gu, ''),
+    ),
+});
+
 /** Words as punctuation and spaces part them, fillers included. `9ahwa` and `fm623` stay whole. */
 export function wordsIn(text: string): Word[] {
   const spellings = joinThousands(text).toLowerCase().match(WORD) ?? [];
-  return spellings.flatMap((spelling) => {
-    const folded = foldText(spelling.slice(0, LONGEST_WORD))
-      .replaceAll(',', '.')
-      .replace(/[^\p{L}\d.]/gu, '');
-    const stem = stemOf(folded);
-    return stem === '' ? [] : { spelling, stem };
-  });
+  return spellings
+    .map((spelling) => ({ spelling, stem: stems.memo(spelling.slice(0, LONGEST_WORD)) }))
+    .filter((word) => word.stem !== '');
 }
 
 /** What is indexed: no fillers, and letters parted from digits, so that `FM-623` is `fm623`. */

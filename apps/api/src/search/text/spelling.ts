@@ -8,8 +8,8 @@ const SHORTEST_WITH_TWO_SLIPS = 7;
 const SHORTEST_PART = 3;
 const FEWEST_CONSONANTS = 3;
 
-/** "And", "with" or "for" in Arabic, and the article of Darija, all written onto the word. */
-const CLITIC = /^(?:[وبلد]|el|al|d?l)/;
+/** "And", "with" and "for" in Arabic, and "the" and "of" in Darija, all written onto the word. */
+const CLITIC = /^(?:[وبلد]|el|al|d?l|d)/;
 
 export function withoutClitic({ spelling, stem }: Word, lexicon: Lexicon): Word | undefined {
   const bare = stem.replace(CLITIC, '');

@@ -22,11 +22,12 @@ function beginsModel(key: string | undefined): string[] {
 }
 
 export function matchOfConcept(concept: Concept): string {
-  const { exact, completions, synonyms, related, modelKey } = concept;
+  const { exact, completions, synonyms, guesses, related, modelKey } = concept;
   return anyOf([
     ...[...exact, ...completions].map((run) => within('', run)),
     ...synonyms.map((run) => within(IN_NAME, run)),
-    ...related.map((run) => opening(run)),
+    ...guesses.map((run) => opening(run)),
+    ...related.map((run) => opening(run, '<->')),
     ...beginsModel(modelKey),
     ...(modelKey ? [lexeme(mark.fitsModel(modelKey))] : []),
   ]);
