@@ -1,5 +1,6 @@
 import type { Caller, PaymentMethod } from '@tajhiz/contract';
 import { randomUUID } from 'node:crypto';
+import { refreshCatalog } from '../../src/catalog/refreshCatalog';
 import { readCartOffers } from '../../src/ordering/cartOffers';
 import type { TestServer } from './testServer';
 
@@ -51,6 +52,13 @@ export async function addOffer(server: TestServer, { name = 'Article', ...column
     productId: columns.productId ?? (await addProduct()),
   });
   const [offer] = await readCartOffers(server.services.db.guest, [id]);
+  return offer;
+}
+
+/** Like `addOffer`, for a product whose own screens are to be opened. */
+export async function addListedOffer(server: TestServer, columns: Columns = {}) {
+  const offer = await addOffer(server, columns);
+  await server.services.db.asOffice((tx) => refreshCatalog(tx, { productIds: [offer.productId] }));
   return offer;
 }
 

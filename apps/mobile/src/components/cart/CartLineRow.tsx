@@ -50,8 +50,8 @@ export function CartLineRow({ offerId }: { offerId: string }): ReactNode {
         </Column>
       </Touchable>
       {offer.available && (
-        <Row wrap spread>
-          <Row gap="xs">
+        <Row wrap style={styles.figures}>
+          <Row gap="xs" style={styles.controls}>
             <QuantityStepper
               value={line.quantity}
               max={Math.min(offer.stock, MAX_QUANTITY)}
@@ -76,5 +76,8 @@ export function CartLineRow({ offerId }: { offerId: string }): ReactNode {
 
 const styles = StyleSheet.create({
   line: { paddingVertical: SPACE.xs },
+  // On a narrow phone the amount drops to a line of its own, and stays at the end of it.
+  figures: { justifyContent: 'flex-end' },
+  controls: { flexGrow: 1 },
   product: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
 });

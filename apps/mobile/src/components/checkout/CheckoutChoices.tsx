@@ -1,4 +1,5 @@
 import type { SiteAddress } from '@tajhiz/contract';
+import { hasArabicLetters, isolateLtr } from '@tajhiz/rules';
 import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Landmark from 'lucide-react-native/icons/landmark';
@@ -10,6 +11,11 @@ import { useCityName } from '@/api/cities';
 import { ChoiceField } from '@/components/form';
 import { Button, Column } from '@/components/ui';
 import type { CheckoutForm } from './useCheckoutForm';
+
+/** Beside an Arabic city, the house number of a French street would move to its far end. */
+function inOwnOrder(street: string): string {
+  return hasArabicLetters(street) ? street : isolateLtr(street);
+}
 
 export function SiteChoice({
   form,
@@ -45,7 +51,7 @@ export function SiteChoice({
         choices={sites.map(({ id, label, line, city }) => ({
           value: id,
           label,
-          detail: `${line}${t('ordering.listSeparator')}${cityName(city)}`,
+          detail: [inOwnOrder(line), cityName(city)].join(t('ordering.listSeparator')),
           icon: MapPin,
         }))}
       />

@@ -23,7 +23,9 @@ export function CheckoutSummary({
       {group.lines.map((line) => (
         <Fragment key={line.offerId}>
           <Row align="baseline">
-            <LtrText ink="faint">{`${line.quantity}×`}</LtrText>
+            <LtrText ink="faint">
+              {t('ordering.checkout.times', { quantity: line.quantity })}
+            </LtrText>
             <Text fill ink="soft">
               {inLanguage(language, line.offer.productName, line.offer.productNameAr)}
             </Text>

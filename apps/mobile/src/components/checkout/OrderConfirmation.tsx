@@ -118,7 +118,6 @@ export function OrderConfirmation({ checkoutKey }: { checkoutKey: string }): Rea
       footer={
         <Row align="stretch">
           <Button
-            fill
             kind="secondary"
             label={t('ordering.outcome.keepShopping')}
             onPress={() => goToTab('/')}
@@ -132,9 +131,11 @@ export function OrderConfirmation({ checkoutKey }: { checkoutKey: string }): Rea
       }
     >
       <PlacedHead orders={outcome.orders} />
-      {outcome.orders.map((order) => (
-        <PlacedOrder key={order.id} placed={order} />
-      ))}
+      {[...outcome.orders]
+        .sort((a, b) => (a.vendorName < b.vendorName ? -1 : 1))
+        .map((order) => (
+          <PlacedOrder key={order.id} placed={order} />
+        ))}
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCityName } from '@/api/cities';
-import { Icon, LeaderRow, LtrText, Row, Text, Touchable } from '@/components/ui';
+import { Icon, LeaderRow, Row, Text, Touchable } from '@/components/ui';
 import { TOUCH_SIZE } from '@/theme';
 
 const NAMED_IN_ROW = 2;
@@ -39,8 +39,9 @@ export function ServedCities({
   const row = (
     <LeaderRow label={t('ordering.offers.stockAndCities')}>
       <Row gap="xs">
-        <LtrText>{String(offer.stock)}</LtrText>
-        <Text voice="label" align="end" style={GIVES_WAY}>{`· ${summary()}`}</Text>
+        <Text voice="figure" align="end" style={GIVES_WAY}>
+          {`${t('ordering.offers.units', { count: offer.stock })} · ${summary()}`}
+        </Text>
         {folded && <Icon icon={open ? ChevronUp : ChevronDown} size={16} ink="accent" />}
       </Row>
     </LeaderRow>
