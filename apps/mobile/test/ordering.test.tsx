@@ -48,7 +48,7 @@ test('a buyer compares offers, fills the cart from two vendors and orders', asyn
   await press('Commander');
   await press('Confirmer');
   expect(await screen.findByText('2 commandes passées')).toBeOnTheScreen();
-  expect((await api.listOwnOrders()).items).toMatchObject([
+  expect((await act(() => api.listOwnOrders())).items).toMatchObject([
     { status: 'placed' },
     { status: 'placed' },
   ]);
