@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOrdersUnderWay } from '@/api/orders';
 import { openWithAccount } from '@/components/account';
+import { useUnreadRequests } from '@/api/requests';
 import { MenuRow } from '@/components/ui';
 
 export function OrdersRow(): ReactNode {
@@ -35,7 +36,8 @@ export function PurchasesRow(): ReactNode {
 
 export function VendorInboxRow(): ReactNode {
   const { t } = useTranslation();
+  const count = useUnreadRequests('vendor');
   return (
-    <MenuRow icon={Inbox} label={t('orders.vendor.title')} onPress={() => router.push('/vendor')} />
+    <MenuRow icon={Inbox} label={t('orders.vendor.title')} value={count ? t('hospitality.requestCount', { count }) : undefined} onPress={() => router.push('/vendor')} />
   );
 }
