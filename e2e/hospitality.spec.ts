@@ -5,10 +5,14 @@ const t = wordsIn('fr');
 const sessionOf = (user) => ({ token: user.token, user });
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-const onScreen = (page, id) => page.getByTestId(id).and(page.locator(':visible:not([aria-hidden="true"] *)'));
+const onScreen = (page, id) =>
+  page.getByTestId(id).and(page.locator(':visible:not([aria-hidden="true"] *)'));
 
 for (const language of ['fr', 'ar'] as const) {
-  test(`acceptance check 8: a request from a rental listing, in ${language}`, async ({ server, openApp }) => {
+  test(`acceptance check 8: a request from a rental listing, in ${language}`, async ({
+    server,
+    openApp,
+  }) => {
     const words = wordsIn(language);
     const page = await openApp('/services', { language, as: sessionOf(await newBuyer(server)) });
     await page.getByRole('link', { name: words('hospitality.sections.rental.hint') }).click();
@@ -23,7 +27,9 @@ for (const language of ['fr', 'ar'] as const) {
     await expectAccessible(page);
     await message.fill('Libre du 3 au 5 mai?');
     await button(page, words('hospitality.form.submit')).click();
-    await expect(page.getByRole('heading', { name: words('hospitality.myRequests') })).toBeVisible();
+    await expect(
+      page.getByRole('heading', { name: words('hospitality.myRequests') }),
+    ).toBeVisible();
     await expect(page.getByTestId('request-card')).toContainText(words('hospitality.status.sent'));
   });
 }
@@ -62,7 +68,10 @@ test('a buyer and a vendor exchange messages about an order, in two browsers', a
   await expect(inbox.getByTestId('thread-message').last()).toContainText('Parfait, merci.');
   await expectAccessible(inbox);
   await button(inbox, t('hospitality.thread.close')).click();
-  await inbox.getByRole('dialog').getByRole('button', { name: t('hospitality.thread.close') }).click();
+  await inbox
+    .getByRole('dialog')
+    .getByRole('button', { name: t('hospitality.thread.close') })
+    .click();
   await expect(shown(page, t('hospitality.errors.request_closed'))).toBeVisible();
 });
 
@@ -70,7 +79,10 @@ test('the text survives sign-in, airplane mode and a lost answer, and is posted 
   server,
   openApp,
 }) => {
-  const [listing, buyer] = [await addListing(server, { section: 'experts' }), await newBuyer(server)];
+  const [listing, buyer] = [
+    await addListing(server, { section: 'experts' }),
+    await newBuyer(server),
+  ];
   const page = await openApp(`/requests/new?listingId=${listing.id}`);
   const message = field(page, t('hospitality.form.message'));
   const submit = button(page, t('hospitality.form.submit'));
@@ -90,7 +102,10 @@ test('the text survives sign-in, airplane mode and a lost answer, and is posted 
 
   const loseAnswer = async (route) => (await route.fetch(), route.abort());
   await page.route(`${server.url}/requests`, loseAnswer, { times: 1 });
-  await Promise.all([page.waitForEvent('requestfailed', (call) => call.method() === 'POST'), submit.click()]);
+  await Promise.all([
+    page.waitForEvent('requestfailed', (call) => call.method() === 'POST'),
+    submit.click(),
+  ]);
   await submit.click();
   await page.getByTestId('request-card').click();
   await expect(page.getByTestId('thread-message')).toHaveCount(1);
@@ -101,14 +116,31 @@ test('a row that is not stated becomes a question to the vendor that the buyer p
   openApp,
 }) => {
   const buyer = await newBuyer(server);
-  const [oven] = (await server.guest.listProducts({ query: { q: 'FM-623' } })).items;
+  const [oven] = (await server.guest.listProducts({ query: { q: 'Saghro C5-D' } })).items;
   const page = await openApp(`/products/${oven.id}`, { as: sessionOf(buyer) });
   await shown(page, t('specs.table.ask')).first().click();
   await button(page, t('hospitality.form.submit')).click();
   await expect(shown(page, t('common.errors.required'))).toBeVisible();
-  await page.getByRole('radio', { name: /Saïss/ }).click();
+  const { vendorName } = (await server.guest.listOffers({ params: { id: oven.id } })).items.at(-1);
+  await page.getByRole('radio', { name: vendorName }).click();
   await button(page, t('hospitality.form.submit')).click();
-  await expect(page.getByTestId('request-card')).toContainText(/FM-623.*Saïss/);
+  await expect(page.getByTestId('request-card')).toContainText(
+    new RegExp(`C5-D · .+${vendorName}`),
+  );
+});
+
+test('a hearted listing is in Favorites, and says so once it is withdrawn', async ({
+  server,
+  openApp,
+}) => {
+  const listing = await addListing(server, { section: 'experts', title: 'Audit de carte' });
+  const buyer = await newBuyer(server);
+  const page = await openApp(`/listings/${listing.id}`, { as: sessionOf(buyer) });
+  await page.getByRole('button', { name: /favoris/ }).click();
+  await expect.poll(async () => (await buyer.api.listFavorites()).items).toHaveLength(1);
+  await server.sql('update listings set active = false where id = $1', [listing.id]);
+  await openApp('/favorites', { as: sessionOf(buyer) });
+  await expect(page.getByTestId('listing-card')).toContainText(t('catalog.unavailable'));
 });
 
 test('Search has a tab of listings, and a section filters by city and by price in one unit', async ({

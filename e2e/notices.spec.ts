@@ -60,7 +60,10 @@ test('after a gap the app reconnects and catches up, and an ended session signs 
 });
 
 for (const language of ['fr', 'ar'] as const) {
-  test(`notification settings are saved on the server, in ${language}`, async ({ server, openApp }) => {
+  test(`notification settings are saved on the server, in ${language}`, async ({
+    server,
+    openApp,
+  }) => {
     const words = wordsIn(language);
     const buyer = await newBuyer(server);
     const page = await openApp('/account', { language, as: sessionOf(buyer) });
@@ -69,7 +72,9 @@ for (const language of ['fr', 'ar'] as const) {
     const mail = orders.getByRole('switch', { name: words('notices.channels.email') });
     await mail.click();
     await expect
-      .poll(async () => (await buyer.api.readNoticeSettings()).items.filter((item) => !item.enabled))
+      .poll(async () =>
+        (await buyer.api.readNoticeSettings()).items.filter((item) => !item.enabled),
+      )
       .toEqual([{ kind: 'orders', channel: 'email', enabled: false }]);
     await expect(mail).toBeEnabled();
     await expectAccessible(page);

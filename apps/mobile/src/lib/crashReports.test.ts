@@ -25,6 +25,7 @@ test('the event that leaves holds the stack and nothing personal', async () => {
   Sentry.setContext('device', { name: 'iPhone de Amine' });
   Sentry.addBreadcrumb({ category: 'xhr', data: { url: '/products?q=Amine' } });
   reportCrash(new Error('No order for Amine Idrissi', { cause: new Error('Amine again') }));
+  await Sentry.flush();
   reportCrash(new TypeError('Cannot read "Amine" of amine@example.test at 0612345678'));
   await Sentry.flush();
 

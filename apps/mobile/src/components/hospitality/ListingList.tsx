@@ -44,7 +44,7 @@ function NoListing({ filters: { query, change, shared } }: { filters: ListingFil
 export function ListingList({ filters, pages, onOpen }: ListingListProps): ReactNode {
   return (
     <PagedList
-      key={JSON.stringify({ ...filters.query, q: undefined })}
+      subject={JSON.stringify(filters.query)}
       query={pages}
       renderRow={(listing) => <ListingCard listing={listing} onOpen={onOpen} />}
       empty={<NoListing filters={filters} />}

@@ -38,6 +38,11 @@ export function VendorInboxRow(): ReactNode {
   const { t } = useTranslation();
   const count = useUnreadRequests('vendor');
   return (
-    <MenuRow icon={Inbox} label={t('orders.vendor.title')} value={count ? t('hospitality.requestCount', { count }) : undefined} onPress={() => router.push('/vendor')} />
+    <MenuRow
+      icon={Inbox}
+      label={t('orders.vendor.title')}
+      value={count ? t('hospitality.requestCount', { count }) : undefined}
+      onPress={() => router.push('/vendor')}
+    />
   );
 }

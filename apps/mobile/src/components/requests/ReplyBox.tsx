@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { postReply } from '@/api/requests';
-import { useLeaveGuard } from '@/components/form/useLeaveGuard';
+import { useLeaveGuard } from '@/components/form';
 import { useAction } from '@/components/orders/useAction';
 import { Button, Column, Input, Notice, Row } from '@/components/ui';
 import { useSendKey } from './useSendKey';

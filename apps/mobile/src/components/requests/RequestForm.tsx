@@ -9,13 +9,18 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { z } from 'zod';
 import { postRequest } from '@/api/requests';
 import { askToSignIn } from '@/components/account/errand';
-import { AmountField, ChoiceField, FormScreen, TypedField, useSchemaForm } from '@/components/form';
+import {
+  AmountField,
+  ChoiceField,
+  FormScreen,
+  TypedField,
+  useLeaveGuard,
+  useSchemaForm,
+} from '@/components/form';
 import type { SchemaForm } from '@/components/form/form';
-import { useLeaveGuard } from '@/components/form/useLeaveGuard';
 import { offerPush } from '@/components/notices/pushPermission';
 import { Card, Column, Picture, Row, Text } from '@/components/ui';
 import { useUserId } from '@/stores/session';
@@ -108,7 +113,6 @@ export function RequestForm({ topic }: { topic: RequestTopic }): ReactNode {
         label={t('hospitality.form.message')}
         hint={t('hospitality.form.messageHint', { max: REQUEST_MESSAGE_LENGTH })}
         multiline
-        style={styles.message}
       />
       <ChoiceField
         control={form.control}
@@ -129,5 +133,3 @@ export function RequestForm({ topic }: { topic: RequestTopic }): ReactNode {
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({ message: { minHeight: 112 } });
