@@ -21,7 +21,7 @@ export const NO_PREMISES: Premises = { supply: null, amperes: null, gas: null, d
 
 export const DOOR_MARGIN_MM = 20;
 /** Premises state no door height. Anything taller than the usual door has to be checked on site. */
-export const USUAL_DOOR_HEIGHT_MM = 2040;
+const USUAL_DOOR_HEIGHT_MM = 2040;
 /** The `phases` need of a voltage or frequency that no Moroccan site has. */
 export const FOREIGN_SUPPLY = 9;
 
@@ -62,7 +62,7 @@ function phasesNeeded({ supplyV, phases, frequencyHz }: Facts): number | null {
 }
 
 /** The side that goes through a door first. It takes two sides to know which is the smaller. */
-export function narrowSideOf({ widthMm, lengthMm, depthMm, diameterMm }: Facts): number | null {
+function narrowSideOf({ widthMm, lengthMm, depthMm, diameterMm }: Facts): number | null {
   const sides = [widthMm, lengthMm, depthMm].filter((side) => typeof side === 'number');
   if (sides.length > 1) return Math.min(...sides);
   return sides.length === 0 && typeof diameterMm === 'number' ? diameterMm : null;

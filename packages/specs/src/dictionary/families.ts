@@ -3,7 +3,7 @@ import type { AttributeId } from './attributes';
 import type { Wording } from './types';
 
 /** One attribute, or several of which any will do. */
-export type KeySlot = AttributeId | readonly [AttributeId, ...AttributeId[]];
+type KeySlot = AttributeId | readonly [AttributeId, ...AttributeId[]];
 
 export interface Family {
   label: Wording;

@@ -23,7 +23,7 @@ export const GROUPS = {
   use: { fr: 'Utilisation', ar: 'الاستعمال' },
   packing: { fr: 'Conditionnement', ar: 'التعبئة' },
 } satisfies Record<string, Wording>;
-export type GroupId = keyof typeof GROUPS;
+type GroupId = keyof typeof GROUPS;
 
 interface Described {
   id: string;

@@ -17,7 +17,7 @@ import {
 
 const finders = new Map<string, Finder<Choice>>();
 
-export function choiceFinder({ id, choices }: ChoiceAttribute): Finder<Choice> {
+function choiceFinder({ id, choices }: ChoiceAttribute): Finder<Choice> {
   const finder =
     finders.get(id) ??
     finderOf(() =>

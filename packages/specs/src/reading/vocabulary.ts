@@ -10,7 +10,7 @@ export function once<T>(build: () => T): () => T {
   return () => (built ??= build());
 }
 
-export function phrasesIn(spellings: Spellings | undefined): string[][] {
+function phrasesIn(spellings: Spellings | undefined): string[][] {
   return (spellings ?? '')
     .split(',')
     .map((spelling) => tokenize(spelling.trim()).map((token) => token.text))
