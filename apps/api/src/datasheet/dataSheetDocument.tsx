@@ -1,5 +1,5 @@
 import { View } from '@react-pdf/renderer';
-import { inLanguage, spellDate, type Language } from '@tajhiz/rules';
+import { inLanguage, isolateLtr, spellDate, type Language } from '@tajhiz/rules';
 import {
   explainCheck,
   judgeFit,
@@ -107,10 +107,11 @@ export function renderDataSheet(
   const { brand, model, family, specs } = product;
   const { facts, sections } = layOutSheet(specs, family, language);
   const name = inLanguage(language, product.name, product.nameAr);
+  const maker = [brand, model].filter(Boolean).join(' · ');
   const { kind, footer } = WORDS[language];
   const content = (
     <>
-      <Words voice="code">{[brand, model].filter(Boolean).join(' · ')}</Words>
+      <Words voice="code">{maker}</Words>
       <Words voice="title">{name}</Words>
       <FitChecks facts={facts} family={family} premises={premises} language={language} />
       {sections.flatMap(({ id, title, lines }) => [
@@ -123,7 +124,7 @@ export function renderDataSheet(
     language,
     kind,
     title: name,
-    footer: footer(spellDate(issuedAt, language, 'day')),
+    footer: `${isolateLtr(maker)} · ${footer(spellDate(issuedAt, language, 'day'))}`,
     issuedAt,
     content,
   });

@@ -134,7 +134,7 @@ export const COOKING_ATTRIBUTES = {
   tankL: {
     type: 'number',
     unit: 'L',
-    times: 'tanks',
+    times: { count: 'tanks', upTo: 60 },
     within: [1, 500],
     bands: [8, 12, 20, 40, 60],
     group: 'performance',

@@ -57,8 +57,8 @@ export interface NumberAttribute extends Measured {
   unlessFuel?: Spellings;
   /** Values that stand for a whole interval: `[from, to, value]`. */
   nominal?: readonly (readonly [number, number, number])[];
-  /** The count that "2 × 8 L" also states. */
-  times?: string;
+  /** The count that "2 × 8 L" also states, while one of them is no larger than `upTo`. */
+  times?: { count: string; upTo: number };
   /** What tells it from other lengths on a card, which has no labels. */
   mark?: string;
 }

@@ -59,7 +59,7 @@ export const HEDGES = `option, optionnel, optionnelle, sans, non, pas, sauf, hor
 
 /** Even after a comma, one of these changes what the figure before it measures. */
 export const QUALIFIERS =
-  'brut, net, utile, emballage, intérieur, gaz, électrique, ambiante, carton';
+  'brut, net, utile, emballage, intérieur, gaz, électrique, frigorifique, ambiante, carton';
 
 /** What suppliers put in a cell that they have nothing for. */
 export const BLANKS =

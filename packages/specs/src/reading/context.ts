@@ -54,7 +54,9 @@ export function contextsOf(
     const [opening = []] = runs;
     if (own.length === 0) {
       const qualifies =
-        bracketed || opening.some((at) => isHedge(tokens[at]) || isQualifier(tokens[at]));
+        bracketed ||
+        opening.length === 1 ||
+        opening.some((at) => isHedge(tokens[at]) || isQualifier(tokens[at]));
       if (contexts.length === 0) lead.push(...opening);
       else if (qualifies) contexts.at(-1)?.after.push(...opening);
       continue;
@@ -67,6 +69,10 @@ export function contextsOf(
       const after = !namesBefore || at === own.length - 1 ? [...(runs[at + 1] ?? [])] : [];
       for (const stray of strays)
         (stray.from < figure.from ? before : after).push(...span(stray.from, stray.to));
+      // In "2 cuves de 8 L" the litres are those of a tank.
+      const counted = own[at - 1];
+      if (counted?.quantity && counted.terms[0].unit === null)
+        before.push(...span(counted.from + 1, counted.to));
       contexts.push({ figure, before, after });
     });
     lead = [];

@@ -71,6 +71,14 @@ export function findPhaseCount(tokens: readonly Token[]): number | null {
   return at < 0 ? null : at;
 }
 
+/** "230V/400/50Hz" offers two supplies, though only one has its unit. */
+export function namesBothSupplies(tokens: readonly Token[]): boolean {
+  const volts = tokens.filter((_, at) => (findUnit(tokens, at + 1)?.meanings[0] ?? 'V') === 'V');
+  return [/^2[234]0$/, /^(380|400|415)$/].every((supply) =>
+    volts.some(({ text }) => supply.test(text)),
+  );
+}
+
 /** The "+N+T" or "~" that trails the phases. Only the neutral tells an installer anything. */
 export function readWiring(tokens: readonly Token[], phases: Claim): Claim[] {
   const covers = [...phases.covers];

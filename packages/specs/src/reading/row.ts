@@ -5,7 +5,14 @@ import { BLANKS } from '../dictionary/words';
 import { namesSize, readBox } from './box';
 import { mentionsOf, readChoices, readFlag } from './choices';
 import { coveredBy, type Claim, type Row } from './claims';
-import { findPhaseCount, isTrayWord, readLevels, readTraysInLabel, readWiring } from './idioms';
+import {
+  findPhaseCount,
+  namesBothSupplies,
+  isTrayWord,
+  readLevels,
+  readTraysInLabel,
+  readWiring,
+} from './idioms';
 import { namedBy, readLabel, type Label } from './label';
 import { readMeasures, type MeasureReading } from './measures';
 import { isContainer, readPack } from './pack';
@@ -25,7 +32,7 @@ export interface RowReading {
 }
 
 const findBlank = finderOf(() => [[BLANKS, true]]);
-const DEPEND_ON_VOLTAGE = new Set(['phases', 'neutral', 'currentA']);
+const DEPEND_ON_VOLTAGE = new Set(['supplyV', 'phases', 'neutral', 'currentA']);
 const FUEL = new Set(['energy', 'gasType']);
 
 function readListed(row: Row, attributes: readonly Attribute[]): Claim[] {
@@ -106,7 +113,8 @@ function readTyped(row: Row): Claim[] {
   const voltages = new Set(
     claims.filter(({ fact }) => fact === 'supplyV').map(({ value }) => value),
   );
-  const twoSupplies = voltages.size > 1 || measured.doubted.has('voltage');
+  const twoSupplies =
+    voltages.size > 1 || measured.doubted.has('voltage') || namesBothSupplies(row.tokens);
   // "Prise 16 A" rates the plug, and is not what the appliance draws.
   const ratesPlug = claims.some(({ fact }) => fact === 'plug');
   return claims.filter(

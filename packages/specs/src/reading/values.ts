@@ -35,11 +35,14 @@ function numberOf(
 ): Facts | null {
   const multiple = asMultiple(figure, tokens);
   if (multiple) {
-    const counter = attribute.type === 'number' ? findAttribute(attribute.times ?? '') : undefined;
+    const { count = '', upTo = 0 } = (attribute.type === 'number' && attribute.times) || {};
+    const counter = findAttribute(count);
     if (counter?.type !== 'count') return null;
     const each = believable(attribute, multiple.each.meanings, multiple.each.unit);
     const times = believable(counter, [multiple.times], null);
-    return each === null || times === null ? null : { [attribute.id]: each, [counter.id]: times };
+    return each === null || each > upTo || times === null
+      ? null
+      : { [attribute.id]: each, [counter.id]: times };
   }
   const nominal = attribute.type === 'number' ? (attribute.nominal ?? []) : [];
   const values = figure.terms.map((term) => {
@@ -62,10 +65,12 @@ function secondSign(figure: Figure, tokens: readonly Token[], firstSign: number)
   if (!last || joiner.some((token) => token.text === 'x' || isOr(token))) return null;
   if (joiner.length > 1) return last.text === '-' ? -1 : 1;
   if (last.text === '+') return firstSign === 0 && figure.terms[0].meanings[0] !== 0 ? null : 1;
-  if (last.text !== '-') return 1;
+  // "-18/22 °C" is more likely a freezer that lost a sign than a range of forty degrees.
+  const [first = 0, second = 0] = figure.terms.map((term) => term.meanings[0]);
+  if (last.text !== '-') return firstSign < 0 && first >= 10 && second > first ? null : 1;
   const leansOnSecond = !last.glued && tokens[figure.terms[1]?.at ?? 0]?.glued;
   if (firstSign < 0) return leansOnSecond ? -1 : null;
-  return leansOnSecond && (figure.terms[1]?.meanings[0] ?? 0) <= 90 ? null : 1;
+  return leansOnSecond && second <= 90 ? null : 1;
 }
 
 function rangeOf(
