@@ -14,9 +14,12 @@ import { RecentlyViewed } from '@/components/catalog/RecentlyViewed';
 import { DeliverToChip } from '@/components/cities/DeliverToChip';
 import { SectionShortcuts } from '@/components/hospitality/SectionTiles';
 import { SearchEntry } from '@/components/search/SearchEntry';
-import { IconButton, QueryView, Screen, SectionHeading } from '@/components/ui';
+import { IconButton, QueryView, Row, Screen, SectionHeading, Text } from '@/components/ui';
 import { useBrowsing } from '@/stores/browsing';
 import { useLanguage } from '@/stores/preferences';
+
+/** On a narrow phone, a long city name gives way to it. */
+const KEEPS_ITS_WIDTH = { flexGrow: 1, flexShrink: 0 };
 
 export default function HomeTab(): ReactNode {
   const { t } = useTranslation();
@@ -28,16 +31,18 @@ export default function HomeTab(): ReactNode {
   return (
     <Screen
       tab
-      title={BRAND[language]}
-      actions={
-        <>
+      title={
+        <Row gap="xs">
+          <Text role="heading" aria-level={1} voice="title" style={KEEPS_ITS_WIDTH}>
+            {BRAND[language]}
+          </Text>
           <IconButton
             icon={Languages}
             label={t('common.preferences.title')}
             onPress={() => router.push('/preferences')}
           />
           <DeliverToChip />
-        </>
+        </Row>
       }
       top={<SearchEntry />}
     >

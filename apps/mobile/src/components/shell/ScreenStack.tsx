@@ -1,7 +1,20 @@
-import { Stack } from 'expo-router';
+import { Stack, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
+import { Platform, View, type ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { usePalette } from '@/theme';
+
+const IN_BROWSER = Platform.OS === 'web';
+const SHOWN = { flex: 1 };
+const HIDDEN = { flex: 1, visibility: 'hidden' } as ViewStyle;
+
+/**
+ * In a browser the stack takes a covered screen out of the layout, so its list measures every row
+ * at zero and loses its place. Under a transparent screen it stays laid out, and is hidden here.
+ */
+function HiddenWhenCovered({ children }: { children: ReactNode }): ReactNode {
+  return <View style={useIsFocused() ? SHOWN : HIDDEN}>{children}</View>;
+}
 
 /** Every screen but the five tabs is pushed on this one stack, and draws its own header. */
 export function ScreenStack(): ReactNode {
@@ -9,7 +22,15 @@ export function ScreenStack(): ReactNode {
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
     <Stack
-      screenOptions={{ headerShown: false, animation, contentStyle: { backgroundColor: page } }}
+      screenLayout={
+        IN_BROWSER ? ({ children }) => <HiddenWhenCovered>{children}</HiddenWhenCovered> : undefined
+      }
+      screenOptions={{
+        headerShown: false,
+        animation,
+        presentation: IN_BROWSER ? 'transparentModal' : 'card',
+        contentStyle: { backgroundColor: page },
+      }}
     />
   );
 }

@@ -1,0 +1,30 @@
+import { expect, expectAccessible, test, wordsIn } from './support';
+test('shots', async ({ openApp, page }) => {
+  const shot = async (n) => {
+    await page.waitForTimeout(900);
+    await page.screenshot({ path: `/tmp/shell/t-${n}.png` });
+  };
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openApp('/search?q=four mixte 220v', { city: 'el-jadida' });
+  await page.getByRole('link').first().waitFor();
+  await shot(1);
+  await page.getByRole('button', { name: /^Trier/ }).click();
+  await shot(2);
+  await page.keyboard.press('Escape');
+  await page.getByRole('button', { name: 'Catégorie' }).click();
+  await shot(3);
+  await page.goBack();
+  await page.getByRole('link').first().click();
+  await shot(4);
+  await page.waitForTimeout(1200);
+  await openApp('/', { city: 'el-jadida' });
+  await shot(5);
+  await page.getByRole('tab', { name: 'Catalogue' }).click();
+  await shot(6);
+  await page.getByRole('link').first().click();
+  await page.getByTestId('lowest-price').first().waitFor();
+  await page.context().setOffline(true);
+  await shot(7);
+  await page.getByRole('button', { name: 'Rechercher' }).click();
+  await shot(8);
+});
