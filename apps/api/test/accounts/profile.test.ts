@@ -99,7 +99,7 @@ describe('addresses', () => {
     await api.saveAddress({ params: { id: addressId }, ...site('Moved') });
     await api.addAddress(site('Other'));
     await api.removeAddress({ params: { id: addressId } });
-    const { addressSnapshot } = await api.readOrder({ params: { id: order.id } });
+    const { addressSnapshot } = await api.readOwnOrder({ params: { id: order.id } });
     expect(addressSnapshot).toContain('12, avenue Hassan II');
   });
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '@/api/account';
 import { BusinessHead, GuestHead } from '@/components/account/AccountHeads';
-import { AccountMenu } from '@/components/account/AccountMenu';
+import { AccountSections } from '@/components/account/AccountSections';
 import { OrdersUnderWay } from '@/components/orders/OrdersUnderWay';
 import { PushOffNotice } from '@/components/notices/PushHints';
 import { QueryView, Screen, Skeleton } from '@/components/ui';
@@ -23,7 +23,7 @@ export default function AccountTab(): ReactNode {
       )}
       <OrdersUnderWay />
       <PushOffNotice />
-      <AccountMenu />
+      <AccountSections />
     </Screen>
   );
 }

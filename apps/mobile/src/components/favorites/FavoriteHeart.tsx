@@ -3,7 +3,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { draftFavorite, useFavoriteOf, type FavoriteTarget } from '@/api/favorites';
-import { runWithAccount } from '@/components/account/errand';
+import { runWithAccount } from '@/components/account';
 import { IconButton } from '@/components/ui';
 import { useLanguage } from '@/stores/preferences';
 import { dropFavorite, keepFavorite } from './favoriteActions';

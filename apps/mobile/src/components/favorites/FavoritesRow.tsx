@@ -2,7 +2,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFavorites } from '@/api/favorites';
-import { openWithAccount } from '@/components/account/errand';
+import { openWithAccount } from '@/components/account';
 import { MenuRow } from '@/components/ui';
 
 export function FavoritesRow(): ReactNode {

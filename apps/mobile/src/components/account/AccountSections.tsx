@@ -30,7 +30,7 @@ const MENU: Record<string, [Row: ComponentType, Audience][]> = {
   leaving: [[SignOutRow, 'user']],
 };
 
-export function AccountMenu(): ReactNode {
+export function AccountSections(): ReactNode {
   const user = useUserId() !== null;
   const vendor = Boolean(useProfile().data?.vendorId);
   const shownTo: Record<Audience, boolean> = { everyone: true, user, vendor };
