@@ -1,9 +1,12 @@
 import {
   addListing,
+  addOffer,
   DEMO_PASSWORD,
+  fillCart,
   freshEmail,
   mailedCode,
   newBuyer,
+  signedUpUser,
   TEST_PASSWORD,
 } from '@tajhiz/api/testing';
 import { accountSteps, expect, expectAccessible, shown, test, wordsIn } from './support';
@@ -76,6 +79,26 @@ test('a new user signs in by code, sets up a profile as people type it, and edit
   await confirm('common.form.stay');
   await button('common.save').click();
   await expect(page.getByRole('heading', { name: 'Four Nour et fils' })).toBeVisible();
+});
+
+test('a profile that was put off is asked for at checkout, which then opens', async ({
+  openApp,
+  server,
+}) => {
+  const user = await signedUpUser(server);
+  await fillCart(user.api, [await addOffer(server), 1]);
+  const page = await openApp('/checkout', { ...signedIn(user), city: 'fes' });
+  const { button, field } = accountSteps(page, t);
+  await button('account.setup.open').click();
+  await field('account.profile.fullName').fill('Nour Amrani');
+  await expect(button('account.setup.later')).toBeHidden();
+  await field('account.profile.phone').fill('0612345678');
+  await field('account.profile.businessName').fill('Four Nour');
+  await page.getByRole('radio', { name: 'Boulangerie' }).click();
+  await field('account.setup.line').fill('3, rue du Four');
+  await button('account.setup.submit').click();
+  await button('ordering.checkout.confirm').click();
+  await expect.poll(async () => (await user.api.listOwnOrders()).items).toHaveLength(1);
 });
 
 test('a buyer adds a default site, then removes it', async ({ openApp, server }) => {
