@@ -116,16 +116,18 @@ test('a row that is not stated becomes a question to the vendor that the buyer p
   openApp,
 }) => {
   const buyer = await newBuyer(server);
-  const [oven] = (await server.guest.listProducts({ query: { q: 'Saghro C5-D' } })).items;
-  const page = await openApp(`/products/${oven.id}`, { as: sessionOf(buyer) });
+  const [product] = (await server.guest.listProducts({ query: { q: 'RC-350' } })).items;
+  const page = await openApp(`/products/${product.id}`, { as: sessionOf(buyer) });
   await shown(page, t('specs.table.ask')).first().click();
   await button(page, t('hospitality.form.submit')).click();
   await expect(shown(page, t('common.errors.required'))).toBeVisible();
-  const { vendorName } = (await server.guest.listOffers({ params: { id: oven.id } })).items.at(-1);
+  const { vendorName } = (await server.guest.listOffers({ params: { id: product.id } })).items.at(
+    -1,
+  );
   await page.getByRole('radio', { name: vendorName }).click();
   await button(page, t('hospitality.form.submit')).click();
   await expect(page.getByTestId('request-card')).toContainText(
-    new RegExp(`C5-D · .+${vendorName}`),
+    new RegExp(`RC-350 · .+${vendorName}`),
   );
 });
 
