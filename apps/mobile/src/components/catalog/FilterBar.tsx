@@ -29,6 +29,7 @@ export function FilterBar({ list, children }: FilterBarProps): ReactNode {
     <>
       <ChipRow>
         {children}
+        <PriceChip list={list} />
         <SpecChips list={list} />
         <Chip
           icon={ArrowUpDown}
@@ -36,7 +37,6 @@ export function FilterBar({ list, children }: FilterBarProps): ReactNode {
           aria-label={t('catalog.sort.current', { sort: sortLabel })}
           onPress={() => setSheet('sort')}
         />
-        <PriceChip list={list} />
         <Chip
           label={t('catalog.filters.inStock')}
           selected={filters.inStock}

@@ -42,19 +42,18 @@ export function TabStrip({ state, navigation, insets, badges }: TabStripProps): 
               onPress={() => navigation.navigate(route)}
               style={[styles.tab, current && styles.current]}
             >
-              <View>
-                <Icon icon={icon} size={22} ink={ink} />
-                {!!badge && (
-                  <View style={styles.badge}>
-                    <Text voice="stamp" ink="onAccent" align="center" maxFontSizeMultiplier={1}>
-                      {Math.min(badge, 99)}
-                    </Text>
-                  </View>
-                )}
-              </View>
+              <Icon icon={icon} size={22} ink={ink} />
               <Text voice="tab" ink={ink} numberOfLines={1} maxFontSizeMultiplier={1.15}>
                 {label}
               </Text>
+              {/* After the label, so that the tab reads in the order of its name. */}
+              {!!badge && (
+                <View style={styles.badge}>
+                  <Text voice="stamp" ink="onAccent" align="center" maxFontSizeMultiplier={1}>
+                    {Math.min(badge, 99)}
+                  </Text>
+                </View>
+              )}
             </Touchable>
           );
         })}
@@ -76,8 +75,9 @@ const useStyles = themedStyles((palette) => ({
   current: { backgroundColor: palette.selected },
   badge: {
     position: 'absolute',
-    top: -5,
-    start: 14,
+    top: 1,
+    start: '50%',
+    marginStart: 3,
     minWidth: 18,
     paddingHorizontal: SPACE.xs,
     paddingVertical: 1,
