@@ -11,6 +11,8 @@ config.cacheVersion = JSON.stringify(
 
 /** Modules that a library always imports and the app never runs: [importer, imported]. */
 const LEFT_OUT = [
+  // Icons for the router's native tabs, with a font of 1 MB.
+  [/[\\/]expo-router[\\/]/, /^expo-symbols$/],
   [/[\\/]zod[\\/]/, /\/locales\/index\.c?js$/],
   [/[\\/]@sentry[\\/]/, /^@sentry-internal\/(replay|replay-canvas|feedback)$/],
 ];

@@ -1,3 +1,4 @@
+import { notifyManager } from '@tanstack/react-query';
 import { act, configure, render, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
@@ -6,6 +7,9 @@ import { api } from '@/api/client';
 import { openSession } from '@/stores/session';
 
 configure({ asyncUtilTimeout: 30_000 });
+
+// The server answers when it will, so each answer is wrapped here rather than in the tests.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 afterEach(() => cache.clear());
 
