@@ -7,7 +7,7 @@ import { join } from 'node:path';
 
 const output = (command, ...args) => execFileSync(command, args, { encoding: 'utf8' }).trim();
 
-export async function freePort() {
+async function freePort() {
   const probe = createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
   const { port } = probe.address();
@@ -63,21 +63,12 @@ export async function startScratchPostgres({ durable = false } = {}) {
   appendFileSync(join(folder, 'postgresql.conf'), `${settings.join('\n')}\n`);
   control('start');
   // Not a superuser, as on a managed database.
-  run(
-    'createuser',
-    '-h',
-    '127.0.0.1',
-    '-p',
-    String(port),
-    '-U',
-    'postgres',
-    '--createdb',
-    '--createrole',
-    'tajhiz',
-  );
+  const connection = ['-h', '127.0.0.1', '-p', String(port), '-U', 'postgres'];
+  run('createuser', ...connection, '--createdb', '--createrole', 'tajhiz');
+  run('createdb', ...connection, '--owner', 'tajhiz', 'tajhiz');
 
   return {
-    url: `postgres://tajhiz@127.0.0.1:${port}/postgres`,
+    url: `postgres://tajhiz@127.0.0.1:${port}/tajhiz`,
     /** Stops without a checkpoint, as a crash would, and starts again. */
     crashAndRestart: () => control('-m', 'immediate', 'restart'),
     remove() {

@@ -22,8 +22,9 @@ export async function withSchemaLock(
     supervise: false,
     schedule: false,
   });
+  const { rows } = await client.query<{ role: string }>('show role');
   try {
-    await client.query(`select pg_advisory_lock(${MIGRATION_LOCK})`);
+    await client.query(`set role none; select pg_advisory_lock(${MIGRATION_LOCK})`);
     await boss.start();
     for (const queue of queues) await boss.createQueue(queue);
     await client.query('begin');
@@ -34,7 +35,7 @@ export async function withSchemaLock(
     throw error;
   } finally {
     await boss.stop({ graceful: false });
-    await client.query('select pg_advisory_unlock_all()').finally(() => client.release());
+    await client.query(`select pg_advisory_unlock_all(), set_config('role', $1, false)`, [rows[0]?.role]).finally(() => client.release());
   }
 }
 

@@ -2,8 +2,8 @@ import fs, { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, describe, expect, it, vi } from 'vitest';
-import { openEmbeddedOnDisk } from '../src/db/embedded';
-import { postgresUrl } from './support';
+import { openEmbeddedOnDisk } from '../../src/db/embedded';
+import { postgresUrl } from '../support';
 
 describe.skipIf(postgresUrl)('the embedded database on disk', () => {
   const dataDir = mkdtempSync(join(tmpdir(), 'tajhiz-'));

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { readSettings, senderOf } from '../src/settings';
+import { readSettings, senderOf } from '../../src/settings';
 
 it('names every missing and bad setting at once, without repeating a secret', () => {
   const read = () =>

@@ -1,0 +1,57 @@
+import { once } from 'node:events';
+import { rmSync } from 'node:fs';
+import { request } from 'node:http';
+import { join } from 'node:path';
+import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
+import { checkedCaller, createPostgresDatabase, postgresUrl, TEST_PASSWORD } from '../support';
+import { runCommand, scratchFolder, startCommand } from '../support/command';
+import { serverForFile } from '../support/serverForFile';
+
+const DATA_DIR = scratchFolder();
+afterAll(() => rmSync(DATA_DIR, { recursive: true }));
+
+it('serve names the settings that it lacks', async () => {
+  const { status, stderr } = await runCommand(['serve'], { DATA_DIR });
+  expect(status).toBe(1);
+  expect(stderr).toMatch(/PUBLIC_URL is required\n.*SMTP_URL is required/);
+});
+
+describe.runIf(postgresUrl)('on PostgreSQL', async () => {
+  const demo = postgresUrl && (await serverForFile('demo'));
+  const settingsFor = (DATABASE_URL) => ({ DATA_DIR, DATABASE_URL, PUBLIC_URL: 'https://shop.example', SMTP_URL: demo.mailbox.url });
+  const newDatabase = async () => {
+    const database = await createPostgresDatabase();
+    onTestFinished(database.drop);
+    return database.url;
+  };
+
+  it('serve refuses a database that the demo filled, also after a backup and a restore', async () => {
+    const file = join(DATA_DIR, 'demo.gz');
+    const copy = settingsFor(await newDatabase());
+    expect(await runCommand(['backup', file], settingsFor(demo.databaseUrl))).toMatchObject({ status: 0 });
+    expect(await runCommand(['restore', file], copy)).toMatchObject({ status: 0 });
+    const { status, stderr } = await runCommand(['serve'], copy);
+    expect([status, stderr]).toEqual([1, expect.stringContaining('The demo filled this database')]);
+  });
+
+  it('two servers start together on a new database, and one finishes its request when stopped', async () => {
+    const settings = settingsFor(await newDatabase());
+    const [leaving, staying] = await Promise.all([1, 2].map(() => startCommand('serve', settings)));
+    onTestFinished(() => Promise.all([leaving.end(), staying.end()]));
+
+    const account = { email: 'cafe@example.test', password: TEST_PASSWORD };
+    const headers = { 'content-type': 'application/json', expect: '100-continue' };
+    const signUp = request(`${leaving.url}/auth/signup`, { method: 'POST', headers });
+    await once(signUp, 'continue');
+    const ended = leaving.end();
+    await expect.poll(() => fetch(`${leaving.url}/ready`).then((reply) => reply.ok, () => false)).toBe(false);
+    const [reply] = await once(signUp.end(JSON.stringify(account)), 'response');
+    expect(reply.resume().statusCode).toBe(200);
+    expect((await ended).status).toBe(0);
+
+    const { user } = await checkedCaller(staying.url).signIn({ body: account });
+    expect(user.email).toBe(account.email);
+    const demoStart = await runCommand(['demo'], settings);
+    expect(demoStart.stderr).toContain('real accounts');
+  });
+});
