@@ -32,17 +32,27 @@ it('carries every row through the embedded engine into a server that goes on wor
   await restoreBackup(embedded, file, false);
   await writeBackup(embedded, second, source.clock.now()).finally(() => embedded.close());
 
-  const target = await startTestServer('empty', {}, (engine) => restoreBackup(engine, second, false));
+  const target = await startTestServer('empty', {}, (engine) =>
+    restoreBackup(engine, second, false),
+  );
   try {
     expect(await everyRowOf(target.engine)).toEqual(original);
-    expect(await target.caller(buyer.token).listOwnOrders()).toEqual(await buyer.api.listOwnOrders());
+    expect(await target.caller(buyer.token).listOwnOrders()).toEqual(
+      await buyer.api.listOwnOrders(),
+    );
 
-    const [product] = (await target.guest.listProducts({ query: { q: 'four mixte', inStock: true } })).items;
+    const [product] = (
+      await target.guest.listProducts({ query: { q: 'four mixte', inStock: true } })
+    ).items;
     const picture = { params: { key: product.imageKey }, query: {} };
-    expect(await target.guest.readPicture(picture)).toEqual(await source.guest.readPicture(picture));
+    expect(await target.guest.readPicture(picture)).toEqual(
+      await source.guest.readPicture(picture),
+    );
 
     const { items } = await target.guest.listOffers({ params: { id: product.id } });
-    const offer = items.find((each) => each.stock > 0 && (each.deliversEverywhere || each.deliveryCities.includes('fes')));
+    const offer = items.find(
+      (each) => each.stock > 0 && (each.deliversEverywhere || each.deliveryCities.includes('fes')),
+    );
     const { orders } = await placeOrders((await newBuyer(target)).api, [[offer, 1]]);
     expect(Number(orders[0].number.slice(2))).toBeGreaterThan(20_000);
   } finally {
@@ -62,7 +72,9 @@ it('leaves a database alone unless told to replace it, and when the file is dama
   try {
     await expect(restoreBackup(target.engine, file, false)).rejects.toThrow('--replace');
     for (const damaged of [cut, stranger, join(folder, 'missing.gz')]) {
-      await expect(restoreBackup(target.engine, damaged, true)).rejects.toThrow('Nothing was restored');
+      await expect(restoreBackup(target.engine, damaged, true)).rejects.toThrow(
+        'Nothing was restored',
+      );
     }
     expect(await everyRowOf(target.engine)).toEqual(before);
     await restoreBackup(target.engine, file, true);

@@ -18,7 +18,12 @@ it('serve names the settings that it lacks', async () => {
 
 describe.runIf(postgresUrl)('on PostgreSQL', async () => {
   const demo = postgresUrl && (await serverForFile('demo'));
-  const settingsFor = (DATABASE_URL) => ({ DATA_DIR, DATABASE_URL, PUBLIC_URL: 'https://shop.example', SMTP_URL: demo.mailbox.url });
+  const settingsFor = (DATABASE_URL) => ({
+    DATA_DIR,
+    DATABASE_URL,
+    PUBLIC_URL: 'https://shop.example',
+    SMTP_URL: demo.mailbox.url,
+  });
   const newDatabase = async () => {
     const database = await createPostgresDatabase();
     onTestFinished(database.drop);
@@ -28,7 +33,9 @@ describe.runIf(postgresUrl)('on PostgreSQL', async () => {
   it('serve refuses a database that the demo filled, also after a backup and a restore', async () => {
     const file = join(DATA_DIR, 'demo.gz');
     const copy = settingsFor(await newDatabase());
-    expect(await runCommand(['backup', file], settingsFor(demo.databaseUrl))).toMatchObject({ status: 0 });
+    expect(await runCommand(['backup', file], settingsFor(demo.databaseUrl))).toMatchObject({
+      status: 0,
+    });
     expect(await runCommand(['restore', file], copy)).toMatchObject({ status: 0 });
     const { status, stderr } = await runCommand(['serve'], copy);
     expect([status, stderr]).toEqual([1, expect.stringContaining('The demo filled this database')]);
@@ -44,7 +51,14 @@ describe.runIf(postgresUrl)('on PostgreSQL', async () => {
     const signUp = request(`${leaving.url}/auth/signup`, { method: 'POST', headers });
     await once(signUp, 'continue');
     const ended = leaving.end();
-    await expect.poll(() => fetch(`${leaving.url}/ready`).then((reply) => reply.ok, () => false)).toBe(false);
+    await expect
+      .poll(() =>
+        fetch(`${leaving.url}/ready`).then(
+          (reply) => reply.ok,
+          () => false,
+        ),
+      )
+      .toBe(false);
     const [reply] = await once(signUp.end(JSON.stringify(account)), 'response');
     expect(reply.resume().statusCode).toBe(200);
     expect((await ended).status).toBe(0);

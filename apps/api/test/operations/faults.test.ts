@@ -43,7 +43,8 @@ async function plentifulOffers(guest) {
   for (const { id } of (await guest.listProducts({ query: { sort: 'price' } })).items) {
     for (const offer of (await guest.listOffers({ params: { id } })).items) {
       const reachesFes = offer.deliversEverywhere || offer.deliveryCities.includes('fes');
-      if (reachesFes && offer.stock > (byVendor.get(offer.vendorId)?.stock ?? 0)) byVendor.set(offer.vendorId, offer);
+      if (reachesFes && offer.stock > (byVendor.get(offer.vendorId)?.stock ?? 0))
+        byVendor.set(offer.vendorId, offer);
     }
   }
   return [...byVendor.values()].sort((a, b) => b.stock - a.stock).slice(0, 2);
@@ -53,7 +54,9 @@ async function startShopping(servers) {
   const url = servers.nextUrl(0);
   const site = { guest: checkedCaller(url), caller: (token) => checkedCaller(url, token) };
   const offers = await plentifulOffers(site.guest);
-  const buyers = await Promise.all(Array.from({ length: BUYERS }, () => newBuyer(site, { verified: false })));
+  const buyers = await Promise.all(
+    Array.from({ length: BUYERS }, () => newBuyer(site, { verified: false })),
+  );
   const confirmed = [];
   let wanted = 0;
   let turn = 0;
@@ -65,7 +68,8 @@ async function startShopping(servers) {
       try {
         return await call(checkedCaller(servers.nextUrl(turn++), buyer.token));
       } catch (error) {
-        if (!(error instanceof CallFailure) || ![null, 503].includes(error.status) || tries > 600) throw error;
+        if (!(error instanceof CallFailure) || ![null, 503].includes(error.status) || tries > 600)
+          throw error;
         interrupted += 1;
         await delay(100);
       }
@@ -88,7 +92,10 @@ async function startShopping(servers) {
       const before = confirmed.length;
       wanted = ORDERS_BETWEEN_FAULTS + BUYERS * 2;
       const shopping = Promise.all(buyers.map(shop));
-      const struck = expect.poll(() => confirmed.length, { ...PATIENCE, interval: 1 }).toBeGreaterThan(before + 2).then(fault);
+      const struck = expect
+        .poll(() => confirmed.length, { ...PATIENCE, interval: 1 })
+        .toBeGreaterThan(before + 2)
+        .then(fault);
       await Promise.all([shopping, struck]);
     },
     async expectBooksToBalance(database) {
@@ -103,39 +110,49 @@ async function startShopping(servers) {
           select coalesce(sum(quantity), 0) from order_lines join orders on orders.id = order_id
           where offer_id = offers.id and status in ('placed', 'confirmed'))`);
       expect(unbalanced).toEqual([]);
-      console.log(`${confirmed.length} checkouts, ${interrupted} calls repeated, none lost or doubled`);
+      console.log(
+        `${confirmed.length} checkouts, ${interrupted} calls repeated, none lost or doubled`,
+      );
     },
   };
 }
 
-it.runIf(postgresUrl)('two servers on PostgreSQL lose no order to a kill or a database crash', async () => {
-  const postgres = await startScratchPostgres({ durable: true });
-  onTestFinished(() => postgres.remove());
-  const servers = serversOn({ DATABASE_URL: postgres.url });
-  const first = await servers.start();
-  await servers.start();
-  const shoppers = await startShopping(servers);
+it.runIf(postgresUrl)(
+  'two servers on PostgreSQL lose no order to a kill or a database crash',
+  async () => {
+    const postgres = await startScratchPostgres({ durable: true });
+    onTestFinished(() => postgres.remove());
+    const servers = serversOn({ DATABASE_URL: postgres.url });
+    const first = await servers.start();
+    await servers.start();
+    const shoppers = await startShopping(servers);
 
-  await shoppers.through(() => servers.end(first, 'SIGKILL'));
-  await servers.start();
-  await shoppers.through(() => postgres.crashAndRestart());
+    await shoppers.through(() => servers.end(first, 'SIGKILL'));
+    await servers.start();
+    await shoppers.through(() => postgres.crashAndRestart());
 
-  const database = new pg.Client(postgres.url);
-  await database.connect();
-  await shoppers.expectBooksToBalance(database).finally(() => database.end());
-}, 240_000);
+    const database = new pg.Client(postgres.url);
+    await database.connect();
+    await shoppers.expectBooksToBalance(database).finally(() => database.end());
+  },
+  240_000,
+);
 
-it.skipIf(postgresUrl)('one server on PGlite loses no order to a kill', async () => {
-  const servers = serversOn({});
-  let server = await servers.start();
-  const shoppers = await startShopping(servers);
+it.skipIf(postgresUrl)(
+  'one server on PGlite loses no order to a kill',
+  async () => {
+    const servers = serversOn({});
+    let server = await servers.start();
+    const shoppers = await startShopping(servers);
 
-  await shoppers.through(async () => {
-    await servers.end(server, 'SIGKILL');
-    server = await servers.start();
-  });
-  expect((await servers.end(server, 'SIGTERM')).status).toBe(0);
+    await shoppers.through(async () => {
+      await servers.end(server, 'SIGKILL');
+      server = await servers.start();
+    });
+    expect((await servers.end(server, 'SIGTERM')).status).toBe(0);
 
-  const engine = await openEmbeddedOnDisk(servers.dataDir);
-  await shoppers.expectBooksToBalance(engine.pool).finally(() => engine.close());
-}, 240_000);
+    const engine = await openEmbeddedOnDisk(servers.dataDir);
+    await shoppers.expectBooksToBalance(engine.pool).finally(() => engine.close());
+  },
+  240_000,
+);

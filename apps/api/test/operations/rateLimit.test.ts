@@ -21,10 +21,14 @@ it('limits each address behind a trusted proxy, before it looks at a token', asy
 
 it('gives a costly route a twenty-fifth of the limit', async () => {
   const signIn = { method: 'POST', body: '{}' };
-  expect(await statusesFrom('192.0.2.3', 5, '/auth/signin', signIn)).toEqual([422, 422, 422, 422, 429]);
+  expect(await statusesFrom('192.0.2.3', 5, '/auth/signin', signIn)).toEqual([
+    422, 422, 422, 422, 429,
+  ]);
 });
 
 it('refuses a body past 256 KiB', async () => {
   const body = JSON.stringify({ email: 'a'.repeat(256 * 1024) });
-  expect(await statusesFrom('192.0.2.4', 1, '/auth/signin', { method: 'POST', body })).toEqual([413]);
+  expect(await statusesFrom('192.0.2.4', 1, '/auth/signin', { method: 'POST', body })).toEqual([
+    413,
+  ]);
 });

@@ -17,7 +17,11 @@ function spawnCommand(args: string[], environment: Record<string, string>) {
   for (const stream of ['stdout', 'stderr']) {
     child[stream].setEncoding('utf8').on('data', (text) => (printed[stream] += text));
   }
-  return { child, printed, ended: once(child, 'close').then(([status]) => ({ status, ...printed })) };
+  return {
+    child,
+    printed,
+    ended: once(child, 'close').then(([status]) => ({ status, ...printed })),
+  };
 }
 
 /** Runs to its end, and gives `{ status, stdout, stderr }`. */

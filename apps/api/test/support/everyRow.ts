@@ -6,7 +6,9 @@ import { asOwner } from '../../src/db/owner';
 export function everyRowOf(engine: Engine) {
   return asOwner(engine, async (tx) => {
     const run = async (text: string) => (await tx.executeQuery(CompiledQuery.raw(text))).rows;
-    const tables = await run(`select tablename from pg_tables where schemaname = 'public' and tablename <> 'installation'`);
+    const tables = await run(
+      `select tablename from pg_tables where schemaname = 'public' and tablename <> 'installation'`,
+    );
     const sums = {};
     await run(`set local timezone = 'UTC'`);
     for (const { tablename } of tables) {

@@ -15,7 +15,11 @@ import { createTestClock } from './testClock';
 import { copyOfDatabase, DEMO_PASSWORD, type Contents } from './testDatabase';
 
 /** The real server on a loopback port, with its own database, clock and SMTP server. */
-export async function startTestServer(contents: Contents = 'empty', environment: Environment = {}, beforeStart?: (engine: Engine) => Promise<void>) {
+export async function startTestServer(
+  contents: Contents = 'empty',
+  environment: Environment = {},
+  beforeStart?: (engine: Engine) => Promise<void>,
+) {
   const database = await copyOfDatabase(contents);
   await beforeStart?.(database.engine);
   const mailbox = await startMailbox();

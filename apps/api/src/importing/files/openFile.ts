@@ -15,8 +15,7 @@ type Encoding = NonNullable<PriceListLayout['encoding']>;
 const SAMPLE_BYTES = 32_768;
 const ZIP = 'PK\x03\x04';
 /** An old or locked workbook, a PDF, a PNG, a JPEG, and a web page saved as .xls. */
-const NOT_A_TABLE =
-  /^(\xd0\xcf.\xe0|%PDF|\x89PNG|\xff\xd8\xff|\s*<(\?xml|!doctype|html|table))/i;
+const NOT_A_TABLE = /^(\xd0\xcf.\xe0|%PDF|\x89PNG|\xff\xd8\xff|\s*<(\?xml|!doctype|html|table))/i;
 
 /** chardet's guess among the encodings that files have here. The administrator can name another. */
 function encodingOf(bytes: Buffer): Encoding {
