@@ -19,7 +19,7 @@ type ActorFor<Access extends RouteAccess> = Access extends 'public'
   : { actor: Access extends 'vendor' ? Actor & { vendorId: string } : Actor };
 
 /** A request once its caller is allowed and its parts are valid. */
-export type CheckedRequest<Route extends RouteSpec> = {
+type CheckedRequest<Route extends RouteSpec> = {
   [Part in RequestPart & keyof Route]: z.output<Route[Part]>;
 } & ActorFor<Route['access']> & { ip: string };
 

@@ -1,0 +1,16 @@
+import { readFileSync } from 'node:fs';
+
+const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
+
+export default {
+  ignoreIssues: { '**/*.generated.ts': ['types'] },
+  workspaces: {
+    // The root's dependencies are what the server's bundle loads at run time.
+    '.': { ignoreDependencies: [...Object.keys(dependencies), 'turbo'] },
+    // Expo's presets load these.
+    'apps/mobile': {
+      ignoreDependencies: ['babel-plugin-react-compiler'],
+      ignoreUnresolved: ['babel-jest'],
+    },
+  },
+};
