@@ -11,6 +11,7 @@ export * from './fields';
 export * from './hospitality';
 export * from './notices';
 export * from './orders';
+export * from './privacy';
 export * from './purchases';
 export * from './refusals';
 export * from './replies';

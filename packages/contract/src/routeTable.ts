@@ -8,6 +8,7 @@ import { favoriteRoutes } from './favorites';
 import { hospitalityRoutes } from './hospitality';
 import { noticeRoutes } from './notices';
 import { orderRoutes } from './orders';
+import { privacyRoutes } from './privacy';
 import { purchaseRoutes } from './purchases';
 import { systemRoutes } from './system';
 
@@ -23,6 +24,7 @@ export const routeTable = {
   ...hospitalityRoutes,
   ...noticeRoutes,
   ...orderRoutes,
+  ...privacyRoutes,
   ...purchaseRoutes,
   ...systemRoutes,
 };

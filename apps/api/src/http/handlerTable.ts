@@ -10,6 +10,7 @@ import { officeHandlers } from '../office/handlers';
 import { cartHandlers } from '../ordering/cartHandlers';
 import { checkoutHandlers } from '../ordering/checkoutHandlers';
 import { orderHandlers } from '../ordering/orderHandlers';
+import { privacyHandlers } from '../privacy/handlers';
 import { purchaseHandlers } from '../purchases/purchaseHandlers';
 import { favoriteHandlers } from '../favorites/handlers';
 import type { HandlersFor } from './handler';
@@ -27,6 +28,7 @@ export const handlerTable: Partial<HandlersFor<ServerRoutes>> = {
   ...dataSheetHandlers,
   ...officeHandlers,
   ...orderHandlers,
+  ...privacyHandlers,
   ...purchaseHandlers,
   ...requestHandlers,
   ...systemHandlers,

@@ -1,0 +1,10 @@
+import type { privacyRoutes } from '@tajhiz/contract';
+import type { HandlersFor } from '../http/handler';
+import { gatherPersonalData } from './personalData';
+
+export const privacyHandlers: HandlersFor<typeof privacyRoutes> = {
+  exportMyData: async ({ actor }, services) => ({
+    name: 'mes-donnees.json',
+    bytes: Buffer.from(JSON.stringify(await gatherPersonalData(services, actor.userId), null, 2)),
+  }),
+};

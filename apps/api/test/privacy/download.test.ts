@@ -1,0 +1,39 @@
+import { expect, test } from 'vitest';
+import { askAbout, openTrade } from '../support';
+import { serverForFile } from '../support/serverForFile';
+
+const server = await serverForFile('demo');
+const { buyer, seller, order } = await openTrade(server);
+const delivered = await order('delivered');
+const request = await askAbout(buyer.api, { orderId: delivered.id });
+await server.sql(
+  `insert into request_replies (request_id, by_user_id, from_vendor, message, at)
+   values ($1, $2, true, 'Oui, dès lundi', $3)`,
+  [request.id, seller.id, server.clock.now()],
+);
+
+async function download(user) {
+  const text = Buffer.from(await user.api.exportMyData()).toString();
+  return { text, data: JSON.parse(text) };
+}
+
+test("holds a buyer's profile, orders and requests, and no secret", async () => {
+  const { text, data } = await download(buyer);
+  expect(data.profile.email).toBe(buyer.email);
+  expect(data.addresses).toHaveLength(1);
+  expect(data.deviceSessions).toHaveLength(1);
+  expect(data.orders).toMatchObject([{ number: delivered.number, orderLines: [{ quantity: 2 }] }]);
+  expect(data.orders[0].orderEvents).toHaveLength(4);
+  expect(data.serviceRequests).toMatchObject([{ requestReplies: [{ message: 'Oui, dès lundi' }] }]);
+  expect(text).not.toMatch(/hash|argon2|token|authId/i);
+  expect(text).not.toContain(seller.id);
+});
+
+test("gives a vendor's user their own work, and nothing of the buyer", async () => {
+  const { text, data } = await download(seller);
+  expect(data).toMatchObject({ orders: [], serviceRequests: [] });
+  expect(data.repliesForVendor).toMatchObject([{ message: 'Oui, dès lundi' }]);
+  expect(data.orderMovesForVendor).toHaveLength(3);
+  expect(text).not.toContain(buyer.id);
+  expect(text).not.toContain('Est-ce libre');
+});
