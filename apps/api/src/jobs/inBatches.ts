@@ -7,14 +7,14 @@ import type { JobKind } from './job';
  * a map retries only those that it gives an error.
  */
 export function inBatches<Data extends object>(
-  runAll: (items: readonly Data[], services: Services) => Promise<Map<Data, Error> | void>,
+  runAll: (items: readonly Data[], services: Services) => Promise<Map<Data, Error>> | Promise<void>,
 ): JobKind<Data>['run'] {
   const gatherer = perServer(
     (services) =>
       new DataLoader<Data, void>(
         async (items) => {
           const failures = await runAll(items, services);
-          return items.map((item) => failures?.get(item));
+          return items.map((item) => (failures instanceof Map ? failures.get(item) : undefined));
         },
         { cache: false },
       ),
