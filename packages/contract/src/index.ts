@@ -6,6 +6,7 @@ export * from './catalog';
 export * from './checkout';
 export * from './cities';
 export * from './dataSheets';
+export * from './erasure';
 export * from './favorites';
 export * from './fields';
 export * from './hospitality';

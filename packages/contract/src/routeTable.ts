@@ -4,6 +4,7 @@ import { catalogRoutes } from './catalog';
 import { checkoutRoutes } from './checkout';
 import { cityRoutes } from './cities';
 import { dataSheetRoutes } from './dataSheets';
+import { erasureRoutes } from './erasure';
 import { favoriteRoutes } from './favorites';
 import { hospitalityRoutes } from './hospitality';
 import { noticeRoutes } from './notices';
@@ -20,6 +21,7 @@ export const routeTable = {
   ...checkoutRoutes,
   ...cityRoutes,
   ...dataSheetRoutes,
+  ...erasureRoutes,
   ...favoriteRoutes,
   ...hospitalityRoutes,
   ...noticeRoutes,

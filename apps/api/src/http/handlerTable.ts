@@ -6,6 +6,7 @@ import { requestHandlers } from '../hospitality/requestHandlers';
 import { noticeHandlers } from '../notices/handlers';
 import { catalogHandlers } from '../catalog/handlers';
 import { dataSheetHandlers } from '../datasheet/dataSheetHandlers';
+import { deletionHandlers } from '../erasure/deletionHandlers';
 import { officeHandlers } from '../office/handlers';
 import { cartHandlers } from '../ordering/cartHandlers';
 import { checkoutHandlers } from '../ordering/checkoutHandlers';
@@ -22,6 +23,7 @@ export const handlerTable: Partial<HandlersFor<ServerRoutes>> = {
   ...catalogHandlers,
   ...checkoutHandlers,
   ...cityHandlers,
+  ...deletionHandlers,
   ...favoriteHandlers,
   ...listingHandlers,
   ...noticeHandlers,

@@ -1,6 +1,7 @@
 import { backupExpiry } from '../backup/keptBackups';
 import { credentialSweep } from '../accounts/sweep';
 import { embeddedUpkeep } from '../db/upkeep';
+import { erasureJob } from '../erasure/erasureJob';
 import { mailJob } from '../mail/queueMail';
 import { noticeJob } from '../notices/fanOut';
 import { pushJob, receiptJob } from '../notices/push';
@@ -13,5 +14,6 @@ export const recurringJobs: RecurringJob[] = [
   backupExpiry,
   credentialSweep,
   embeddedUpkeep,
+  erasureJob,
   socketSweep,
 ];

@@ -23,8 +23,9 @@ function mailFolder(settings: Settings): string {
   return join(settings.DATA_DIR, 'mail');
 }
 
-function fileEndingFor(address: string): string {
-  return `${createHash('sha256').update(address).digest('hex').slice(0, 16)}.eml`;
+/** Stands for an address or an account in a file's name. */
+function tagOf(text = ''): string {
+  return createHash('sha256').update(text).digest('hex').slice(0, 16);
 }
 
 async function keepInFolder(
@@ -33,7 +34,7 @@ async function keepInFolder(
   message: SendMailOptions,
 ): Promise<void> {
   const composed = await createTransport({ streamTransport: true, buffer: true }).sendMail(message);
-  const name = `${clock.now().getTime()}-${randomUUID().slice(0, 8)}-${fileEndingFor(letter.to)}`;
+  const name = `${clock.now().getTime()}-${randomUUID().slice(0, 8)}-${tagOf(letter.userId)}-${tagOf(letter.to)}.eml`;
   await mkdir(mailFolder(settings), { recursive: true, mode: 0o700 });
   await writeFile(join(mailFolder(settings), name), composed.message);
 }
@@ -52,10 +53,22 @@ export async function postLetter(services: Services, letter: Letter): Promise<vo
   console.log(`\nMail to ${letter.to}: ${letter.subject}\n${letterAsText(letter)}\n`);
 }
 
-/** Removes the demo's files of the letters sent to an address. */
-export async function discardFiledLetters(settings: Settings, address: string): Promise<void> {
+/** Removes the demo's files of the letters to an account, at its address and at former ones. */
+export async function discardFiledLetters(
+  settings: Settings,
+  address: string,
+  userId: string,
+): Promise<void> {
   const folder = mailFolder(settings);
   await mkdir(folder, { recursive: true, mode: 0o700 });
-  const names = (await readdir(folder)).filter((name) => name.endsWith(fileEndingFor(address)));
-  await Promise.all(names.map((name) => rm(join(folder, name), { force: true })));
+  const files = (await readdir(folder)).map((name) => {
+    const [, , account, to] = name.split(/[-.]/);
+    return { name, account, to };
+  });
+  const [own, nobody, current] = [tagOf(userId), tagOf(), tagOf(address)];
+  const used = new Set(files.filter((file) => file.account === own).map((file) => file.to));
+  const theirs = files.filter(
+    ({ account, to }) => to === current || account === own || (account === nobody && used.has(to)),
+  );
+  await Promise.all(theirs.map(({ name }) => rm(join(folder, name), { force: true })));
 }

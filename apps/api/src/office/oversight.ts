@@ -1,6 +1,7 @@
 import type { oversightRoutes } from '@tajhiz/contract/office';
-import { HOUR_MS, shiftDate } from '@tajhiz/rules';
+import { shiftDate } from '@tajhiz/rules';
 import { sql, type NotNull } from 'kysely';
+import { LATE_AFTER_MS } from '../erasure/timeline';
 import type { HandlersFor } from '../http/handler';
 import { holdsWords, pageOfQuery } from './search';
 
@@ -20,7 +21,7 @@ export const oversightHandlers: HandlersFor<typeof oversightRoutes> = {
 
   searchErasures: ({ query: { q, page, state } }, { db, clock }) =>
     db.asOffice((tx) => {
-      const isLate = sql<boolean>`erase_at < ${shiftDate(clock.now(), -HOUR_MS)}`;
+      const isLate = sql<boolean>`erase_at < ${shiftDate(clock.now(), -LATE_AFTER_MS)}`;
       const leaving = tx
         .selectFrom('users')
         .select(['id', 'email', 'deletionRequestedAt as requestedAt', 'eraseAt', isLate.as('late')])
