@@ -35,6 +35,8 @@ const settingsSchema = z.object({
   DATABASE_POOL: wholeNumber(2, 200).default(10),
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example').optional(),
   MAIL_FROM: z.email('must be an email address').optional(),
+  OPERATOR_NAME: z.string().optional(),
+  OPERATOR_CONTACT: z.string().optional(),
   EXPO_PROJECT_ID: z.guid('must be the UUID of an Expo project').optional(),
   EXPO_ACCESS_TOKEN: z.string().optional(),
   EXPO_PUSH_URL: address(/^https?$/, 'https://exp.host').default('https://exp.host'),

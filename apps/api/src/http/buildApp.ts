@@ -10,6 +10,7 @@ import { randomUUID } from 'node:crypto';
 import type { z } from 'zod';
 import { version } from '../../../../package.json';
 import { mountSocket } from '../notices/socket';
+import { mountPublicPages } from '../privacy/publicPages';
 import type { Services } from '../services';
 import { replyWithError } from './errorReplies';
 import { serveFrontEnds } from './frontEnds';
@@ -103,6 +104,7 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
   await describeApi(app);
   await mountSocket(app, services);
   mountRoutes(app, services);
+  await mountPublicPages(app, services);
   await serveFrontEnds(app);
   return app;
 }

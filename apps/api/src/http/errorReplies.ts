@@ -5,7 +5,7 @@ import { Refusal } from './refusal';
 
 const MAX_FIELD_ERRORS = 50;
 
-function asRefusal(error: FastifyError | Refusal): Refusal {
+export function asRefusal(error: FastifyError | Refusal): Refusal {
   if (error instanceof Refusal) return error;
   if (hasZodFastifySchemaValidationErrors(error)) {
     const fields = error.validation

@@ -44,8 +44,12 @@ function sendFile(reply: FastifyReply, mediaType: string, file: ServedFile): Fas
   return reply.type(mediaType).send(file.bytes);
 }
 
+export function costlyLimitOf({ settings }: Services): { max: number } {
+  return { max: Math.ceil(settings.RATE_LIMIT * COSTLY_SHARE) };
+}
+
 export function mountRoutes(app: FastifyInstance, services: Services): void {
-  const costlyLimit = { max: Math.ceil(services.settings.RATE_LIMIT * COSTLY_SHARE) };
+  const costlyLimit = costlyLimitOf(services);
   app.decorateRequest('actor', null);
   for (const [name, route] of Object.entries<RouteSpec>(serverRoutes)) {
     const handle = handlerTable[name as keyof ServerRoutes] as AnyHandler;
