@@ -2,7 +2,8 @@ import type { Language } from '@tajhiz/rules';
 
 const fr = {
   title: 'Supprimer mon compte',
-  intro: 'Vous n’avez pas besoin de l’application. Nous envoyons un code à l’adresse du compte pour vérifier qu’elle est à vous.',
+  intro:
+    'Vous n’avez pas besoin de l’application. Nous envoyons un code à l’adresse du compte pour vérifier qu’elle est à vous.',
   email: 'Adresse e-mail du compte',
   sendCode: 'Recevoir un code',
   codeSent: 'Saisissez le code à 6 chiffres envoyé à',

@@ -46,7 +46,12 @@ export function listSection({ title, points }: { title: string; points: string[]
 }
 
 /** A whole page with no script and nothing to fetch. `content` is HTML. */
-export function publicPage(path: string, language: Language, title: string, content: string): string {
+export function publicPage(
+  path: string,
+  language: Language,
+  title: string,
+  content: string,
+): string {
   const [other, otherName] = OTHER_LANGUAGE[language];
   return `<!doctype html>
 <html lang="${language}" dir="${language === 'ar' ? 'rtl' : 'ltr'}">

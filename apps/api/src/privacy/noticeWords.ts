@@ -2,7 +2,8 @@ import type { Language } from '@tajhiz/rules';
 
 const fr = {
   title: 'Confidentialité',
-  intro: 'Le catalogue se consulte sans compte. Nous ne vendons aucune donnée, et n’utilisons ni publicité, ni mesure d’audience, ni cookie.',
+  intro:
+    'Le catalogue se consulte sans compte. Nous ne vendons aucune donnée, et n’utilisons ni publicité, ni mesure d’audience, ni cookie.',
   operator: 'Responsable du traitement :',
   contact: 'Contact :',
   sections: [
@@ -46,7 +47,8 @@ const fr = {
 
 const ar: typeof fr = {
   title: 'الخصوصية',
-  intro: 'يمكن تصفح الكتالوج دون حساب. لا نبيع أي بيانات، ولا نستعمل إعلانات ولا قياسًا للجمهور ولا ملفات تعريف الارتباط.',
+  intro:
+    'يمكن تصفح الكتالوج دون حساب. لا نبيع أي بيانات، ولا نستعمل إعلانات ولا قياسًا للجمهور ولا ملفات تعريف الارتباط.',
   operator: 'المسؤول عن المعالجة:',
   contact: 'للتواصل:',
   sections: [

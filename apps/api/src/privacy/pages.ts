@@ -24,7 +24,9 @@ export function noticePage(settings: Settings, language: Language): string {
   const contact = escapeHtml(settings.OPERATOR_CONTACT ?? senderOf(settings));
   const deletion = listSection({
     title: words.deletion,
-    points: DELETION_WORDS[language].consequences.map(({ title, points }) => `${title}. ${points.join(' ')}`),
+    points: DELETION_WORDS[language].consequences.map(
+      ({ title, points }) => `${title}. ${points.join(' ')}`,
+    ),
   });
   return publicPage(
     NOTICE_PATH,

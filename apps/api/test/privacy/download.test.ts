@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { COLUMN_CLASSES } from '../../src/erasure/columnClasses';
 import { askAbout, openTrade } from '../support';
 import { serverForFile } from '../support/serverForFile';
 
@@ -36,4 +37,32 @@ test("gives a vendor's user their own work, and nothing of the buyer", async () 
   expect(data.orderMovesForVendor).toHaveLength(3);
   expect(text).not.toContain(buyer.id);
   expect(text).not.toContain('Est-ce libre');
+});
+
+const LEFT_OUT_TABLES = ['attemptTallies', 'checkouts', 'emailedCodes', 'passwords', 'pushTokens'];
+/** Secrets, internal keys, and the user's own id, which the profile gives once. */
+const LEFT_OUT_COLUMNS =
+  /\.(userId|byUserId|authorId|authId|tokenHash|sendKey|lastLineId)$|^deviceSessions\.id$/;
+
+test('holds every column that erasure takes, but for secrets and internal keys', async () => {
+  const values = [buyer.id];
+  await server.sql(
+    `insert into muted_notices (user_id, kind, channel) values ($1, 'orders', 'push')`,
+    values,
+  );
+  await server.sql(
+    `insert into favorites (user_id, target_type, target_id, created_at)
+     select $1, 'product', id, created_at from products limit 1`,
+    values,
+  );
+  const { data } = await download(buyer);
+  const tables = { ...data, ...data.orders[0], ...data.serviceRequests[0], users: [data.profile] };
+  const missing = Object.entries(COLUMN_CLASSES)
+    .filter(([table]) => !LEFT_OUT_TABLES.includes(table))
+    .flatMap(([table, { erased = [], blanked = [] }]) =>
+      [...erased, ...blanked]
+        .filter((column) => tables[table]?.[0]?.[column] === undefined)
+        .map((column) => `${table}.${column}`),
+    );
+  expect(missing.filter((column) => !LEFT_OUT_COLUMNS.test(column))).toEqual([]);
 });

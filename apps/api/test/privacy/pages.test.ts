@@ -27,13 +27,16 @@ async function stateOf({ id }) {
   return state;
 }
 
-test.each(['/privacy', '/delete-account'])('%s is in both languages, with no script', async (path) => {
-  expect(await read(path)).toContain('lang="fr" dir="ltr"');
-  const arabic = await read(`${path}?lang=ar`);
-  expect(arabic).toContain('lang="ar" dir="rtl"');
-  expect(arabic).not.toContain('<script');
-  expect(JSON.parse(await read('/openapi.json')).paths[path]).toBeUndefined();
-});
+test.each(['/privacy', '/delete-account'])(
+  '%s is in both languages, with no script',
+  async (path) => {
+    expect(await read(path)).toContain('lang="fr" dir="ltr"');
+    const arabic = await read(`${path}?lang=ar`);
+    expect(arabic).toContain('lang="ar" dir="rtl"');
+    expect(arabic).not.toContain('<script');
+    expect(JSON.parse(await read('/openapi.json')).paths[path]).toBeUndefined();
+  },
+);
 
 test('the notice names the operator and a contact', async () => {
   const page = await read('/privacy');
