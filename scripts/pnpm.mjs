@@ -1,6 +1,6 @@
 /** Installs the workspace, then runs pnpm with the given arguments. It needs nothing but Node. */
 import { spawnSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 
 const root = new URL('..', import.meta.url);
 const { packageManager } = JSON.parse(readFileSync(new URL('package.json', root), 'utf8'));
@@ -30,14 +30,24 @@ function pnpm(...args) {
   if (status !== 0) process.exit(status ?? 1);
 }
 
-if (!isPnpmInstalling) {
-  pnpm(
-    'install',
-    '--frozen-lockfile',
-    '--ignore-scripts',
-    '--prod=false',
-    '--config.confirm-modules-purge=false',
-    '--loglevel=error',
+/** pnpm keeps a copy of the lockfile that it installed. Asking it would cost seconds at each start. */
+function isInstalled() {
+  const installed = new URL('node_modules/.pnpm/lock.yaml', root);
+  return (
+    existsSync(installed) &&
+    readFileSync(installed).equals(readFileSync(new URL('pnpm-lock.yaml', root)))
   );
+}
+
+if (!isPnpmInstalling) {
+  if (!isInstalled())
+    pnpm(
+      'install',
+      '--frozen-lockfile',
+      '--ignore-scripts',
+      '--prod=false',
+      '--config.confirm-modules-purge=false',
+      '--loglevel=error',
+    );
   pnpm(...process.argv.slice(2));
 }

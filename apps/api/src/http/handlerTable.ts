@@ -17,7 +17,7 @@ import { favoriteHandlers } from '../favorites/handlers';
 import type { HandlersFor } from './handler';
 import { systemHandlers } from './system';
 
-export const handlerTable: Partial<HandlersFor<ServerRoutes>> = {
+export const handlerTable: HandlersFor<ServerRoutes> = {
   ...accountHandlers,
   ...cartHandlers,
   ...catalogHandlers,
