@@ -8,7 +8,7 @@ import { NOTICE_WORDS } from './noticeWords';
 export type Problem = keyof (typeof DELETION_WORDS)[Language]['problems'];
 
 /** Where someone stands on the deletion page. */
-export interface DeletionStep {
+interface DeletionStep {
   asks: 'email' | 'code';
   email: string;
   problem?: Problem;
