@@ -64,7 +64,7 @@ export function readSettings(
   throw new OperatorError(['Check these settings:', ...new Set(problems)].join('\n  '));
 }
 
-export function publicUrlOf(settings: Settings): string {
+function publicUrlOf(settings: Settings): string {
   return settings.PUBLIC_URL ?? `http://localhost:${settings.PORT}`;
 }
 

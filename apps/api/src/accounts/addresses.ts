@@ -14,7 +14,7 @@ import { lockOwnRow, refuseUnknownCity } from './profile';
 type AddressFields = z.output<typeof addressForm>;
 
 /** The default first, then the oldest. `tx` runs as that user. */
-export async function readAddresses(tx: Tx, userId: string): Promise<SiteAddress[]> {
+async function readAddresses(tx: Tx, userId: string): Promise<SiteAddress[]> {
   const rows = await tx
     .selectFrom('addresses')
     .selectAll()
