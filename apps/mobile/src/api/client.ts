@@ -24,9 +24,14 @@ function tiedToSession(call: AnyCall): AnyCall {
   };
 }
 
+/** A deletion request ends its own session, and its answer must still arrive. */
+function outlivesSession(name: RouteName): boolean {
+  return routeTable[name].access === 'public' || name === 'requestDeletion';
+}
+
 export const api = Object.fromEntries(
   Object.entries(caller).map(([name, call]) => [
     name,
-    routeTable[name as RouteName].access === 'public' ? call : tiedToSession(call as AnyCall),
+    outlivesSession(name as RouteName) ? call : tiedToSession(call as AnyCall),
   ]),
 ) as Caller;

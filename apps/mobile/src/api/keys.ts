@@ -49,4 +49,5 @@ export const keys = {
   pushPermission: () => ['push-permission'],
 
   // Deletion
+  deletionPreview: (user: User) => mine(user, 'deletion-preview'),
 };

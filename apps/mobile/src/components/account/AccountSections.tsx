@@ -1,5 +1,11 @@
 import type { ComponentType, ReactNode } from 'react';
 import { useProfile } from '@/api/account';
+import { DownloadRow } from '@/components/erasure/DataDownload';
+import {
+  DeleteAccountRow,
+  DeletionPageRow,
+  PrivacyNoticeRow,
+} from '@/components/erasure/privacyRows';
 import { FavoritesRow } from '@/components/favorites/FavoritesRow';
 import { NotificationsRow } from '@/components/notices/PushHints';
 import { OrdersRow, PurchasesRow, VendorInboxRow } from '@/components/orders/orderRows';
@@ -26,7 +32,12 @@ const MENU: Record<string, [Row: ComponentType, Audience][]> = {
     [SecurityRow, 'user'],
     [PreferencesRow, 'everyone'],
   ],
-  privacy: [],
+  privacy: [
+    [PrivacyNoticeRow, 'everyone'],
+    [DeletionPageRow, 'everyone'],
+    [DownloadRow, 'user'],
+    [DeleteAccountRow, 'user'],
+  ],
   leaving: [[SignOutRow, 'user']],
 };
 
