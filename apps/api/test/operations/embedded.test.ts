@@ -17,9 +17,10 @@ describe.skipIf(postgresUrl)('the embedded database on disk', () => {
     expect(fsync.mock.calls.length).toBeGreaterThanOrEqual(3);
     fsync.mockRestore();
 
-    await expect(openEmbeddedOnDisk(dataDir)).rejects.toThrow(
-      'Another process is using the database',
-    );
+    const intruder = openEmbeddedOnDisk(dataDir);
+    // Blocks this thread past the lock's stale time, as a long statement does.
+    Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 7000);
+    await expect(intruder).rejects.toThrow('Another process is using the database');
     await first.close();
 
     const second = await openEmbeddedOnDisk(dataDir);
