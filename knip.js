@@ -7,6 +7,7 @@ export default {
   workspaces: {
     // The root's dependencies are what the server's bundle loads at run time.
     '.': { ignoreDependencies: [...Object.keys(dependencies), 'turbo'] },
+    'apps/api': { entry: ['src/pdf/pdfThread.js'] },
     // Expo's presets load these.
     'apps/mobile': {
       ignoreDependencies: ['babel-plugin-react-compiler'],

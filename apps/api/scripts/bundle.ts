@@ -6,7 +6,10 @@ import { shippedFile } from '../src/paths';
 
 await rm(shippedFile('dist'), { recursive: true, force: true });
 await build({
-  entryPoints: { tajhiz: shippedFile('src/cli.ts') },
+  entryPoints: {
+    tajhiz: shippedFile('src/cli.ts'),
+    pdfThread: shippedFile('src/pdf/documents.ts'),
+  },
   outdir: shippedFile('dist'),
   bundle: true,
   splitting: true,

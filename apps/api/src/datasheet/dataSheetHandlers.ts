@@ -2,6 +2,7 @@ import { dataSheetName, type dataSheetRoutes } from '@tajhiz/contract';
 import { FAMILY_IDS } from '@tajhiz/specs';
 import type { HandlersFor } from '../http/handler';
 import { found } from '../http/refusal';
+import { printPdf } from '../pdf/printPdf';
 
 export const dataSheetHandlers: HandlersFor<typeof dataSheetRoutes> = {
   async readDataSheet({ params, query }, { db, clock }) {
@@ -15,11 +16,10 @@ export const dataSheetHandlers: HandlersFor<typeof dataSheetRoutes> = {
         .executeTakeFirst(),
     );
     const family = FAMILY_IDS.find((id) => id === product.family) ?? null;
-    const { renderDataSheet } = await import('./dataSheetDocument');
     const premises = { supply, amperes, gas, doorMm };
     return {
       name: dataSheetName(product, language),
-      bytes: await renderDataSheet({ ...product, family }, premises, language, clock.now()),
+      bytes: await printPdf('dataSheet', { ...product, family }, premises, language, clock.now()),
     };
   },
 };

@@ -1,5 +1,6 @@
 import type { orderRoutes } from '@tajhiz/contract';
 import type { HandlersFor } from '../http/handler';
+import { printPdf } from '../pdf/printPdf';
 import { changeTracking, applyOrderMove } from './moveOrder';
 import { listOrders, readOrdersUnderWay } from './orderLists';
 import { asBuyer, asVendor, readOrderOf } from './orderSide';
@@ -18,8 +19,8 @@ export const orderHandlers: HandlersFor<typeof orderRoutes> = {
     ),
   async printOrderSummary({ actor, params, query }, { db, clock }) {
     const order = await db.asUser(actor.userId, (tx) => readOrderOf(tx, asBuyer(actor), params.id));
-    const { renderOrderSummary } = await import('./orderSummaryPdf');
-    const bytes = await renderOrderSummary(order, query.language ?? actor.language, clock.now());
+    const language = query.language ?? actor.language;
+    const bytes = await printPdf('orderSummary', order, language, clock.now());
     return { name: `${order.number}.pdf`, bytes };
   },
 

@@ -1,7 +1,4 @@
-/**
- * The page frame and parts of every PDF. The library is large, so a handler reaches this module
- * only through `await import(…)` of its own document.
- */
+/** The page frame and parts of every PDF. A handler reaches them only through `printPdf`. */
 import { Document, Page, renderToBuffer, Text, View } from '@react-pdf/renderer';
 import { PALETTES } from '@tajhiz/look';
 import { BRAND, hasArabicLetters, withoutDirectionMarks, type Language } from '@tajhiz/rules';
