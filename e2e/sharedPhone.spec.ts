@@ -121,7 +121,7 @@ test('a phone signed out from another returns to its form and cart, for the same
   await expect(lapsed).toBeVisible();
   await button('account.signIn.submit').click();
   await signIn(colleague);
-  await expect(field('account.profile.fullName')).toHaveValue('Amine Idrissi');
+  await expect(field('account.profile.fullName')).toHaveValue('Gérance du snack');
   expect(await stored(page, 'tajhiz\\queries')).not.toContain(owner.offer.id);
   expect(await page.content()).not.toMatch(/zqowner|Pas encore enregistré/);
 });

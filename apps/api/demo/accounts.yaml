@@ -1,7 +1,7 @@
-# The demo's accounts. The people, businesses and numbers are invented.
+# The demo's accounts. The businesses and numbers are invented.
 - email: buyer@demo.test
   profile:
-    fullName: Salma Bennani
+    fullName: Responsable des achats
     businessName: Café Médina
     businessType: cafe
     city: fes
@@ -12,7 +12,7 @@
       line: 14, rue Talaa Sghira, Bab Boujloud
       city: fes
       directions: Ruelle piétonne. Décharger à Bab Boujloud avant 10 h.
-      contactName: Youssef, chef de salle
+      contactName: Chef de salle
       contactPhone: 06 00 00 00 02
       premises: { supply: single_phase, amperes: 16, gas: butane, doorMm: 800 }
     - label: Laboratoire de Meknès
@@ -23,7 +23,7 @@
 - email: vendor@demo.test
   vendor: Saïss Équipement
   profile:
-    fullName: Karim Tazi
+    fullName: Service commercial
     businessName: Saïss Équipement
     businessType: other
     city: fes
@@ -33,7 +33,7 @@
 - email: admin@demo.test
   isAdmin: true
   profile:
-    fullName: Nadia Alami
+    fullName: Gestion du catalogue
     businessName: Administration
     businessType: other
     city: casablanca

@@ -59,7 +59,7 @@
   status: shipped
   paymentMethod: transfer
   trackingNumber: SE-270104
-  note: Appeler Youssef une heure avant, pour prévoir deux porteurs.
+  note: Appeler le chef de salle une heure avant, pour prévoir deux porteurs.
   lines: [[MG-22, 1], [PB-30, 2]]
 - { daysAgo: 1, vendor: Nakaa Hygiène, status: confirmed, lines: [[LM-5, 6], [RM-5, 3], [DF-5, 1]] }
 - { daysAgo: 0, vendor: Saïss Équipement, status: placed, lines: [[Beldi-12, 6], [CS-2, 1]] }

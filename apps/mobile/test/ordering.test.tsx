@@ -31,7 +31,11 @@ beforeEach(async () => {
 
 test('a buyer compares offers, fills the cart from two vendors and orders', async () => {
   await (await signUp()).enter();
-  const profile = { fullName: 'Sara Alami', businessName: 'Café Nour', businessType: 'cafe' };
+  const profile = {
+    fullName: 'Responsable des achats',
+    businessName: 'Café Nour',
+    businessType: 'cafe',
+  };
   await api.saveProfile({ body: { ...profile, city: 'fes', phone: '0612345678' } });
   await api.addAddress({ body: { label: 'Salle', line: '3, rue Tarik', city: 'fes' } });
   const [{ productId }] = await ovenOffers();

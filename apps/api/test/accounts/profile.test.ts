@@ -6,7 +6,7 @@ import { outcomeOf, tally } from './helpers';
 
 const server = await serverForFile();
 const profile = {
-  fullName: 'Salma Bennani',
+  fullName: 'Responsable des achats',
   businessName: 'Café Médina',
   businessType: 'cafe',
   city: 'fes',

@@ -12,16 +12,20 @@ const signInFrom = (ip, body) => outcomeOf(server.guest.signIn({ body, headers: 
 
 describe('a password', () => {
   it('opens an account and signs in to it, however the email is typed', async () => {
-    const body = { email: ' Salma@Example.TEST ', password: 'cafe\u0301 du matin', language: 'ar' };
+    const body = {
+      email: ' Achats@Example.TEST ',
+      password: 'cafe\u0301 du matin',
+      language: 'ar',
+    };
     const { token, user } = await server.guest.signUp({ body });
     expect(user).toMatchObject({
-      email: 'salma@example.test',
+      email: 'achats@example.test',
       language: 'ar',
       emailVerified: false,
       hasPassword: true,
       isComplete: false,
     });
-    const again = await signIn({ email: 'salma@example.test', password: 'café du matin' });
+    const again = await signIn({ email: 'achats@example.test', password: 'café du matin' });
     expect(again.user).toEqual(user);
 
     const [{ hash }] = await server.sql('select hash from passwords');

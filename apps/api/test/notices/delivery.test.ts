@@ -21,7 +21,7 @@ async function trade(buyerOptions = {}) {
   const offer = await addOffer(server, { name: 'Four mixte', priceMad: '1250.00' });
   const buyer = await withDevice(await newBuyer(server, buyerOptions));
   const vendor = await withDevice(await newVendorUser(server, offer.vendorId));
-  const [order] = (await placeOrders(buyer.api, [[offer, 2]], { note: 'Sonnez chez Karim' }))
+  const [order] = (await placeOrders(buyer.api, [[offer, 2]], { note: 'Sonnez chez le gardien' }))
     .orders;
   await server.workers.drain();
   const move = async (body) => {
@@ -65,7 +65,7 @@ test('no push and no mail to a vendor holds anything about the buyer', async () 
   expect(sent.map((messages) => messages.length)).toEqual([2, 2]);
   expect(sent[1][0].text).toContain('2 × Four mixte');
   expect(JSON.stringify(sent)).not.toMatch(
-    new RegExp(`Amine|Atlas|Hassan|Karim|12345678|${buyer.id}`),
+    new RegExp(`Gérance|Atlas|Hassan|gardien|12345678|${buyer.id}`),
   );
 });
 

@@ -236,7 +236,7 @@ describe('pictures', () => {
 
   it('turns a photo upright and drops its metadata', async () => {
     const body = await plain(40, 20)
-      .withExif({ IFD0: { Artist: 'Amine' } })
+      .withExif({ IFD0: { Artist: 'Studio' } })
       .withMetadata({ orientation: 6 })
       .jpeg()
       .toBuffer();

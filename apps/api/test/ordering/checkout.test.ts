@@ -71,7 +71,7 @@ describe('an order', () => {
   it('copies the buyer and the site, so that later edits never change it', async () => {
     const address = {
       directions: 'Porte de service',
-      contactName: 'Sara',
+      contactName: 'Économat',
       contactPhone: '0661000000',
     };
     const buyer = await newBuyer(server, { address, profile: { ice: '001234567000062' } });
@@ -89,7 +89,8 @@ describe('an order', () => {
       {
         businessName: 'Snack Atlas',
         ice: '001234567000062',
-        addressSnapshot: 'Salle\n12, avenue Hassan II, Fès\nPorte de service\nSara, 06 61 00 00 00',
+        addressSnapshot:
+          'Salle\n12, avenue Hassan II, Fès\nPorte de service\nÉconomat, 06 61 00 00 00',
         city: 'fes',
         phone: '+212535621010',
         note: `Avant 10 h, "l'arrière"`,

@@ -68,8 +68,8 @@ test('wrong codes delete nothing, and run out', async () => {
 });
 
 test('a mistyped address comes back as text, beside its problem', async () => {
-  const { status, page } = await submit({ email: '"><b>salma' });
+  const { status, page } = await submit({ email: '"><b>achats' });
   expect(status).toBe(422);
-  expect(page).toContain('value="&quot;&gt;&lt;b&gt;salma"');
+  expect(page).toContain('value="&quot;&gt;&lt;b&gt;achats"');
   expect(page).toContain('role="alert"');
 });

@@ -21,7 +21,7 @@ export async function newBuyer(
   const phone = '+212612345678';
   await user.api.saveProfile({
     body: {
-      fullName: 'Amine Idrissi',
+      fullName: 'Gérance du snack',
       businessName: 'Snack Atlas',
       businessType: 'restaurant',
       city,

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { cityField, freeText, idField, lineOfText, orBlank, typedAmountField } from '../fields';
-import { LISTING_SECTIONS, PRICE_UNITS } from '../hospitality';
-import { replyAmount, replyId } from '../replies';
+import { LISTING_SECTIONS, listingReply, PRICE_UNITS } from '../hospitality';
 import type { RouteGroup } from '../route';
 import { archiveSearch, CATALOG_LIMITS as MOST, pictureListField } from './fields';
 import { addRoute, editRoute, listRoute, readRoute } from './recordRoutes';
@@ -26,22 +25,7 @@ export const listingBody = z
     context.addIssue({ code: 'custom', path: ['priceMad'], message });
   });
 
-const listingRow = z.object({
-  id: replyId,
-  section: z.enum(LISTING_SECTIONS),
-  vendorId: replyId,
-  vendorName: z.string(),
-  title: z.string(),
-  titleAr: z.string().nullable(),
-  description: z.string(),
-  descriptionAr: z.string().nullable(),
-  city: z.string(),
-  cityName: z.string(),
-  priceUnit: z.enum(PRICE_UNITS),
-  priceMad: replyAmount.nullable(),
-  imageKeys: z.array(z.string()),
-  active: z.boolean(),
-});
+const listingRow = listingReply.extend({ cityName: z.string(), active: z.boolean() });
 
 export const officeListingRoutes = {
   searchListings: listRoute('listings', archiveSearch, listingRow),
