@@ -25,6 +25,9 @@ const LIMITS = {
   new_email_mail: MAIL_LIMIT,
 };
 
+export const LONGEST_WAIT_MS =
+  Math.max(...Object.values(LIMITS).map(({ minutes }) => minutes)) * MINUTE_MS;
+
 export interface Attempt {
   email: string;
   kind: keyof typeof LIMITS;

@@ -6,7 +6,7 @@ import type { Tx } from '../db/transaction';
 import type { Services } from '../services';
 import { digestOf } from './secrets';
 
-const IDLE_LIMIT_MS = 90 * DAY_MS;
+export const IDLE_LIMIT_MS = 90 * DAY_MS;
 const IDS_PER_SIGNAL = 100;
 
 /** Who is calling, read from the database on every request. */

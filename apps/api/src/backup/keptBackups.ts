@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import type { RecurringJob } from '../jobs/job';
 import type { Settings } from '../settings';
 
-const KEPT_FOR_MS = 7 * DAY_MS;
+export const BACKUPS_KEPT_MS = 7 * DAY_MS;
 const KEPT_NAME = /^backup-(\d{4}-\d\d-\d\dT\d\d)(\d\d)(\d\d)Z\.jsonl\.gz(\.part)?$/;
 
 function backupFolder(settings: Settings): string {
@@ -26,7 +26,7 @@ export async function expireBackups(settings: Settings, now: Date): Promise<void
   for (const name of existsSync(folder) ? await readdir(folder) : []) {
     if (!KEPT_NAME.test(name)) continue;
     const madeAt = Date.parse(name.replace(KEPT_NAME, '$1:$2:$3Z'));
-    if (now.getTime() - madeAt >= KEPT_FOR_MS) await rm(join(folder, name), { force: true });
+    if (now.getTime() - madeAt >= BACKUPS_KEPT_MS) await rm(join(folder, name), { force: true });
   }
 }
 

@@ -55,7 +55,7 @@ export const COLUMN_CLASSES: ColumnClasses = {
     erased: ['createdAt', 'deviceName', 'id', 'lastUsedAt', 'tokenHash', 'userId'],
   },
   emailedCodes: { erased: ['codeHash', 'email', 'purpose', 'sentAt', 'triesLeft', 'userId'] },
-  erasureRecords: { kept: ['completedOn', 'id', 'requestedOn'] },
+  erasureRecords: { kept: ['cancelledOn', 'completedOn', 'id', 'requestedOn'] },
   favorites: { erased: ['createdAt', 'id', 'targetId', 'targetType', 'userId'] },
   images: { kept: ['bytes', 'key', 'mediaType'] },
   installation: { kept: ['key', 'value'] },

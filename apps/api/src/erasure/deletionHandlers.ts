@@ -6,10 +6,8 @@ import { readProfile } from '../accounts/profile';
 import { withIdentityProof } from '../accounts/proof';
 import type { HandlersFor } from '../http/handler';
 import { found } from '../http/refusal';
-import { queueMail } from '../mail/queueMail';
-import { beginDeletion } from './beginDeletion';
-import { cancellationLetter } from './letters';
-import { isUnfinished } from './tellDate';
+import { beginDeletion, withdrawDeletion } from './pendingDeletion';
+import { isUnfinished } from './tellParties';
 import { GRACE_MS } from './timeline';
 
 function countOwn(table: string, condition = sql<boolean>`true`): RawBuilder<number> {
@@ -42,17 +40,9 @@ export const deletionHandlers: HandlersFor<typeof erasureRoutes> = {
     withIdentityProof(services, actor, body, (tx, account) => beginDeletion(services, tx, account)),
 
   async cancelDeletion({ actor }, services) {
-    await services.db.asSignIn(async (tx) => {
-      const account = await lockOwnAccount(tx, actor);
-      const wasPending = await tx
-        .updateTable('users')
-        .set({ deletionRequestedAt: null, eraseAt: null, erasureRemindedAt: null })
-        .where('id', '=', account.id)
-        .where('eraseAt', 'is not', null)
-        .returning('id')
-        .executeTakeFirst();
-      if (wasPending) await queueMail(services, tx, cancellationLetter(account));
-    });
+    await services.db.asSignIn(async (tx) =>
+      withdrawDeletion(services, tx, await lockOwnAccount(tx, actor)),
+    );
     return services.db.asUser(actor.userId, (tx) => readProfile(tx, actor.userId));
   },
 };

@@ -4,7 +4,9 @@ import { discardFiledLetters } from '../mail/postbox';
 import { queueMail } from '../mail/queueMail';
 import { cancelPlacedOrders } from '../ordering/moveOrder';
 import type { Services } from '../services';
+import { reviewAttendance } from './attendance';
 import { lastLetter, type Addressee } from './letters';
+import { closeRecord } from './register';
 
 export interface Leaver extends Addressee {
   vendorId: string | null;
@@ -12,10 +14,25 @@ export interface Leaver extends Addressee {
   eraseAt: Date;
 }
 
-async function blankOrders(services: Services, tx: Tx, userId: string): Promise<void> {
+/** Only the day is kept, because one instant would tie the user's separate checkouts together. */
+async function cancelUnconfirmed(services: Services, tx: Tx, userId: string): Promise<void> {
   // Orders are locked before any offer, as in every move.
-  await sql`select from orders where user_id = ${userId} order by id for no key update`.execute(tx);
+  const { rows } = await sql<{ id: string; status: string }>`
+    select id, status from orders where user_id = ${userId} order by id for no key update`.execute(
+    tx,
+  );
+  const ids = rows.filter(({ status }) => status === 'placed').map(({ id }) => id);
   await cancelPlacedOrders(services, tx, userId);
+  await sql`
+    with cancelled as (
+      update orders set updated_at = date_trunc('day', updated_at, 'UTC')
+      where id = any(${ids}::uuid[]) returning id, updated_at
+    )
+    update order_events set at = cancelled.updated_at
+    from cancelled where order_id = cancelled.id and status = 'cancelled'`.execute(tx);
+}
+
+async function blankOrders(tx: Tx, userId: string): Promise<void> {
   await tx
     .updateTable('orders')
     .set({
@@ -33,20 +50,11 @@ async function blankOrders(services: Services, tx: Tx, userId: string): Promise<
     .execute();
 }
 
-async function hideIfUnattended(tx: Tx, vendorId: string): Promise<void> {
-  // Of two colleagues erased at once, the second waits here and then sees that the first is gone.
-  await sql`select from vendors where id = ${vendorId} for no key update`.execute(tx);
-  await sql`
-    update vendors set unattended = true
-    where id = ${vendorId} and not exists (select from users where vendor_id = ${vendorId})`.execute(
-    tx,
-  );
-}
-
 /** Runs under the jobs role with the user's row locked. Most tables follow that row by cascade. */
 export async function eraseAccount(services: Services, tx: Tx, user: Leaver): Promise<void> {
   const { id, email } = user;
-  await blankOrders(services, tx, id);
+  await cancelUnconfirmed(services, tx, id);
+  await blankOrders(tx, id);
   await tx
     .updateTable('requestReplies')
     .set({ sendKey: null })
@@ -58,13 +66,8 @@ export async function eraseAccount(services: Services, tx: Tx, user: Leaver): Pr
   await sql`delete from pgboss.job where data->>'userId' = ${id} or data->>'to' = ${email}`.execute(
     tx,
   );
-  if (user.vendorId) await hideIfUnattended(tx, user.vendorId);
-  const dayOf = (at: Date): string => at.toISOString().slice(0, 10);
-  await sql`
-    insert into erasure_records (requested_on, completed_on)
-    values (${dayOf(user.deletionRequestedAt)}::text::date, ${dayOf(services.clock.now())}::text::date)`.execute(
-    tx,
-  );
+  await reviewAttendance(tx, user.vendorId);
+  await closeRecord(tx, user.deletionRequestedAt, 'completedOn', services.clock.now());
   await queueMail(services, tx, lastLetter(user));
   // Before the commit, since nothing says afterwards whose files are left.
   await discardFiledLetters(services.settings, email, id);

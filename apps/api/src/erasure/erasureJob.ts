@@ -6,7 +6,7 @@ import type { Tx } from '../db/transaction';
 import type { RecurringJob } from '../jobs/job';
 import type { Services } from '../services';
 import { eraseAccount, type Leaver } from './eraseAccount';
-import { tellErasureDate } from './tellDate';
+import { tellErasureDate } from './tellParties';
 import { LATE_AFTER_MS, PROMISED_WITHIN_MS, REMINDER_LEAD_MS, REPRIEVE_MS } from './timeline';
 
 type Condition = RawBuilder<boolean>;

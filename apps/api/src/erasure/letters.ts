@@ -9,6 +9,7 @@ export interface Addressee {
 
 const FRENCH = {
   requested: 'Votre demande de suppression est enregistrée',
+  repeated: 'Votre demande de suppression est déjà enregistrée',
   reminder: 'Votre compte sera bientôt supprimé',
   reprieved: 'La suppression de votre compte a une nouvelle date',
   restored:
@@ -21,6 +22,9 @@ const FRENCH = {
   vendorSubject: 'Les coordonnées d’un acheteur vont être effacées',
   vendorOrders: (numbers: string, day: string) =>
     `Commandes concernées : ${numbers}. Sauf si l’acheteur garde son compte, ses coordonnées en seront effacées le ${day} et celles qui ne sont pas confirmées seront annulées. Terminez la livraison ou le remboursement avant cette date.`,
+  allClearSubject: 'Un acheteur garde son compte',
+  allClear: (numbers: string) =>
+    `Commandes concernées : ${numbers}. L’acheteur a annulé la suppression de son compte. Ses coordonnées restent sur ces commandes, qui suivent leur cours.`,
   cancelled: {
     subject: 'Votre compte est conservé',
     paragraphs: [
@@ -39,6 +43,7 @@ const FRENCH = {
 
 const ARABIC: typeof FRENCH = {
   requested: 'تم تسجيل طلب حذف حسابك',
+  repeated: 'طلب حذف حسابك مسجّل من قبل',
   reminder: 'سيُحذف حسابك قريبًا',
   reprieved: 'تاريخ جديد لحذف حسابك',
   restored: 'استعدنا نسخة احتياطية. إن كنت قد ألغيت الحذف، فألغه من جديد.',
@@ -49,6 +54,9 @@ const ARABIC: typeof FRENCH = {
   vendorSubject: 'ستُمحى بيانات أحد المشترين',
   vendorOrders: (numbers, day) =>
     `الطلبيات المعنية: ${numbers}. ما لم يحتفظ المشتري بحسابه، ستُمحى منها بياناته يوم ${day} وتُلغى غير المؤكدة منها. أتمم التوصيل أو إرجاع المبلغ قبل هذا التاريخ.`,
+  allClearSubject: 'احتفظ أحد المشترين بحسابه',
+  allClear: (numbers) =>
+    `الطلبيات المعنية: ${numbers}. ألغى المشتري حذف حسابه. تبقى بياناته في هذه الطلبيات، وتواصل مسارها العادي.`,
   cancelled: {
     subject: 'تم الاحتفاظ بحسابك',
     paragraphs: ['أُلغي حذف حسابك، ولم يُمحَ أي شيء.', 'إن لم تكن أنت، فسجّل الدخول وغيّر كلمة المرور.'],
@@ -64,7 +72,7 @@ const ARABIC: typeof FRENCH = {
 
 const WORDS = { fr: FRENCH, ar: ARABIC };
 
-export type DateOccasion = 'requested' | 'reminder' | 'reprieved';
+export type DateOccasion = 'requested' | 'repeated' | 'reminder' | 'reprieved';
 
 function envelope({ id, email, language }: Addressee): Pick<Letter, 'to' | 'language' | 'userId'> {
   return { to: email, language, userId: id };
@@ -98,6 +106,15 @@ export function vendorWarning(staff: Addressee, eraseAt: Date, orderNumbers: str
     paragraphs: [
       words.vendorOrders(orderNumbers.join(', '), spellDate(eraseAt, staff.language, 'day')),
     ],
+  };
+}
+
+export function vendorAllClear(staff: Addressee, orderNumbers: string[]): Letter {
+  const { allClearSubject, allClear } = WORDS[staff.language];
+  return {
+    ...envelope(staff),
+    subject: allClearSubject,
+    paragraphs: [allClear(orderNumbers.join(', '))],
   };
 }
 

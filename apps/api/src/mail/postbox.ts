@@ -1,5 +1,6 @@
 import { BRAND, SECOND_MS } from '@tajhiz/rules';
 import { createHash, randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createTransport, type SendMailOptions } from 'nodemailer';
@@ -60,7 +61,7 @@ export async function discardFiledLetters(
   userId: string,
 ): Promise<void> {
   const folder = mailFolder(settings);
-  await mkdir(folder, { recursive: true, mode: 0o700 });
+  if (!existsSync(folder)) return;
   const files = (await readdir(folder)).map((name) => {
     const [, , account, to] = name.split(/[-.]/);
     return { name, account, to };

@@ -32,4 +32,20 @@ export const oversightHandlers: HandlersFor<typeof oversightRoutes> = {
         .orderBy('id');
       return pageOfQuery(state === 'late' ? leaving.where(isLate) : leaving, page);
     }),
+
+  searchErasureRecords: ({ query: { q, page } }, { db }) =>
+    db.asOffice((tx) => {
+      const records = tx
+        .selectFrom('erasureRecords')
+        .select([
+          'id',
+          sql<string>`requested_on::text`.as('requestedOn'),
+          sql<string | null>`completed_on::text`.as('completedOn'),
+          sql<string | null>`cancelled_on::text`.as('cancelledOn'),
+        ])
+        .where(holdsWords(sql`to_char(requested_on, 'DD/MM/YYYY')`, q))
+        .orderBy('requestedOn', 'desc')
+        .orderBy('id');
+      return pageOfQuery(records, page);
+    }),
 };

@@ -3,7 +3,8 @@ import { Document, Page, renderToBuffer, Text, View } from '@react-pdf/renderer'
 import { PALETTES } from '@tajhiz/look';
 import { BRAND, hasArabicLetters, withoutDirectionMarks, type Language } from '@tajhiz/rules';
 import { createContext, useContext, type ComponentProps, type ReactNode } from 'react';
-import { registerFonts, type PdfFace } from './fonts';
+import type { Typeface } from '../typefaces';
+import { registerFonts } from './fonts';
 
 registerFonts();
 
@@ -21,7 +22,7 @@ const VOICES = {
 } satisfies Record<string, Voice>;
 
 interface Voice {
-  face: PdfFace;
+  face: Typeface;
   size: number;
   bold?: boolean;
   ink?: string;

@@ -1,6 +1,24 @@
 import type { Language } from '@tajhiz/rules';
+import { delaysIn, type Delays } from './delays';
 
-const fr = {
+export type Problem = 'email' | 'code' | 'tooMany' | 'fault';
+
+interface DeletionWords {
+  title: string;
+  intro: string;
+  email: string;
+  sendCode: string;
+  codeSent: string;
+  code: string;
+  confirm: string;
+  startAgain: string;
+  doneTitle: string;
+  done: string;
+  problems: Record<Problem, string>;
+  consequences: { title: string; points: string[] }[];
+}
+
+const fr = (delays: Delays): DeletionWords => ({
   title: 'Supprimer mon compte',
   intro:
     'Vous n’avez pas besoin de l’application. Nous envoyons un code à l’adresse du compte pour vérifier qu’elle est à vous.',
@@ -11,18 +29,18 @@ const fr = {
   confirm: 'Supprimer mon compte',
   startAgain: 'Changer d’adresse ou redemander un code',
   doneTitle: 'Demande reçue',
-  done: 'Si un compte utilise cette adresse, il est déconnecté de tous ses appareils et sera effacé 21 jours après la première demande. Un e-mail en donne la date. D’ici là, vous pouvez annuler en vous connectant à l’application.',
+  done: `Si un compte utilise cette adresse, il est déconnecté de tous ses appareils et sera effacé ${delays.grace} après la première demande. Un e-mail en donne la date. D’ici là, vous pouvez annuler en vous connectant à l’application.`,
   problems: {
     email: 'Saisissez une adresse comme nom@exemple.ma.',
     code: 'Ce code est faux ou a expiré. Vérifiez-le, ou demandez-en un autre.',
-    tooMany: 'Trop d’essais. Réessayez dans 30 minutes.',
+    tooMany: `Trop d’essais. Réessayez dans ${delays.wait}.`,
     fault: 'La demande n’a pas abouti. Réessayez dans un instant.',
   },
   consequences: [
     {
       title: 'Quand',
       points: [
-        'Le compte est effacé 21 jours après la demande, avec un rappel 3 jours avant. Nos sauvegardes sont gardées 7 jours : tout a disparu sous 30 jours.',
+        `Le compte est effacé ${delays.grace} après la demande, avec un rappel ${delays.reminder} avant. Nos sauvegardes sont gardées ${delays.backups} : tout a disparu sous ${delays.promise}.`,
         'Jusqu’à l’effacement, connectez-vous à l’application pour annuler, suivre vos commandes ou télécharger vos données.',
       ],
     },
@@ -43,9 +61,9 @@ const fr = {
       ],
     },
   ],
-};
+});
 
-const ar: typeof fr = {
+const ar = (delays: Delays): DeletionWords => ({
   title: 'حذف حسابي',
   intro: 'لا تحتاج إلى التطبيق. نرسل رمزًا إلى البريد الإلكتروني للحساب للتأكد من أنه لك.',
   email: 'البريد الإلكتروني للحساب',
@@ -55,18 +73,18 @@ const ar: typeof fr = {
   confirm: 'احذف حسابي',
   startAgain: 'تغيير البريد أو طلب رمز جديد',
   doneTitle: 'توصلنا بطلبك',
-  done: 'إذا كان هناك حساب بهذا البريد، فقد سُجّل خروجه من جميع الأجهزة وسيُمحى بعد 21 يومًا من أول طلب. تجد التاريخ في رسالة إلكترونية. يمكنك التراجع قبل ذلك بتسجيل الدخول إلى التطبيق.',
+  done: `إذا كان هناك حساب بهذا البريد، فقد سُجّل خروجه من جميع الأجهزة وسيُمحى بعد ${delays.grace} من أول طلب. تجد التاريخ في رسالة إلكترونية. يمكنك التراجع قبل ذلك بتسجيل الدخول إلى التطبيق.`,
   problems: {
     email: 'أدخل بريدًا إلكترونيًا صحيحًا.',
     code: 'الرمز خاطئ أو انتهت صلاحيته. تحقق منه أو اطلب رمزًا آخر.',
-    tooMany: 'محاولات كثيرة. أعد المحاولة بعد 30 دقيقة.',
+    tooMany: `محاولات كثيرة. أعد المحاولة بعد ${delays.wait}.`,
     fault: 'تعذّر إتمام الطلب. أعد المحاولة بعد قليل.',
   },
   consequences: [
     {
       title: 'متى',
       points: [
-        'يُمحى الحساب بعد 21 يومًا من الطلب، مع تذكير قبل ذلك بثلاثة أيام. نحتفظ بالنسخ الاحتياطية 7 أيام، فيزول كل شيء خلال 30 يومًا.',
+        `يُمحى الحساب بعد ${delays.grace} من الطلب، مع تذكير قبل ذلك بـ${delays.reminder}. نحتفظ بالنسخ الاحتياطية ${delays.backups}، فيزول كل شيء خلال ${delays.promise}.`,
         'إلى حين المحو، سجّل الدخول إلى التطبيق للتراجع أو تتبّع طلبياتك أو تنزيل بياناتك.',
       ],
     },
@@ -87,6 +105,8 @@ const ar: typeof fr = {
       ],
     },
   ],
-};
+});
 
-export const DELETION_WORDS: Record<Language, typeof fr> = { fr, ar };
+export function deletionWords(language: Language): DeletionWords {
+  return { fr, ar }[language](delaysIn(language));
+}

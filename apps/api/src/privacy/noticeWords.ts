@@ -1,6 +1,16 @@
 import type { Language } from '@tajhiz/rules';
+import { delaysIn, type Delays } from './delays';
 
-const fr = {
+interface NoticeWords {
+  title: string;
+  intro: string;
+  operator: string;
+  contact: string;
+  sections: { title: string; points: string[] }[];
+  deletion: string;
+}
+
+const fr = (delays: Delays): NoticeWords => ({
   title: 'Confidentialité',
   intro:
     'Le catalogue se consulte sans compte. Nous ne vendons aucune donnée, et n’utilisons ni publicité, ni mesure d’audience, ni cookie.',
@@ -21,8 +31,8 @@ const fr = {
       title: 'Combien de temps',
       points: [
         'Les données du compte : jusqu’à sa suppression, décrite plus bas.',
-        'Un appareil connecté : jusqu’à sa déconnexion, ou 90 jours sans utilisation.',
-        'Les codes et les compteurs d’essais : moins d’une heure. Les sauvegardes : 7 jours.',
+        `Un appareil connecté : jusqu’à sa déconnexion, ou ${delays.idleSession} sans utilisation.`,
+        `Les codes et les compteurs d’essais : moins d’une heure. Les sauvegardes : ${delays.backups}.`,
       ],
     },
     {
@@ -43,9 +53,9 @@ const fr = {
     },
   ],
   deletion: 'Si vous supprimez votre compte',
-};
+});
 
-const ar: typeof fr = {
+const ar = (delays: Delays): NoticeWords => ({
   title: 'الخصوصية',
   intro:
     'يمكن تصفح الكتالوج دون حساب. لا نبيع أي بيانات، ولا نستعمل إعلانات ولا قياسًا للجمهور ولا ملفات تعريف الارتباط.',
@@ -66,8 +76,8 @@ const ar: typeof fr = {
       title: 'مدة الاحتفاظ',
       points: [
         'بيانات الحساب: إلى حين حذفه كما هو مبيّن أدناه.',
-        'الجهاز المتصل: إلى حين تسجيل خروجه، أو بعد 90 يومًا دون استعمال.',
-        'الرموز وعدّادات المحاولات: أقل من ساعة. النسخ الاحتياطية: 7 أيام.',
+        `الجهاز المتصل: إلى حين تسجيل خروجه، أو بعد ${delays.idleSession} دون استعمال.`,
+        `الرموز وعدّادات المحاولات: أقل من ساعة. النسخ الاحتياطية: ${delays.backups}.`,
       ],
     },
     {
@@ -88,6 +98,8 @@ const ar: typeof fr = {
     },
   ],
   deletion: 'إذا حذفت حسابك',
-};
+});
 
-export const NOTICE_WORDS: Record<Language, typeof fr> = { fr, ar };
+export function noticeWords(language: Language): NoticeWords {
+  return { fr, ar }[language](delaysIn(language));
+}

@@ -1,11 +1,9 @@
 import { BRAND, type Language } from '@tajhiz/rules';
 import escapeHtml from 'escape-html';
 import { senderOf, type Settings } from '../settings';
-import { DELETION_WORDS } from './deletionWords';
+import { deletionWords, type Problem } from './deletionWords';
 import { DELETION_PATH, linkTo, listSection, NOTICE_PATH, publicPage } from './layout';
-import { NOTICE_WORDS } from './noticeWords';
-
-export type Problem = keyof (typeof DELETION_WORDS)[Language]['problems'];
+import { noticeWords } from './noticeWords';
 
 /** Where someone stands on the deletion page. */
 interface DeletionStep {
@@ -15,16 +13,16 @@ interface DeletionStep {
 }
 
 function consequences(language: Language): string {
-  return DELETION_WORDS[language].consequences.map(listSection).join('');
+  return deletionWords(language).consequences.map(listSection).join('');
 }
 
 export function noticePage(settings: Settings, language: Language): string {
-  const words = NOTICE_WORDS[language];
+  const words = noticeWords(language);
   const name = escapeHtml(settings.OPERATOR_NAME ?? BRAND[language]);
   const contact = escapeHtml(settings.OPERATOR_CONTACT ?? senderOf(settings));
   const deletion = listSection({
     title: words.deletion,
-    points: DELETION_WORDS[language].consequences.map(
+    points: deletionWords(language).consequences.map(
       ({ title, points }) => `${title}. ${points.join(' ')}`,
     ),
   });
@@ -39,7 +37,7 @@ ${words.sections.map(listSection).join('')}${deletion}`,
 }
 
 export function deletionPage(language: Language, { asks, email, problem }: DeletionStep): string {
-  const words = DELETION_WORDS[language];
+  const words = deletionWords(language);
   const address = escapeHtml(email);
   const form = (attributes: string, button: string, hidden = ''): string =>
     `<form method="post" action="${DELETION_PATH}?lang=${language}">${hidden}
@@ -57,6 +55,6 @@ ${form('inputmode="numeric" autocomplete="one-time-code"', words.confirm, `<inpu
 }
 
 export function deletionReceivedPage(language: Language): string {
-  const { doneTitle, done } = DELETION_WORDS[language];
+  const { doneTitle, done } = deletionWords(language);
   return publicPage(DELETION_PATH, language, doneTitle, `<p>${done}</p>${consequences(language)}`);
 }

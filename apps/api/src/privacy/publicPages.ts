@@ -2,16 +2,19 @@
 import { emailedCodeField, emailField } from '@tajhiz/contract';
 import { DEFAULT_LANGUAGE, LANGUAGES, type Language } from '@tajhiz/rules';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { createReadStream } from 'node:fs';
 import { z } from 'zod';
 import { claimAccount } from '../accounts/credentials';
 import { sendPublicCode, withMailboxProof } from '../accounts/proof';
-import { beginDeletion } from '../erasure/beginDeletion';
+import { beginDeletion } from '../erasure/pendingDeletion';
 import { asRefusal } from '../http/errorReplies';
 import { costlyLimitOf } from '../http/mountRoutes';
 import { fieldRefusal, Refusal } from '../http/refusal';
 import type { Services } from '../services';
-import { DELETION_PATH, NOTICE_PATH } from './layout';
-import { deletionPage, deletionReceivedPage, noticePage, type Problem } from './pages';
+import { typefaceFile, TYPEFACES } from '../typefaces';
+import type { Problem } from './deletionWords';
+import { DELETION_PATH, fontPath, NOTICE_PATH, PAGE_FONTS } from './layout';
+import { deletionPage, deletionReceivedPage, noticePage } from './pages';
 
 const MAX_FORM_BYTES = 2048;
 const HIDDEN = { schema: { hide: true } };
@@ -73,6 +76,14 @@ export async function mountPublicPages(app: FastifyInstance, services: Services)
   app.get(NOTICE_PATH, HIDDEN, (request, reply) =>
     sendPage(reply, noticePage(services.settings, languageOf(request))),
   );
+  for (const face of TYPEFACES.filter((one) => one in PAGE_FONTS)) {
+    app.get(fontPath(face), HIDDEN, (_, reply) =>
+      reply
+        .type('font/ttf')
+        .header('cache-control', 'public, max-age=2592000')
+        .send(createReadStream(typefaceFile(face))),
+    );
+  }
   // A scope of its own, so that the API neither accepts forms nor answers errors in HTML.
   await app.register(async (scope) => {
     scope.addContentTypeParser<string>(

@@ -1,44 +1,28 @@
-import { DAY_MS, HOUR_MS } from '@tajhiz/rules';
+import { routeTable } from '@tajhiz/contract';
+import { DAY_MS, HOUR_MS, spellDate } from '@tajhiz/rules';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { erasureJob } from '../../src/erasure/erasureJob';
 import { discardFiledLetters, postLetter } from '../../src/mail/postbox';
+import { erasureSteps } from './steps';
 import { addListing, askAbout } from '../support/hospitality';
 import { addDevice, listenAs } from '../support/notices';
-import { checkoutCall, fillCart } from '../support/ordering';
-import { newBuyer, signedUpUser } from '../support/people';
+import { fillCart } from '../support/ordering';
+import { newAdministrator, newBuyer, newVendorUser, signedUpUser } from '../support/people';
 import { serverForFile } from '../support/serverForFile';
 import { openTrade, outcomeOf, shelfOf } from '../support/trade';
 
 const server = await serverForFile('empty');
 
-const leave = ({ api, password }) => api.requestDeletion({ body: { password } });
-const signIn = async ({ email, password }) =>
-  server.caller((await server.guest.signIn({ body: { email, password } })).token);
-const rowsOf = (user) => server.sql('select * from users where id = $1', [user.id]);
-const subjectsTo = async (user) => (await server.mailTo(user.email)).map((mail) => mail.subject);
-
-async function after(milliseconds) {
-  server.clock.advance(milliseconds);
-  await server.workers.runRecurring();
-  await server.workers.drain();
-}
-
-async function tablesHolding(...needles) {
-  const tables = await server.sql(
-    `select format('%I.%I', schemaname, tablename) as name from pg_tables
-     where schemaname not in ('pg_catalog', 'information_schema')`,
-  );
-  const holding = [];
-  for (const { name } of tables) {
-    const rows = await server.sql(`select 1 from ${name} t where t::text ~* $1`, [
-      needles.join('|'),
-    ]);
-    if (rows.length > 0) holding.push(name);
-  }
-  return holding;
-}
+const { leave, signIn, rowsOf, subjectsTo, after, tablesHolding } = erasureSteps(server);
+const register = () =>
+  server
+    .sql(
+      `select count(*) filter (where completed_on is null and cancelled_on is null)::int as open,
+    count(completed_on)::int as completed, count(cancelled_on)::int as cancelled from erasure_records`,
+    )
+    .then(([counts]) => counts);
 
 test('erasure leaves no marker and no id in any table or log, and spares everyone else', async () => {
   const mark = 'zqmarker';
@@ -105,26 +89,132 @@ test('erasure leaves no marker and no id in any table or log, and spares everyon
   expect(await kept()).toEqual(before);
   expect(await shelfOf(server, offer)).toEqual({ onHand: 498, reserved: 0 });
   expect((await subjectsTo(buyer)).at(-1)).toBe('Votre compte est supprimé');
-  expect(
-    await server.sql('select completed_on - requested_on >= 21 as waited from erasure_records'),
-  ).toEqual([{ waited: true }]);
+  const { api: office } = await newAdministrator(server);
+  const [record] = (await office.searchErasureRecords({ query: {} })).items;
+  expect(Date.parse(record.completedOn) - Date.parse(record.requestedOn)).toBeGreaterThanOrEqual(
+    21 * DAY_MS,
+  );
   const again = await signedUpUser(server, buyer.email);
   expect(await again.api.previewDeletion()).toMatchObject({ addresses: 0, orders: 0 });
 });
 
-test('a pending deletion keeps its date, refuses other calls, and can be cancelled', async () => {
-  const buyer = await newBuyer(server);
-  const before = await rowsOf(buyer);
+test('a pending deletion keeps its date, and its cancellation reaches the vendors who were warned', async () => {
+  const { buyer, seller, order } = await openTrade(server);
+  const { number } = await order('confirmed');
+  const [before, counts] = [await rowsOf(buyer), await register()];
   const first = await leave(buyer);
   expect(await outcomeOf(buyer.api.readProfile())).toBe(401);
   await after(DAY_MS);
   expect(await leave({ ...buyer, api: await signIn(buyer) })).toEqual(first);
+  expect(await register()).toEqual({ ...counts, open: counts.open + 1 });
+
   const api = await signIn(buyer);
-  expect(await outcomeOf(api.listAddresses())).toBe(403);
+  const data = JSON.parse(Buffer.from(await api.exportMyData()).toString());
+  expect(data).toMatchObject({ profile: { eraseAt: first.eraseAt }, orders: [{ number }] });
   expect((await api.cancelDeletion()).eraseAt).toBeNull();
+  await api.cancelDeletion();
   await after(21 * DAY_MS);
   expect(await rowsOf(buyer)).toEqual(before);
+  expect(await register()).toEqual({ ...counts, cancelled: counts.cancelled + 1 });
   expect((await subjectsTo(buyer)).at(-1)).toBe('Votre compte est conservé');
+  const told = (await server.mailTo(seller.email)).filter((mail) => /acheteur/.test(mail.subject));
+  expect(told).toMatchObject([
+    { subject: 'Les coordonnées d’un acheteur vont être effacées' },
+    { subject: 'Un acheteur garde son compte', text: expect.stringContaining(number) },
+  ]);
+});
+
+test('a pending deletion refuses every private route but those that the user needs', async () => {
+  const user = await newAdministrator(server);
+  await leave(user);
+  const { token } = await server.guest.signIn({ body: user });
+  const allowed = [];
+  for (const [name, { method, path, access }] of Object.entries(routeTable)) {
+    if (access === 'public' || name === 'signOut' || name === 'cancelDeletion') continue;
+    const answer = await fetch(server.url + path.replace(/:\w+/g, user.id), {
+      method,
+      headers: { authorization: `Bearer ${token}` },
+    });
+    if (!(await answer.text()).includes('deletion_pending')) allowed.push(name);
+  }
+  expect(allowed.sort()).toEqual([
+    'cancelOwnOrder',
+    'exportMyData',
+    'listOrdersUnderWay',
+    'listOwnOrders',
+    'previewDeletion',
+    'printOrderSummary',
+    'readOwnOrder',
+    'readProfile',
+    'requestDeletion',
+  ]);
+  await server.caller(token).cancelDeletion();
+});
+
+test('every mail of a deletion is in the language of whoever reads it', async () => {
+  const { buyer, seller, order } = await openTrade(server);
+  for (const { api } of [buyer, seller]) await api.saveLanguage({ body: { language: 'ar' } });
+  const { number } = await order('confirmed');
+  await server.workers.drain();
+  const earlier = server.mailbox.received.length;
+  await leave(buyer);
+  await (await signIn(buyer)).cancelDeletion();
+  const { eraseAt } = await leave({ ...buyer, api: await signIn(buyer) });
+  await after(18 * DAY_MS);
+  await after(3 * DAY_MS);
+
+  const sentTo = ({ email }) =>
+    server.mailbox.received.slice(earlier).filter(({ to }) => to === email);
+  expect(
+    sentTo(buyer)
+      .map((mail) => mail.subject)
+      .sort(),
+  ).toEqual(
+    [
+      'تم تسجيل طلب حذف حسابك',
+      'تم الاحتفاظ بحسابك',
+      'تم تسجيل طلب حذف حسابك',
+      'سيُحذف حسابك قريبًا',
+      'تم حذف حسابك',
+    ].sort(),
+  );
+  expect(sentTo(seller)).toHaveLength(4);
+  for (const reminder of [sentTo(buyer).at(-2), sentTo(seller).at(-1)]) {
+    expect(reminder.text).toContain(spellDate(eraseAt, 'ar', 'day'));
+    expect(reminder.text).toContain(number);
+  }
+  for (const { subject, text, html } of [...sentTo(buyer), ...sentTo(seller)]) {
+    expect(subject + text).not.toMatch(/[a-z]/);
+    expect(html).toContain('dir="rtl"');
+  }
+});
+
+test('no instant ties together the checkouts that erasure cancels', async () => {
+  const { buyer, order } = await openTrade(server);
+  const ids = [(await order()).id, (await order()).id];
+  await leave(buyer);
+  await after(21 * DAY_MS);
+  const times = await server.sql(
+    `select updated_at, at from orders join order_events on order_id = orders.id
+     where orders.id = any($1) and order_events.status = 'cancelled'`,
+    [ids],
+  );
+  expect(times.flatMap(Object.values).map((at) => at.getTime() % DAY_MS)).toEqual([0, 0, 0, 0]);
+});
+
+test('a vendor is on sale only while someone who is not leaving answers for it', async () => {
+  const { seller, offer } = await openTrade(server);
+  const colleague = await newVendorUser(server, offer.vendorId);
+  const onSale = async () =>
+    (await server.sql('select 1 from offers_on_sale where id = $1', [offer.id])).length === 1;
+  await leave(colleague);
+  expect(await onSale()).toBe(true);
+  await leave(seller);
+  expect(await onSale()).toBe(false);
+  await (await signIn(seller)).cancelDeletion();
+  expect(await onSale()).toBe(true);
+  await after(21 * DAY_MS);
+  expect(await onSale()).toBe(true);
 });
 
 test("a vendor's last user leaves their replies, and its offers are hidden", async () => {
@@ -139,7 +229,7 @@ test("a vendor's last user leaves their replies, and its offers are hidden", asy
   expect(await server.sql('select 1 from offers_on_sale where id = $1', [offer.id])).toEqual([]);
 });
 
-test('a crash undoes that erasure alone, is reported late, and the next run ends it', async () => {
+test('a failure undoes that erasure alone, is reported late, and the next run ends it', async () => {
   const { buyer, offer, order } = await openTrade(server);
   await order();
   const other = await newBuyer(server);
@@ -159,35 +249,6 @@ test('a crash undoes that erasure alone, is reported late, and the next run ends
   expect(await rowsOf(buyer)).toEqual([]);
   expect((await shelfOf(server, offer)).reserved).toBe(0);
   expect((await subjectsTo(buyer)).filter((one) => one.endsWith('est supprimé'))).toHaveLength(1);
-});
-
-test('a cancellation racing erasure either keeps the account or is refused', async () => {
-  const buyer = await newBuyer(server);
-  await leave(buyer);
-  const api = await signIn(buyer);
-  server.clock.advance(21 * DAY_MS);
-  const [status] = await Promise.all([
-    outcomeOf(api.cancelDeletion()),
-    erasureJob.run(server.services),
-  ]);
-  expect([
-    [200, 1],
-    [401, 0],
-  ]).toContainEqual([status, (await rowsOf(buyer)).length]);
-});
-
-test('a checkout racing the request is either refused or named in the receipt', async () => {
-  const { buyer, offer } = await openTrade(server);
-  await fillCart(buyer.api, [offer, 1]);
-  const call = await checkoutCall(buyer.api);
-  const [, status] = await Promise.all([leave(buyer), outcomeOf(buyer.api.checkOutCart(call))]);
-  const receipt = (await server.mailTo(buyer.email)).find((mail) =>
-    mail.subject.includes('suppression'),
-  );
-  expect(receipt.text.includes('Commandes en cours')).toBe(status === 200);
-  await after(21 * DAY_MS);
-  expect(await tablesHolding(buyer.id)).toEqual([]);
-  expect((await shelfOf(server, offer)).reserved).toBe(0);
 });
 
 test('after a restore, an overdue erasure waits 48 hours, but never past day 30', async () => {

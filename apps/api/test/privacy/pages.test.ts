@@ -44,6 +44,13 @@ test('the notice names the operator and a contact', async () => {
   expect(page).toContain('contact@localhost');
 });
 
+test('the pages state the delays that the server applies', async () => {
+  const [french, arabic] = [await read('/privacy'), await read('/privacy?lang=ar')];
+  expect(french).toMatch(/effacé 21\sjours après la demande, avec un rappel 3\sjours avant/);
+  expect(french).toMatch(/gardées 7\sjours.*sous 30\sjours/);
+  expect(arabic).toMatch(/بعد 21\sيومًا.*3\sأيام.*7\sأيام.*30\sيومًا/);
+});
+
 test('a code starts the deletion, and the pages are alike without an account', async () => {
   const buyer = await newBuyer(server);
   const pages = await requestDeletion(buyer.email);

@@ -1,4 +1,5 @@
 import {
+  BookCheck,
   FileUp,
   FolderTree,
   Languages,
@@ -17,7 +18,7 @@ import { CityEditor, CityList } from '../pages/cities';
 import { ImportPage } from '../pages/importing/ImportPage';
 import { ListingEditor, ListingList } from '../pages/listings';
 import { OfferEditor, OfferList } from '../pages/offers';
-import { ErasureList, OrderList } from '../pages/oversight';
+import { ErasureList, ErasureRegister, OrderList } from '../pages/oversight';
 import { ProductEditor, ProductList } from '../pages/products/products';
 import { SynonymEditor, SynonymList } from '../pages/synonyms';
 import { VendorEditor, VendorList } from '../pages/vendors/vendors';
@@ -98,4 +99,5 @@ export const SECTIONS: DeskSection[] = [
   },
   { group: 'Suivi', path: '/orders', title: 'Commandes', Icon: ReceiptText, Page: OrderList },
   { group: 'Suivi', path: '/erasures', title: 'Effacements', Icon: UserX, Page: ErasureList },
+  { group: 'Suivi', path: '/register', title: 'Registre', Icon: BookCheck, Page: ErasureRegister },
 ];

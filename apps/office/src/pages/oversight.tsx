@@ -102,3 +102,32 @@ export function ErasureList(): ReactElement {
     </Frame>
   );
 }
+
+export function ErasureRegister(): ReactElement {
+  const day = (date: string): string => spellDate(date, 'fr', 'day');
+  return (
+    <Frame
+      title="Registre des effacements"
+      lead="Chaque demande de suppression et sa suite, sans rien qui désigne son auteur. Cherchez par jour de la demande : 31/12/2026."
+    >
+      <SearchedLedger
+        list="searchErasureRecords"
+        empty="Aucune demande de suppression."
+        columns={[
+          { title: 'Demandé le', cell: ({ requestedOn }) => day(requestedOn) },
+          {
+            title: 'Suite',
+            cell: ({ completedOn, cancelledOn }) =>
+              completedOn ? (
+                <Seal tone="success">Effacé le {day(completedOn)}</Seal>
+              ) : cancelledOn ? (
+                <Seal tone="neutral">Annulé le {day(cancelledOn)}</Seal>
+              ) : (
+                <Seal tone="info">En attente</Seal>
+              ),
+          },
+        ]}
+      />
+    </Frame>
+  );
+}

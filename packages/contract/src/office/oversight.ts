@@ -34,4 +34,14 @@ export const oversightRoutes = {
       late: z.boolean(),
     }),
   ),
+  searchErasureRecords: listRoute(
+    'erasure-records',
+    officeSearch,
+    z.object({
+      id: replyId,
+      requestedOn: z.iso.date(),
+      completedOn: z.iso.date().nullable(),
+      cancelledOn: z.iso.date().nullable(),
+    }),
+  ),
 } as const satisfies RouteGroup;

@@ -119,8 +119,8 @@ export function VendorEditor(): ReactElement {
         <>
           {vendor?.unattended && (
             <Remark tone="warning">
-              Son dernier compte a été effacé : ses offres et ses annonces sont masquées. Liez un
-              compte pour les rétablir.
+              Son dernier compte est effacé ou va l’être : ses offres et ses annonces sont masquées.
+              Liez un compte pour les rétablir.
             </Remark>
           )}
           <EntryForm
