@@ -3,6 +3,7 @@ import { buildApp } from './http/buildApp';
 import { startWorkers, type Workers } from './jobs/workers';
 import type { OpenServices } from './openServices';
 import { OperatorError } from './operatorError';
+import { prepareIndex } from './search/memory/currentIndex';
 
 export interface RunningServer {
   url: string;
@@ -20,11 +21,12 @@ export async function startServer(services: OpenServices): Promise<RunningServer
   } catch (error) {
     throw new OperatorError(`Cannot listen. Change PORT or HOST: ${(error as Error).message}`);
   }
+  const preparing = prepareIndex(services);
   const workers = startWorkers(services.jobs, services);
   const host = HOST.includes(':') ? `[${HOST}]` : HOST;
   return {
     url: `http://${host}:${(app.server.address() as AddressInfo).port}`,
     workers,
-    stop: () => app.close().finally(workers.stop),
+    stop: () => app.close().finally(() => Promise.all([workers.stop(), preparing])),
   };
 }

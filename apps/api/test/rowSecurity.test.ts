@@ -9,8 +9,7 @@ const { db } = server.services;
 /** Every other table is private. */
 const PUBLIC_TABLES = `
   applied_migrations installation cities images categories vendors products offers listings
-  product_index product_cards shelved_products shelf_counts listing_index search_words
-  search_vocabulary lexicon_edition`.match(/\w+/g);
+  product_entries listing_entries catalog_changes search_vocabulary`.match(/\w+/g);
 
 function privateTables() {
   return server.sql(

@@ -7,13 +7,13 @@ import { listProducts } from './productLists';
 import { readOffersOnSale, readProductSheet } from './productSheet';
 
 export const catalogHandlers: HandlersFor<typeof catalogRoutes> = {
-  listCategories: async (_, { db }) => ({ items: await readCategoryTree(db.guest) }),
-  listVendors: async ({ query }, { db }) => ({
-    items: await readSellers(db.guest, query.category),
+  listCategories: async (_, services) => ({ items: await readCategoryTree(services) }),
+  listVendors: async ({ query }, services) => ({
+    items: await readSellers(services, query.category),
   }),
   listProducts: ({ query }, services) => listProducts(services, query),
   countFacets: ({ query }, services) => countFacets(services, query),
-  readProduct: ({ params }, { db }) => readProductSheet(db.guest, params.id),
+  readProduct: ({ params }, services) => readProductSheet(services, params.id),
   listOffers: ({ params }, { db }) => readOffersOnSale(db.guest, params.id),
   readPicture: async ({ params, query }, services) => ({
     bytes: await readPicture(services, params.key, query.w),

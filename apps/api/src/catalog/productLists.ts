@@ -1,44 +1,21 @@
-import type { ProductListQuery, ProductPage } from '@tajhiz/contract';
-import { sql } from 'kysely';
-import type { Sql } from '../db/transaction';
+import { PAGE_SIZE, type ProductListQuery, type ProductPage } from '@tajhiz/contract';
 import { ReadyJson } from '../http/readyJson';
-import { narrowsAShelf } from '../search/filters';
-import { findProducts, orderOf, pageClause, type CardPage } from '../search/findProducts';
-import { settleQuery } from '../search/settleQuery';
+import { docsOnSale, priceUnder, specMatchesOf } from '../search/filters';
+import { findProducts, SORT_KEYS, type SortKey } from '../search/findProducts';
+import { currentIndex } from '../search/memory/currentIndex';
+import { Matcher } from '../search/memory/matcher';
+import { productRankOn } from '../search/rank';
+import { settleQuery, type SettledQuery } from '../search/settleQuery';
 import { suggestCategories } from '../search/suggestions';
 import type { Services } from '../services';
+import { cardsJson } from './cards';
 
-type SearchNotes = Omit<ProductPage, 'items' | 'total'>;
+type SearchNotes = Pick<ProductPage, 'correction' | 'ignoredWords' | 'measures'>;
 
-const NO_NOTES: SearchNotes = { correction: null, ignoredWords: [], measures: [], suggestions: [] };
-
-function pageJson({ cards, total }: CardPage, notes: SearchNotes): ReadyJson {
-  return new ReadyJson(`{"items":[${cards}],${JSON.stringify({ total, ...notes }).slice(1)}`);
-}
-
-async function browseShelf(db: Sql, { category, sort, page }: ProductListQuery): Promise<CardPage> {
-  const shelf = category ? sql`(select ${category}::uuid)` : sql`whole_catalog()`;
-  const { rows } = await sql<CardPage>`
-    select
-      coalesce((select products from shelf_counts where shelf_id = ${shelf} and vendor_id is null), 0)
-        as total,
-      array_to_string(array(
-        select (select card from shown_cards c where c.product_id = shown.product_id)
-        from (
-          select * from shelved_products where shelf_id = ${shelf}
-          order by ${orderOf(sort)} ${pageClause(page)}
-        ) shown
-        order by ${orderOf(sort)}
-      ), ',') as cards`.execute(db);
-  return rows[0] as CardPage;
-}
-
-async function searchProducts(services: Services, list: ProductListQuery): Promise<ReadyJson> {
-  const { guest } = services.db;
-  const { query, reading, result } = await settleQuery(services, list, (part) =>
-    findProducts(guest, list, part),
-  );
-  return pageJson(result, {
+function notesOn(search: SettledQuery | undefined): SearchNotes {
+  if (!search) return { correction: null, ignoredWords: [], measures: [] };
+  const { query, reading } = search;
+  return {
     correction: reading.correction,
     ignoredWords: query.concepts
       .filter((concept) => !reading.concepts.includes(concept))
@@ -47,12 +24,30 @@ async function searchProducts(services: Services, list: ProductListQuery): Promi
       ...measure,
       applied: reading.measures.includes(measure),
     })),
-    suggestions: result.total === 0 ? await suggestCategories(guest, query.concepts) : [],
-  });
+  };
+}
+
+function sortKeyOf({ sort }: ProductListQuery, matcher: Matcher, search?: SettledQuery): SortKey {
+  if (sort && sort !== 'relevance') return SORT_KEYS[sort];
+  return search ? productRankOn(search.reading.ladder, matcher) : SORT_KEYS.newest;
 }
 
 export async function listProducts(services: Services, list: ProductListQuery): Promise<ReadyJson> {
-  if (list.q !== undefined) return searchProducts(services, list);
-  const read = narrowsAShelf(list) ? findProducts : browseShelf;
-  return pageJson(await read(services.db.guest, list), NO_NOTES);
+  const index = await currentIndex(services);
+  const { products } = index;
+  const matcher = new Matcher(products);
+  const search = settleQuery(index, matcher, list);
+  const matches = [...(search ? [search.reading.match] : []), ...specMatchesOf(list).values()];
+  const { hits, total } = findProducts(products, {
+    docs: docsOnSale(products, matcher, list.category, matches),
+    priceOf: priceUnder(list),
+    keyOf: sortKeyOf(list, matcher, search),
+    offset: (list.page - 1) * PAGE_SIZE,
+    limit: PAGE_SIZE,
+  });
+  const items = await cardsJson(services, hits);
+  const suggestions =
+    search && total === 0 ? await suggestCategories(services, search.query.concepts) : [];
+  const rest: Omit<ProductPage, 'items'> = { total, ...notesOn(search), suggestions };
+  return new ReadyJson(`{"items":${items},${JSON.stringify(rest).slice(1)}`);
 }

@@ -1,8 +1,17 @@
-/** The database writes these answers as JSON, which the server passes on without reading it. */
-import { sql } from 'kysely';
+/** The database writes most of these answers as JSON, which the server passes on without reading it. */
+import { machineKeys, partKeys, type Facts } from '@tajhiz/specs';
+import { CompiledQuery } from 'kysely';
 import type { Sql } from '../db/transaction';
 import { ReadyJson } from '../http/readyJson';
 import { found } from '../http/refusal';
+import { docsOnSale, FILTERED_OUT } from '../search/filters';
+import { findProducts, SORT_KEYS, type Hit } from '../search/findProducts';
+import { indexAt, LATEST_EDITION } from '../search/memory/currentIndex';
+import { Matcher } from '../search/memory/matcher';
+import type { ProductIndex } from '../search/memory/productIndex';
+import { anyOf, lexeme, mark } from '../search/text/match';
+import type { Services } from '../services';
+import { cardsJson, SALE_TERMS } from './cards';
 
 const MOST_RELATED = 30;
 
@@ -10,53 +19,70 @@ function instant(column: string): string {
   return `to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
-function cardsMatching(query: string): string {
-  return `case when ${query} is null then '' else array_to_string(array(
-    select (select card from shown_cards where product_id = related.product_id)
-    from (
-      select product_id from product_index
-      where words @@ ${query} and prices is not null and product_id <> p.id
-      order by prices[1], product_id limit ${MOST_RELATED}
-    ) related), ',') end`;
-}
-
-const OFFERS = `array_to_json(array(
-  select offer from (
+const SALE = `
+  select ${SALE_TERMS},
+    coalesce(array_to_json(array_agg(offer order by price_mad, delivery_days, o.id)), '[]') as offers
+  from offers_on_sale o, lateral (
     select id, product_id as "productId", vendor_id as "vendorId", vendor_name as "vendorName",
       vendor_rating as "vendorRating", price_mad::text as "priceMad", vat_percent as "vatPercent",
       stock, delivery_days as "deliveryDays", delivers_everywhere as "deliversEverywhere",
       delivery_cities as "deliveryCities", warranty_months as "warrantyMonths",
       delivery_fee_mad::text as "deliveryFeeMad",
       free_delivery_from_mad::text as "freeDeliveryFromMad",
-      accepts_transfer as "acceptsTransfer", ${instant('updated_at')} as "updatedAt"
-    from offers_on_sale where product_id = p.id order by price_mad, delivery_days, id
-  ) offer))::text`;
+      accepts_transfer as "acceptsTransfer", ${instant('updated_at')} as "updatedAt") offer
+  where o.product_id = p.id`;
+
+const OFFERS = `select offers::text from products p, lateral (${SALE}) sale where p.id = $1`;
 
 /** A card ends with its few facts, in place of which the sheet has them all. */
-const SHEET = `card_json(
-  left(c.members, strpos(c.members, ',"facts":{')) || '"facts":' || c.facts
-    || ',"description":' || to_json(p.description)::text
-    || ',"descriptionAr":' || coalesce(to_json(p.description_ar)::text, 'null')
-    || ',"imageKeys":' || to_json(p.image_keys)::text
-    || ',"specs":' || p.specs::text
-    || ',"createdAt":"' || ${instant('p.created_at')}
-    || '","offers":' || ${OFFERS}
-    || ',"parts":[' || ${cardsMatching('c.parts')}
-    || '],"machines":[' || ${cardsMatching('c.machines')} || ']',
-  i.prices[1], cardinality(i.prices), i.stocked_prices is not null)`;
+const SHEET = `
+  select ${LATEST_EDITION} as edition, number as entry, brand, model, facts,
+    left(card, strpos(card, ',"facts":{')) || '"facts":' || facts || ','
+      || btrim(to_json(more)::text, '{}') as members
+  from products p join product_entries on product_id = p.id, lateral (
+    select description, description_ar as "descriptionAr", image_keys as "imageKeys", specs,
+      ${instant('created_at')} as "createdAt", sale.*
+    from (${SALE}) sale) more
+  where p.id = $1`;
 
-export async function readProductSheet(db: Sql, id: string): Promise<ReadyJson> {
-  const { rows } = await sql<{ sheet: string }>`
-    select ${sql.raw(SHEET)} as sheet
-    from products p
-    join product_cards c on c.product_id = p.id
-    join product_index i on i.product_id = p.id
-    where p.id = ${id}`.execute(db);
-  return new ReadyJson(found(rows[0]).sheet);
+interface StoredSheet {
+  edition: number;
+  entry: number;
+  brand: string;
+  model: string;
+  facts: string;
+  members: string;
+}
+
+function othersMarked(products: ProductIndex, entry: number, marks: string[]): Hit[] {
+  const present = marks.filter((text) => products.postings.of(text).length > 0);
+  if (present.length === 0) return [];
+  const match = anyOf(present.map((text) => lexeme(text)));
+  return findProducts(products, {
+    docs: docsOnSale(products, new Matcher(products), undefined, [match]),
+    priceOf: (product) => (product.entry === entry ? FILTERED_OUT : product.lowestPrice),
+    keyOf: SORT_KEYS.price,
+    offset: 0,
+    limit: MOST_RELATED,
+  }).hits;
+}
+
+export async function readProductSheet(services: Services, id: string): Promise<ReadyJson> {
+  const { rows } = await services.db.guest.executeQuery<StoredSheet>(
+    CompiledQuery.raw(SHEET, [id]),
+  );
+  const { edition, entry, brand, model, facts, members } = found(rows[0]);
+  const { products } = await indexAt(services, edition);
+  const related = (marks: string[]): Promise<string> =>
+    cardsJson(services, othersMarked(products, entry, marks));
+  const [parts, machines] = await Promise.all([
+    related(machineKeys(brand, model).map(mark.fitsModel)),
+    related(partKeys(JSON.parse(facts) as Facts).map(mark.model)),
+  ]);
+  return new ReadyJson(`${members},"parts":${parts},"machines":${machines}}`);
 }
 
 export async function readOffersOnSale(db: Sql, id: string): Promise<ReadyJson> {
-  const { rows } = await sql<{ offers: string }>`
-    select ${sql.raw(OFFERS)} as offers from products p where p.id = ${id}`.execute(db);
+  const { rows } = await db.executeQuery<{ offers: string }>(CompiledQuery.raw(OFFERS, [id]));
   return new ReadyJson(`{"items":${found(rows[0]).offers}}`);
 }

@@ -8,10 +8,8 @@ import indexFormat from '../search/indexing/format.json';
 import type { Services } from '../services';
 
 interface CatalogChanges {
-  /** Products that were added or changed. Their offers are read afresh too. */
+  /** Products that were added or changed. */
   productIds?: string[];
-  /** Products of which only offers were added or changed. */
-  repricedProductIds?: string[];
   /** Categories that were renamed, moved or given another family. */
   categoryIds?: string[];
   listingIds?: string[];
@@ -34,23 +32,15 @@ async function takeTheLock(tx: Tx): Promise<void> {
 
 /**
  * Brings lists and search up to date with what an office transaction has written. Call it once, as
- * the last thing: it takes a lock that must be taken last (migrations/0003_search.sql). Name every
- * product whose offers changed. Vendors and synonyms need no call, because triggers follow them.
+ * the last thing: writers take turns from here on, so that each derives from what the one before
+ * committed. Offers, vendors and synonyms need no call, because triggers log their changes.
  */
 export async function refreshCatalog(tx: Tx, changes: CatalogChanges): Promise<void> {
-  const { productIds = [], repricedProductIds = [], categoryIds = [], listingIds = [] } = changes;
+  const { productIds = [], categoryIds = [], listingIds = [] } = changes;
   await takeTheLock(tx);
-  const reindexed = new Set([...productIds, ...(await productsUnder(tx, categoryIds))]);
-  await indexProducts(tx, [...reindexed], changes.onIndexed);
-  const repriced = repricedProductIds.filter((id) => !reindexed.has(id));
-  if (repriced.length > 0) await sql`select reprice_products(${repriced}::uuid[])`.execute(tx);
+  const moved = await productsUnder(tx, categoryIds);
+  await indexProducts(tx, [...productIds, ...moved], changes.onIndexed);
   await indexListings(tx, listingIds);
-  // Each changed offer has a trigger waiting to reprice its product, which is now done.
-  await sql`
-    set local tajhiz.offers_indexed = on;
-    set constraints offer_added, offer_changed immediate;
-    set constraints offer_added, offer_changed deferred;
-    set local tajhiz.offers_indexed = off`.execute(tx);
 }
 
 const INDEXED_WITH = 'index';

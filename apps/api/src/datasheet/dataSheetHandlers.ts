@@ -10,7 +10,7 @@ export const dataSheetHandlers: HandlersFor<typeof dataSheetRoutes> = {
     const product = found(
       await db.guest
         .selectFrom('products')
-        .innerJoin('productIndex', 'productIndex.productId', 'products.id')
+        .innerJoin('productEntries', 'productEntries.productId', 'products.id')
         .select(['name', 'nameAr', 'brand', 'model', 'specs', 'family'])
         .where('products.id', '=', params.id)
         .executeTakeFirst(),

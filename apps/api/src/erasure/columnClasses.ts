@@ -46,6 +46,7 @@ export const COLUMN_CLASSES: ColumnClasses = {
       'userId',
     ],
   },
+  catalogChanges: { kept: ['edition', 'ids', 'topic'] },
   categories: {
     kept: ['active', 'family', 'iconKey', 'id', 'name', 'nameAr', 'parentId', 'sortOrder'],
   },
@@ -59,8 +60,7 @@ export const COLUMN_CLASSES: ColumnClasses = {
   favorites: { erased: ['createdAt', 'id', 'targetId', 'targetType', 'userId'] },
   images: { kept: ['bytes', 'key', 'mediaType'] },
   installation: { kept: ['key', 'value'] },
-  lexiconEdition: { kept: ['edition'] },
-  listingIndex: { kept: ['listingId', 'words'] },
+  listingEntries: { kept: ['document', 'listingId'] },
   listings: {
     kept: [
       'active',
@@ -147,23 +147,7 @@ export const COLUMN_CLASSES: ColumnClasses = {
     ],
   },
   passwords: { erased: ['authId', 'hash'] },
-  productCards: { kept: ['facts', 'machines', 'members', 'parts', 'productId'] },
-  productIndex: {
-    kept: [
-      'facets',
-      'family',
-      'listedAt',
-      'needs',
-      'prices',
-      'productId',
-      'shelfIds',
-      'standing',
-      'stockedPrices',
-      'stockedVendorIds',
-      'vendorIds',
-      'words',
-    ],
-  },
+  productEntries: { kept: ['card', 'facts', 'family', 'indexed', 'number', 'productId'] },
   products: {
     kept: [
       'active',
@@ -188,7 +172,6 @@ export const COLUMN_CLASSES: ColumnClasses = {
     blanked: ['byUserId', 'sendKey'],
   },
   searchVocabulary: { kept: ['added', 'shipped', 'term'] },
-  searchWords: { kept: ['scope', 'spelling', 'stem'] },
   serviceRequests: {
     erased: [
       'budgetMad',
@@ -211,8 +194,6 @@ export const COLUMN_CLASSES: ColumnClasses = {
       'vendorId',
     ],
   },
-  shelfCounts: { kept: ['products', 'shelfId', 'vendorId'] },
-  shelvedProducts: { kept: ['listedAt', 'price', 'productId', 'shelfId'] },
   users: {
     erased: [
       'authId',

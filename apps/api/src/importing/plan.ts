@@ -13,7 +13,7 @@ import { categoryFinder, rowMatcher, type Match } from './matching';
 import { oncePerValue } from './oncePerValue';
 import { priceWithTax, type Reading } from './reading/cells';
 import type { ListedRow } from './reading/readRow';
-import { slicesOf } from './slices';
+import { slicesOf } from '../slices';
 
 export interface PlannedRow {
   listed: ListedRow;

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { refreshCatalog } from '../catalog/refreshCatalog';
 import type { Tx } from '../db/transaction';
 import type { PlannedRow } from './plan';
-import { slicesOf } from './slices';
+import { slicesOf } from '../slices';
 
 const BATCH_ROWS = 1000;
 
@@ -132,9 +132,5 @@ export async function writePlan(tx: Tx, plan: PlannedRow[], writing: Writing): P
     );
     advance(batch.length);
   }
-  await refreshCatalog(tx, {
-    productIds,
-    repricedProductIds: writes.map((row) => row.productId),
-    onIndexed: advance,
-  });
+  await refreshCatalog(tx, { productIds, onIndexed: advance });
 }

@@ -1,111 +1,92 @@
 import type { ProductFacets, ProductFilters } from '@tajhiz/contract';
-import { facetIdsOf, groupFacetTokens, type FamilyId } from '@tajhiz/specs';
-import { sql } from 'kysely';
+import { facetIdsOf, FAMILY_IDS, groupFacetTokens, type FamilyId } from '@tajhiz/specs';
 import type { Sql } from '../db/transaction';
 import type { Services } from '../services';
-import { allHold, conditionsOf, tokensOfFacetLine } from './filters';
-import { LEXICON_EDITION } from './lexiconStore';
+import { docsOnSale, FILTERED_OUT, priceUnder, specMatchesOf } from './filters';
+import { currentIndex } from './memory/currentIndex';
+import { Matcher, type DocSet } from './memory/matcher';
+import type { ProductIndex } from './memory/productIndex';
 import { settleQuery } from './settleQuery';
-import { anyOf, NOTHING } from './text/lexemes';
+import { anyOf, lexeme, mark, prefix } from './text/match';
+import type { Ladder } from './text/textQuery';
 
-/** Products with the same facet tokens, and how many of them are the very kind searched for. */
-type Profile = [family: FamilyId | null, line: string, products: number, ofTheKind: number];
+const FAMILIES = [...FAMILY_IDS, null].sort((a, b) => `${a}`.localeCompare(`${b}`));
 
-interface Profiles {
-  edition: number;
-  total: number;
-  categoryFamily: FamilyId | null;
-  profiles: Profile[] | null;
-}
-
-async function readProfiles(
-  db: Sql,
-  filters: ProductFilters,
-  match?: string,
-  kind = NOTHING,
-): Promise<Profiles> {
-  const categoryFamily = filters.category
-    ? sql`(select family from category_lineage where id = ${filters.category})`
-    : sql`null`;
-  const { rows } = await sql<Profiles>`
-    select ${LEXICON_EDITION} as edition, coalesce(sum(products), 0)::int as total,
-      ${categoryFamily} as category_family,
-      json_agg(json_build_array(family, facets, products, of_the_kind)) as profiles
-    from (
-      select family, facets, count(*) as products,
-        count(*) filter (where words @@ ${kind === NOTHING ? null : kind}::tsquery) as of_the_kind
-      from product_index where ${allHold(conditionsOf(filters, match))}
-      group by 1, 2
-    ) profile`.execute(db);
-  return rows[0] as Profiles;
+async function familyOfCategory(db: Sql, id: string): Promise<FamilyId | undefined> {
+  const category = await db
+    .selectFrom('categoryLineage')
+    .select('family')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return FAMILY_IDS.find((family) => family === category?.family);
 }
 
 /** Ovens decide the filters for "four", however many gaskets mention one. */
-function commonestFamily(profiles: Profile[]): FamilyId | null {
-  const byKind = profiles.some(([, , , ofTheKind]) => ofTheKind > 0);
-  const counts = new Map<FamilyId | null, number>();
-  for (const [family, , products, ofTheKind] of profiles) {
-    counts.set(family, (counts.get(family) ?? 0) + (byKind ? ofTheKind : products));
-  }
-  const ranked = [...counts].sort(
-    ([a, ofA], [b, ofB]) => ofB - ofA || `${a}`.localeCompare(`${b}`),
+function commonestFamily(matcher: Matcher, docs: DocSet, ladder?: Ladder): FamilyId | null {
+  const kind = anyOf(ladder ? [ladder.model, ladder.kind, ladder.guessedKind] : []);
+  const ofTheKind = docs.new_intersection(matcher.docsOf(kind));
+  const voters = ofTheKind.isEmpty() ? docs : ofTheKind;
+  const counts = FAMILIES.map((family) =>
+    voters.intersection_size(matcher.docsOf(lexeme(mark.family(family)))),
   );
-  return ranked[0]?.[0] ?? null;
+  return voters.isEmpty() ? null : (FAMILIES[counts.indexOf(Math.max(...counts))] ?? null);
 }
 
-function tally(profiles: Profile[], family: FamilyId | null, spec: string[]): ProductFacets {
-  const chosen = groupFacetTokens(spec);
-  const facets = [...new Set([...facetIdsOf(family), ...Object.keys(chosen)])].map((id) => ({
-    id,
-    prefix: `${id}:`,
-    // A chosen option stays on show even when it finds nothing, so that it can be undone.
-    counts: new Map(chosen[id]?.map((token) => [token, 0])),
-    lacking: 0,
-  }));
-  let total = 0;
-  for (const [, line, products] of profiles) {
-    const tokens = tokensOfFacetLine(line);
-    const failed = Object.keys(chosen).filter(
-      (id) => !chosen[id]?.some((token) => tokens.includes(token)),
+interface Tally {
+  /** What passes every filter but those on specifications. */
+  docs: DocSet;
+  family: FamilyId | null;
+  filters: ProductFilters;
+}
+
+function tally(products: ProductIndex, matcher: Matcher, tallied: Tally): ProductFacets {
+  const { docs, family, filters } = tallied;
+  const chosen = groupFacetTokens(filters.spec ?? []);
+  const wanted = [...specMatchesOf(filters)];
+  const underAllBut = (own?: string): DocSet =>
+    wanted.reduce(
+      (left, [id, match]) => (id === own ? left : left.new_intersection(matcher.docsOf(match))),
+      docs,
     );
-    if (failed.length === 0) total += products;
-    for (const facet of facets) {
-      if (failed.some((id) => id !== facet.id)) continue;
-      const own = tokens.filter((token) => token.startsWith(facet.prefix));
-      for (const token of own) facet.counts.set(token, (facet.counts.get(token) ?? 0) + products);
-      if (own.length === 0) facet.lacking += products;
-    }
-  }
+  const facets = [...new Set([...facetIdsOf(family), ...Object.keys(chosen)])].map((id) => {
+    const counted = underAllBut(id);
+    const stating = mark.facet(`${id}:`);
+    const stated = products.postings
+      .lexemesFrom(stating)
+      .map((text) => `${id}:${text.slice(stating.length)}`);
+    const options = [...new Set([...stated, ...(chosen[id] ?? [])])]
+      .sort()
+      .map((token) => ({
+        token,
+        count: counted.intersection_size(matcher.docsOf(lexeme(mark.facet(token)))),
+      }))
+      // A chosen option stays on show even when it finds nothing, so that it can be undone.
+      .filter(({ token, count }) => count > 0 || chosen[id]?.includes(token));
+    return { id, options, lacking: counted.difference_size(matcher.docsOf(prefix(stating))) };
+  });
   return {
     family,
-    total,
-    facets: facets
-      .filter(({ counts }) => counts.size > 0)
-      .map(({ id, counts, lacking }) => ({
-        id,
-        options: [...counts.keys()]
-          .sort()
-          .map((token) => ({ token, count: counts.get(token) ?? 0 })),
-        lacking,
-      })),
+    total: underAllBut().size(),
+    facets: facets.filter(({ options }) => options.length > 0),
   };
-}
-
-async function profilesOfSearch(services: Services, filters: ProductFilters): Promise<Profiles> {
-  const { result } = await settleQuery(services, filters, ({ match, ladder }) => {
-    const kind = anyOf([ladder.model, ladder.kind, ladder.guessedKind]);
-    return readProfiles(services.db.guest, filters, match, kind);
-  });
-  return { ...result, categoryFamily: null };
 }
 
 export async function countFacets(
   services: Services,
   filters: ProductFilters,
 ): Promise<ProductFacets> {
-  const found = await (filters.q === undefined
-    ? readProfiles(services.db.guest, filters)
-    : profilesOfSearch(services, filters));
-  const profiles = found.profiles ?? [];
-  return tally(profiles, found.categoryFamily ?? commonestFamily(profiles), filters.spec ?? []);
+  const { q, category } = filters;
+  const categoryFamily =
+    q === undefined && category ? await familyOfCategory(services.db.guest, category) : undefined;
+  const index = await currentIndex(services);
+  const { products } = index;
+  const matcher = new Matcher(products);
+  const reading = settleQuery(index, matcher, filters)?.reading;
+  const docs = docsOnSale(products, matcher, category, reading ? [reading.match] : []);
+  const priceOf = priceUnder(filters);
+  for (const doc of docs.array()) {
+    if (priceOf(products.itemOf(doc)) === FILTERED_OUT) docs.remove(doc);
+  }
+  const family = categoryFamily ?? commonestFamily(matcher, docs, reading?.ladder);
+  return tally(products, matcher, { docs, family, filters });
 }

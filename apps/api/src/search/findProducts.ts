@@ -1,52 +1,63 @@
-import { PAGE_SIZE, type ProductListQuery, type ProductSort } from '@tajhiz/contract';
-import { sql, type RawBuilder } from 'kysely';
-import type { Sql } from '../db/transaction';
-import { allHold, conditionsOf, priceUnder, specConditionsOf } from './filters';
-import { LEXICON_EDITION } from './lexiconStore';
-import { productRankOn } from './rank';
-import type { Reading } from './readings';
+import type { ProductSort } from '@tajhiz/contract';
+import { FILTERED_OUT } from './filters';
+import type { DocSet } from './memory/matcher';
+import type { HeldProduct, ProductIndex } from './memory/productIndex';
 
-export interface CardPage {
-  total: number;
-  /** The cards' JSON, with commas between. */
-  cards: string;
+/** A product as a list shows it. `price` is that of the offer which passed the filters. */
+export interface Hit {
+  product: HeldProduct;
+  price: number;
 }
 
-/** The id settles ties, so that paging never repeats or skips a product. */
-export function orderOf(sort: ProductSort | undefined): RawBuilder<unknown> {
-  if (sort === 'price') return sql`price, product_id`;
-  if (sort === 'price_desc') return sql`price desc, product_id desc`;
-  return sql`listed_at desc, product_id desc`;
+/** The lower comes first. */
+export type SortKey = (product: HeldProduct, price: number, doc: number) => number;
+
+export const SORT_KEYS: Record<Exclude<ProductSort, 'relevance'>, SortKey> = {
+  price: (_, price) => price,
+  price_desc: (_, price) => -price,
+  newest: ({ listedAt }) => -listedAt,
+};
+
+interface Selection {
+  docs: DocSet;
+  priceOf: (product: HeldProduct) => number;
+  keyOf: SortKey;
+  offset: number;
+  limit: number;
 }
 
-/** Hidden from the planner, so that every page has the one kept plan. */
-export function pageClause(page: number): RawBuilder<unknown> {
-  return sql`limit ${sql.lit(PAGE_SIZE)} offset (select ${(page - 1) * PAGE_SIZE}::int)`;
+type KeyedHit = Hit & { key: number };
+
+/** The entry settles ties, so that paging never repeats or skips a product. */
+function inOrder(a: KeyedHit, b: KeyedHit): number {
+  return a.key - b.key || b.product.entry - a.product.entry;
 }
 
-/** Gathers the matches once, to count and sort them, and reads the cards of one page only. */
-export async function findProducts(
-  db: Sql,
-  list: ProductListQuery,
-  search?: Reading,
-): Promise<CardPage & { edition: number }> {
-  const ranked = search && (list.sort ?? 'relevance') === 'relevance';
-  const order = ranked ? sql`rank, offer_count desc, product_id` : orderOf(list.sort);
-  const sortKey = ranked ? sql`${productRankOn(search.ladder)} as rank` : sql`listed_at`;
-  const { rows } = await sql<CardPage & { edition: number }>`
-    with hits as materialized (
-      select product_id, ${priceUnder(list)} as price, cardinality(prices) as offer_count,
-        stocked_prices is not null as in_stock, ${sortKey}
-      from product_index
-      where ${allHold([...conditionsOf(list, search?.match), ...specConditionsOf(list)])}
-    )
-    select ${LEXICON_EDITION} as edition, (select count(*) from hits) as total,
-      array_to_string(array(
-        select card_json(
-          (select members from product_cards c where c.product_id = shown.product_id),
-          price, offer_count, in_stock)
-        from (select * from hits order by ${order} ${pageClause(list.page)}) shown
-        order by ${order}
-      ), ',') as cards`.execute(db);
-  return rows[0] as CardPage & { edition: number };
+/** Counts every product that passes, and sorts only those that may still reach the page. */
+export function findProducts(
+  products: ProductIndex,
+  { docs, priceOf, keyOf, offset, limit }: Selection,
+): { hits: Hit[]; total: number } {
+  const wanted = offset + limit;
+  const hits: KeyedHit[] = [];
+  let lastKey = Infinity;
+  let lastEntry = 0;
+  let total = 0;
+  const candidates = docs.array();
+  // The latest first, as they win ties.
+  for (let at = candidates.length - 1; at >= 0; at--) {
+    const doc = candidates[at] ?? 0;
+    const product = products.itemOf(doc);
+    const price = priceOf(product);
+    if (price === FILTERED_OUT) continue;
+    total++;
+    const key = keyOf(product, price, doc);
+    if (key > lastKey || (key === lastKey && product.entry < lastEntry)) continue;
+    if (hits.push({ product, price, key }) < 2 * wanted) continue;
+    hits.sort(inOrder).length = wanted;
+    const last = hits[wanted - 1] as KeyedHit;
+    lastKey = last.key;
+    lastEntry = last.product.entry;
+  }
+  return { hits: hits.sort(inOrder).slice(offset, wanted), total };
 }

@@ -1,9 +1,10 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Services } from '../services';
-import { LEXICON_EDITION, lexiconOf } from './lexiconStore';
-import { matching, rungOn } from './rank';
+import { currentIndex } from './memory/currentIndex';
+import { Matcher } from './memory/matcher';
+import { rungOn } from './rank';
 import { conceptsOf } from './text/concepts';
-import { allOf } from './text/lexemes';
+import { allOf } from './text/match';
 import { readQueryWords, respell } from './text/queryWords';
 import { ladderOf, matchesOfConcepts } from './text/textQuery';
 
@@ -14,16 +15,17 @@ interface ListingSearch {
 }
 
 export async function searchListings(services: Services, text: string): Promise<ListingSearch> {
-  const { edition } = await services.db.guest
-    .selectNoFrom(LEXICON_EDITION.as('edition'))
-    .executeTakeFirstOrThrow();
-  const lexicon = await lexiconOf(services, 'listings', edition);
+  const { listings, vocabulary } = await currentIndex(services);
+  const lexicon = listings.lexiconWith(vocabulary);
   const words = readQueryWords(text, lexicon);
   const concepts = conceptsOf(words, lexicon);
+  const matcher = new Matcher(listings);
+  const matched = matcher.docsOf(allOf(matchesOfConcepts(concepts)));
+  const docs = matched.new_intersection(listings.live).array();
+  const ids = docs.map((doc) => listings.itemOf(doc));
+  const ranks = docs.map(rungOn(ladderOf(text, concepts), matcher));
   return {
-    hits: sql`(
-      select listing_id, ${rungOn(ladderOf(text, concepts))} as rank
-      from listing_index where ${matching(allOf(matchesOfConcepts(concepts)))})`,
+    hits: sql`(select * from unnest(${ids}::uuid[], ${ranks}::int[]) as hit (listing_id, rank))`,
     correction: respell(text, words),
   };
 }

@@ -1,5 +1,6 @@
-import { sql, type RawBuilder } from 'kysely';
-import { NOTHING } from './text/lexemes';
+import type { SortKey } from './findProducts';
+import type { DocSet, Matcher } from './memory/matcher';
+import { NOTHING } from './text/match';
 import type { Ladder } from './text/textQuery';
 
 /**
@@ -28,28 +29,35 @@ export function standingOf(family: string | null, nameLength: number): number {
   return (STANDING_OF_FAMILY[family ?? ''] ?? 0) + Math.min(nameLength, SOLD_OUT_STANDING - 1);
 }
 
-/** The subquery hides the value from the planner, which then keeps one plan for every search. */
-export function matching(query: string): RawBuilder<boolean> {
-  return sql`words @@ (select ${query}::tsquery)`;
-}
-
-/** How well the `words` of a row match: the lower, the better. */
-export function rungOn(ladder: Ladder, amongMentions = sql`0`): RawBuilder<number> {
-  const tried = new Set([NOTHING]);
-  const cases = Object.entries(RUNGS).map(([rung, height]) => {
-    const query = ladder[rung as keyof Ladder];
-    const worthTrying = !tried.has(query);
-    tried.add(query);
-    const place = rung === 'mention' ? sql`${sql.lit(height)} + ${amongMentions}` : sql.lit(height);
-    return sql`when words @@ ${worthTrying ? query : null}::tsquery then ${place} `;
-  });
-  return sql`case ${sql.join(cases, sql``)} else ${sql.lit(BELOW_THE_LADDER)} end`;
+/** How well a document matches: the lower, the better. A rung is worked out once one reaches it. */
+export function rungOn(ladder: Ladder, matcher: Matcher): (doc: number) => number {
+  const rungs = Object.entries(RUNGS)
+    .map(([name, height]) => ({
+      match: ladder[name as keyof Ladder],
+      height,
+      docs: undefined as DocSet | undefined,
+    }))
+    .filter(({ match }) => match !== NOTHING);
+  return (doc) => {
+    for (const rung of rungs) {
+      if ((rung.docs ??= matcher.docsOf(rung.match)).has(doc)) return rung.height;
+    }
+    return BELOW_THE_LADDER;
+  };
 }
 
 /** Of the names that only mention "café", the dear ones are machines and the cheap ones spoons. */
-const DEAREST_FIRST = sql`950 - (40 * ln(prices[1]::float8))::int`;
+function dearestFirst(price: number): number {
+  return 950 - Math.round(40 * Math.log(price));
+}
 
-export function productRankOn(ladder: Ladder): RawBuilder<number> {
-  return sql`${rungOn(ladder, DEAREST_FIRST)} + standing
-    + (stocked_prices is null)::int * ${sql.lit(SOLD_OUT_STANDING)}`;
+/** Ranks are whole numbers, and of two equal ones the product with more offers comes first. */
+export function productRankOn(ladder: Ladder, matcher: Matcher): SortKey {
+  const rungOf = rungOn(ladder, matcher);
+  return ({ standing, inStock, lowestPrice, offers }, _, doc) => {
+    const rung = rungOf(doc);
+    const amongMentions = rung === RUNGS.mention ? dearestFirst(lowestPrice) : 0;
+    const rank = rung + amongMentions + standing + (inStock ? 0 : SOLD_OUT_STANDING);
+    return rank + 1 / (offers.length + 1);
+  };
 }

@@ -1,8 +1,8 @@
 /** The ways to take a search for products: as typed, and then with less and less of it. */
 import { readQueryMeasures } from '@tajhiz/specs';
 import { conceptsOf, type Concept } from './text/concepts';
-import { allOf, anyOf, lexeme, mark, NOTHING } from './text/lexemes';
 import type { Lexicon } from './text/lexicon';
+import { allOf, anyOf, lexeme, mark, NOTHING, phraseOf, type Match } from './text/match';
 import { stemsIn } from './text/normalise';
 import { readQueryWords, respell } from './text/queryWords';
 import {
@@ -20,11 +20,11 @@ interface Measure {
   token: string;
 }
 
-/** The part of a query that is searched for, and the tsqueries that do it. */
+/** The part of a query that is searched for, and the matches that do it. */
 export interface Reading {
   concepts: Concept[];
   measures: Measure[];
-  match: string;
+  match: Match;
   ladder: Ladder;
   correction: string | null;
 }
@@ -34,9 +34,9 @@ export interface ProductQuery extends Reading {
 }
 
 /** The words count too, for a name in which the measure cannot be told apart: "3 × 12 L". */
-function matchOfMeasure({ token, typed }: Measure): string {
+function matchOfMeasure({ token, typed }: Measure): Match {
   const asTyped = stemsIn(typed).map((stem) => lexeme(stem));
-  return anyOf([lexeme(mark.measure(token)), allOf(asTyped, '<->')]);
+  return anyOf([lexeme(mark.measure(token)), phraseOf(asTyped)]);
 }
 
 function readingOf(text: string, concepts: Concept[], measures: Measure[]): Reading {
@@ -89,12 +89,11 @@ function shorterQueries(concepts: Concept[]): Concept[][] {
   );
 }
 
-/** The whole query first. Measures are given up before words are. */
-export function readingsOf(query: ProductQuery): Reading[] {
+/** The fullest first. Measures are given up before words are. */
+export function shorterReadingsOf(query: ProductQuery): Reading[] {
   const someMeasures = subsetsOf(query.measures.slice(0, MOST_MEASURES));
   const fewer = someMeasures.filter((measures) => measures.length < query.measures.length);
   return [
-    query,
     ...fewer.map((measures) => readingOf(query.text, query.concepts, measures)),
     ...shorterQueries(query.concepts).flatMap((concepts) =>
       (fewer.length > 0 ? [query.measures, []] : [[]]).map((measures) =>

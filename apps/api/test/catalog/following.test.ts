@@ -78,13 +78,12 @@ it('meets the vendor, price and stock filters with one and the same offer', asyn
 });
 
 it('follows a checkout that sells out and its cancellation, and ignores one that does not', async () => {
-  const { id, category, offers } = await addProduct('Gaufrier', { onHand: 3 });
+  const { category, offers } = await addProduct('Gaufrier', { onHand: 3 });
   const { api } = await newBuyer(server);
-  const rowVersion = () =>
-    server.sql('select xmin::text from product_index where product_id = $1', [id]);
-  const before = await rowVersion();
+  const edition = () => server.sql('select max(edition) from catalog_changes');
+  const before = await edition();
   await placeOrders(api, [[offers[0], 2]]);
-  expect(await rowVersion()).toEqual(before);
+  expect(await edition()).toEqual(before);
 
   const { orders } = await placeOrders(api, [[offers[0], 1]]);
   expect((await list({ category, inStock: true })).total).toBe(0);
@@ -130,15 +129,50 @@ it('follows a new name, a moved category and an archived product', async () => {
   expect(await list({ q: 'ecremeuze' })).toMatchObject({ correction: null, total: 0 });
 });
 
-it('follows offers that are repriced in bulk, and one changed after that', async () => {
-  const [bulk, late] = [await addProduct('Wok', {}), await addProduct('Cloche', {})];
-  await db.asOffice(async (tx) => {
-    await sql`update offers set price_mad = 7 where product_id = ${bulk.id}`.execute(tx);
-    await refreshCatalog(tx, { repricedProductIds: [bulk.id] });
-    await sql`update offers set price_mad = 7 where product_id = ${late.id}`.execute(tx);
-  });
-  for (const { category } of [bulk, late]) {
+it('follows each change of a transaction, and none of one that rolls back', async () => {
+  const [one, other] = [await addProduct('Wok', {}), await addProduct('Cloche', {})];
+  const reprice = async (tx, price) => {
+    for (const { id } of [one, other]) {
+      await sql`update offers set price_mad = ${price} where product_id = ${id}`.execute(tx);
+    }
+  };
+  await db.asOffice((tx) => reprice(tx, 7));
+  await expect(
+    db.asOffice((tx) => reprice(tx, 8).then(() => Promise.reject(new Error('undone')))),
+  ).rejects.toThrow('undone');
+  for (const { category } of [one, other]) {
     expect((await list({ category })).items).toMatchObject([{ lowestPriceMad: '7.00' }]);
+  }
+});
+
+it('loads everything again when the log no longer goes back to what a server holds', async () => {
+  const [missed, logged] = [await addProduct('Tamis', {}), await addProduct('Chinois', {})];
+  await list({});
+  await server.sql('update offers set price_mad = 7 where product_id = $1', [missed.id]);
+  await server.sql(`select setval('catalog_editions', nextval('catalog_editions') + 10000)`);
+  await server.sql('update offers set price_mad = 7 where product_id = $1', [logged.id]);
+  expect(await server.sql('select ids from catalog_changes')).toEqual([{ ids: [logged.id] }]);
+  for (const q of ['tamis', 'chinois']) {
+    expect((await list({ q })).items).toMatchObject([{ lowestPriceMad: '7.00' }]);
+  }
+});
+
+it('shows a write to the very next request, however many others are in flight', async () => {
+  const { id, category } = await addProduct('Mandoline', {});
+  const other = postgresUrl ? await server.startTwin() : server;
+  let isWriting = true;
+  const readers = Array.from({ length: 4 }, async () => {
+    while (isWriting) await list({ category }, other);
+  });
+  try {
+    for (let price = 1; price <= 25; price++) {
+      await server.sql('update offers set price_mad = $2 where product_id = $1', [id, price]);
+      const { items } = await list({ category }, other);
+      expect(items).toMatchObject([{ lowestPriceMad: `${price}.00` }]);
+    }
+  } finally {
+    isWriting = false;
+    await Promise.all(readers);
   }
 });
 
@@ -164,6 +198,20 @@ it('derives the facts again when they were read by another release', async () =>
 });
 
 describe.runIf(postgresUrl)('writers at the same time', () => {
+  it('are both followed when the first to write is the last to commit', async () => {
+    const [slow, quick] = [await addProduct('Fouet', {}), await addProduct('Louche', {})];
+    const reprice = (tx, { id }) =>
+      sql`update offers set price_mad = 7 where product_id = ${id}`.execute(tx);
+    const priceOf = async ({ category }) => (await list({ category })).items[0].lowestPriceMad;
+    await db.asOffice(async (tx) => {
+      await reprice(tx, slow);
+      await refreshCatalog(tx, { productIds: [slow.id] });
+      await db.asOffice((beside) => reprice(beside, quick));
+      expect([await priceOf(slow), await priceOf(quick)]).toEqual(['100.00', '7.00']);
+    });
+    expect(await priceOf(slow)).toBe('7.00');
+  });
+
   it('neither deadlock nor leave a product stale', async () => {
     const products = [
       await addProduct('Siphon', {}, {}, {}),

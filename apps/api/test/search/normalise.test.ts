@@ -29,7 +29,7 @@ it.each([
   ['GN 1/1 600', 'GN 1 1600'],
 ])('tells %s from %s', (one, other) => expect(stemsIn(one)).not.toEqual(stemsIn(other)));
 
-it('gives stems that need no escaping in a tsquery', () => {
+it('gives stems that cannot be taken for a mark or a prefix', () => {
   fc.assert(
     fc.property(fc.string({ unit: 'binary' }), (text) => {
       for (const stem of stemsIn(text)) expect(stem).toMatch(/^[\p{L}\d.]+$/u);
@@ -41,11 +41,10 @@ it('gives stems that need no escaping in a tsquery', () => {
 const SHAPES_THE_INDEX = [
   'text/normalise.ts',
   'text/document.ts',
-  'text/lexemes.ts',
+  'text/match.ts',
   'indexing/productEntry.ts',
   'indexing/indexListings.ts',
   'rank.ts',
-  'filters.ts',
   '../../../../packages/rules/src/text.ts',
 ];
 

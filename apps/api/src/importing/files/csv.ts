@@ -3,7 +3,7 @@ import { CsvError, parse, type Options } from 'csv-parse';
 import { parse as parseAtOnce } from 'csv-parse/sync';
 import { Readable } from 'node:stream';
 import { Refusal } from '../../http/refusal';
-import { slicesOf } from '../slices';
+import { slicesOf } from '../../slices';
 import { isFilled, MAX_LINES, pastLimit, type Sheet } from './sheet';
 
 const DELIMITERS = [';', '\t', ',', '|'];

@@ -10,7 +10,7 @@ import { foldText } from '@tajhiz/rules';
 import { Refusal } from '../../http/refusal';
 import { openFile } from '../files/openFile';
 import { isFilled, pastLimit, type Cell, type Sheet } from '../files/sheet';
-import { slicesOf } from '../slices';
+import { slicesOf } from '../../slices';
 import { headerScore, rolesOf } from './columns';
 import { rowReader, type ListedRow } from './readRow';
 

@@ -4,7 +4,6 @@ import type { Tx } from '../../db/transaction';
 import { documentOf } from '../text/document';
 import { termsIn } from '../text/normalise';
 import { inBatches } from './batches';
-import { WordLedger } from './wordLedger';
 
 /** A listing is found by its section, as a product is by its category. */
 const SECTION_WORDS: Record<ListingSection, string> = {
@@ -26,36 +25,32 @@ interface IndexedListing {
   title: string;
   titleAr: string | null;
   details: string;
-  lexemes: string[] | null;
 }
 
 export async function indexListings(tx: Tx, ids: string[]): Promise<void> {
-  const ledger = new WordLedger('listings');
   await inBatches(ids, {
     read: async (batch) => {
       const { rows } = await sql<IndexedListing>`
         select l.id, section, title, title_ar,
           concat_ws(', ', c.name, c.name_ar, array_to_string(c.spellings, ', '), description,
-            description_ar) as details,
-          (select to_json(tsvector_to_array(words)) from listing_index where listing_id = l.id) lexemes
+            description_ar) as details
         from listings l join cities c on c.id = l.city
         where l.id = any (${batch}::uuid[])`.execute(tx);
       return rows;
     },
-    derive: ({ id, section, title, titleAr, details, lexemes }) => {
-      const document = documentOf({
+    derive: ({ id, section, title, titleAr, details }) => ({
+      id,
+      document: documentOf({
         names: [title, titleAr],
         details: termsIn(`${SECTION_WORDS[section]}, ${details}`),
-      });
-      ledger.replace(lexemes, document);
-      return { id, words: document.words };
-    },
-    write: async (rows) => {
+      }),
+    }),
+    write: async (entries) => {
       await sql`
-        insert into listing_index
-        select * from json_to_recordset(${JSON.stringify(rows)}::json) as entry (id uuid, words tsvector)
-        on conflict (listing_id) do update set words = excluded.words`.execute(tx);
+        insert into listing_entries as held
+        select * from json_to_recordset(${JSON.stringify(entries)}::json) as entry (id uuid, document text)
+        on conflict (listing_id) do update set document = excluded.document
+        where held.document <> excluded.document`.execute(tx);
     },
   });
-  await ledger.settle(tx);
 }

@@ -3,8 +3,12 @@ import { sql } from 'kysely';
 import type { Tx } from '../../db/transaction';
 import { termsIn } from '../text/normalise';
 import { inBatches } from './batches';
-import { productEntryOf, type IndexedProduct, type Lineage } from './productEntry';
-import { WordLedger } from './wordLedger';
+import {
+  productEntryOf,
+  type IndexedProduct,
+  type Lineage,
+  type ProductEntry,
+} from './productEntry';
 
 async function readLineages(tx: Tx): Promise<Map<string, Lineage>> {
   const { rows } = await sql<{ id: string; shelfIds: string[]; names: string[]; family: string }>`
@@ -24,32 +28,17 @@ async function readLineages(tx: Tx): Promise<Map<string, Lineage>> {
   );
 }
 
-/** A row that would not change is not written, so the same import twice costs no index work. */
-async function writeEntries(tx: Tx, rows: object[]): Promise<void> {
+/** A row that would not change is not written, so servers have nothing to load again. */
+async function writeEntries(tx: Tx, entries: ProductEntry[]): Promise<void> {
   await sql`
-    with entry as (
-      select * from json_to_recordset(${JSON.stringify(rows)}::json) as entry (
-        product_id uuid, standing int, words tsvector, family text, facets text, needs int[],
-        shelf_ids uuid[], members text, facts text, parts tsquery, machines tsquery)
-    ), cards as (
-      insert into product_cards as held
-      select product_id, members, facts, parts, machines from entry
-      on conflict (product_id) do update
-      set (members, facts, parts, machines)
-        = (excluded.members, excluded.facts, excluded.parts, excluded.machines)
-      where row(held.*) is distinct from row(excluded.*)
-    )
-    insert into product_index as held
-    select product_id, (select created_at from products where id = product_id), standing,
-      prices, stocked_prices, words, vendor_ids, stocked_vendor_ids, family, facets, needs, shelf_ids
-    from entry, price_lists(product_id)
+    insert into product_entries as held (product_id, family, indexed, card, facts)
+    select * from json_to_recordset(${JSON.stringify(entries)}::json)
+      as entry (id uuid, family text, indexed text, card text, facts text)
     on conflict (product_id) do update
-    set (listed_at, standing, prices, stocked_prices, words, vendor_ids, stocked_vendor_ids, family,
-        facets, needs, shelf_ids)
-      = (excluded.listed_at, excluded.standing, excluded.prices, excluded.stocked_prices,
-        excluded.words, excluded.vendor_ids, excluded.stocked_vendor_ids, excluded.family,
-        excluded.facets, excluded.needs, excluded.shelf_ids)
-    where row(held.*) is distinct from row(excluded.*)`.execute(tx);
+    set (family, indexed, card, facts)
+      = (excluded.family, excluded.indexed, excluded.card, excluded.facts)
+    where (held.indexed, held.card, held.facts)
+      <> (excluded.indexed, excluded.card, excluded.facts)`.execute(tx);
 }
 
 export async function indexProducts(
@@ -59,23 +48,18 @@ export async function indexProducts(
 ): Promise<void> {
   if (ids.length === 0) return;
   const lineages = await readLineages(tx);
-  const ledger = new WordLedger('products');
   await inBatches(ids, {
     read: async (batch) => {
-      const { rows } = await sql<IndexedProduct & { lexemes: string[] | null }>`
-        select id, category_id, name, name_ar, brand, model, specs, image_keys, active,
-          (select to_json(tsvector_to_array(words)) from product_index where product_id = id) lexemes
+      const { rows } = await sql<IndexedProduct>`
+        select id, category_id, name, name_ar, brand, model, specs, image_keys, active, created_at
         from products where id = any (${batch}::uuid[])`.execute(tx);
       return rows;
     },
     derive: (product) => {
       const lineage = lineages.get(product.categoryId);
       if (!lineage) throw new Error('A category is its own ancestor');
-      const { document, row } = productEntryOf(product, lineage);
-      ledger.replace(product.lexemes, document);
-      return row;
+      return productEntryOf(product, lineage);
     },
-    write: (rows) => writeEntries(tx, rows).then(() => onIndexed?.(rows.length)),
+    write: (entries) => writeEntries(tx, entries).then(() => onIndexed?.(entries.length)),
   });
-  await ledger.settle(tx);
 }

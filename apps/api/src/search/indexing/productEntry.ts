@@ -1,4 +1,5 @@
 /** All that is derived from a product's own row and its category. */
+import type { ProductSummary } from '@tajhiz/contract';
 import { LANGUAGES } from '@tajhiz/rules';
 import {
   cardFacts,
@@ -16,14 +17,13 @@ import {
   type FamilyId,
   type SpecPair,
 } from '@tajhiz/specs';
-import { facetLineOf } from '../filters';
+import type { IndexedTraits } from '../memory/productIndex';
 import { standingOf } from '../rank';
-import { documentOf, type SearchDocument } from '../text/document';
-import { anyOf, lexeme, mark } from '../text/lexemes';
+import { documentOf } from '../text/document';
+import { mark } from '../text/match';
 import { hasDigit, termsIn, type Word } from '../text/normalise';
 
 const MOST_COMPATIBLE_MODELS = 100;
-const LARGEST_NEED = 2 ** 31 - 1;
 
 export interface IndexedProduct {
   id: string;
@@ -35,6 +35,7 @@ export interface IndexedProduct {
   specs: SpecPair[];
   imageKeys: string[];
   active: boolean;
+  createdAt: Date;
 }
 
 export interface Lineage {
@@ -44,10 +45,14 @@ export interface Lineage {
   levels: { terms: Word[]; holdsSeveralKinds: boolean }[];
 }
 
-/** The keys are columns of `product_index` and `product_cards`. */
-interface ProductEntry {
-  document: SearchDocument;
-  row: Record<string, unknown>;
+/** A row of `product_entries`. */
+export interface ProductEntry {
+  id: string;
+  family: FamilyId | null;
+  indexed: IndexedTraits;
+  /** What no offer changes. It ends with its few facts. */
+  card: Omit<ProductSummary, 'lowestPriceMad' | 'offerCount' | 'inStock'>;
+  facts: Facts;
 }
 
 /** Figures are found as measures, so only the words of the key values are kept, and codes. */
@@ -67,10 +72,6 @@ function termsOfCategories({ levels }: Lineage, head: Word | undefined): Word[] 
   return levels.flatMap(({ terms, holdsSeveralKinds }) =>
     holdsSeveralKinds && terms.some(({ stem }) => stem === head?.stem) ? [] : terms,
   );
-}
-
-function anyMarked(marker: (key: string) => string, keys: string[]): string | null {
-  return keys.length > 0 ? anyOf(keys.map((key) => lexeme(marker(key)))) : null;
 }
 
 export function productEntryOf(product: IndexedProduct, lineage: Lineage): ProductEntry {
@@ -93,7 +94,11 @@ export function productEntryOf(product: IndexedProduct, lineage: Lineage): Produ
           model,
           details: [...termsOfCategories(lineage, nameTerms[0]), ...termsOfFacts(facts, family)],
           marks: [
-            ...shelfIds.slice(1).map(mark.category),
+            ...shelfIds.map(mark.category),
+            mark.family(family),
+            ...facetTokens(facts)
+              .filter((token) => token.includes(':'))
+              .map(mark.facet),
             ...ownKeys.map(mark.model),
             ...fittedKeys.map(mark.fitsModel),
             ...[...measureTokens(facts), ...namedMeasures].map(mark.measure),
@@ -102,21 +107,27 @@ export function productEntryOf(product: IndexedProduct, lineage: Lineage): Produ
       : { names: [], details: [] },
   );
   const imageKey = product.imageKeys[0] ?? null;
-  const card = { id, categoryId, name, nameAr, brand, model, imageKey, family };
   return {
-    document,
-    row: {
-      product_id: id,
+    id,
+    family,
+    indexed: {
+      categoryId,
+      listedAt: product.createdAt.getTime(),
       standing: standingOf(family, nameTerms.length),
-      words: document.words,
-      family,
-      facets: facetLineOf(facetTokens(facts)),
-      needs: NEED_KEYS.map((key) => needs[key] && Math.min(needs[key], LARGEST_NEED)),
-      shelf_ids: shelfIds,
-      members: JSON.stringify({ ...card, facts: cardFacts(facts, family) }).slice(1, -1),
-      facts: JSON.stringify(facts),
-      parts: anyMarked(mark.fitsModel, ownKeys),
-      machines: anyMarked(mark.model, fittedKeys),
+      needs: NEED_KEYS.map((key) => needs[key]),
+      document,
     },
+    card: {
+      id,
+      categoryId,
+      name,
+      nameAr,
+      brand,
+      model,
+      imageKey,
+      family,
+      facts: cardFacts(facts, family),
+    },
+    facts,
   };
 }

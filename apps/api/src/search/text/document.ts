@@ -1,4 +1,4 @@
-import { lexeme, mark, WEIGHT } from './lexemes';
+import { mark } from './match';
 import { hasDigit, termsIn, type Word } from './normalise';
 
 const MOST_TERMS = 300;
@@ -12,44 +12,38 @@ interface Searchable {
   marks?: string[];
 }
 
+/** Terms are kept as they are spelt, because a correction is shown that way. */
 export interface SearchDocument {
-  /** A tsvector. */
-  words: string;
-  /** Its words of letters, which are what a typo may be corrected to. */
-  spellings: Word[];
+  /** Each name, and then what the brand and model add. `head` is -1 when no term opens it. */
+  names: { terms: string[]; head: number }[];
+  details: string[];
+  marks: string[];
 }
 
 export function documentOf({ names, brand = '', model = '', ...rest }: Searchable): SearchDocument {
-  const entries = (rest.marks ?? []).map((token) => lexeme(token));
-  const placed = new Map<string, Word>();
-  let position = 0;
-  function place(term: Word, weight: string): void {
-    entries.push(`${lexeme(term.stem)}:${++position}${weight}`);
-    if (!placed.has(term.stem)) placed.set(term.stem, term);
-  }
-  function placeIfNew(terms: Word[], weight: string): void {
-    for (const term of terms) {
-      if (!placed.has(term.stem) && placed.size < MOST_TERMS) place(term, weight);
-    }
-  }
+  const placed = new Set<string>();
+  const place = ({ stem, spelling }: Word): string => (placed.add(stem), spelling);
+  const placeIfNew = (terms: Word[]): string[] =>
+    terms.flatMap((term) =>
+      placed.has(term.stem) || placed.size >= MOST_TERMS ? [] : place(term),
+    );
 
   const brandTerms = termsIn(brand);
   const modelTerms = termsIn(model);
   const openings = [brandTerms[0], modelTerms[0]];
-  for (const name of names) {
-    const terms = termsIn(name ?? '').slice(0, MOST_TERMS);
-    const head = terms.find(
+  const named = names.flatMap((name) => {
+    if (!name) return [];
+    const terms = termsIn(name).slice(0, MOST_TERMS);
+    const head = terms.findIndex(
       ({ stem }) => !hasDigit(stem) && !brandTerms.some((term) => term.stem === stem),
     );
-    for (const term of terms) place(term, term === head ? WEIGHT.head : WEIGHT.name);
-    openings.push(head);
-    position++;
-  }
-  placeIfNew([...brandTerms, ...modelTerms], WEIGHT.name);
-  placeIfNew(rest.details, WEIGHT.detail);
-  for (const term of openings) if (term) entries.push(lexeme(mark.initials(term.stem)));
+    openings.push(terms[head]);
+    return { terms: terms.map(place), head };
+  });
+  const initials = openings.flatMap((term) => (term ? mark.initials(term.stem) : []));
   return {
-    words: entries.join(' '),
-    spellings: [...placed.values()].filter(({ stem }) => !hasDigit(stem)),
+    names: [...named, { terms: placeIfNew([...brandTerms, ...modelTerms]), head: -1 }],
+    details: placeIfNew(rest.details),
+    marks: [...new Set([...(rest.marks ?? []), ...initials])],
   };
 }

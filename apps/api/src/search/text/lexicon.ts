@@ -58,7 +58,7 @@ function append<Value>(lists: Map<string, Value[]>, key: string, value: Value): 
   lists.set(key, [...(lists.get(key) ?? []), value]);
 }
 
-/** The words of one index and the trade's vocabulary, as of one edition. */
+/** The words of one index and the trade's vocabulary. */
 export class Lexicon {
   readonly words = new SearchableMap<KnownWord>();
   private readonly meanings = new Map<string, Meaning>();
@@ -70,9 +70,8 @@ export class Lexicon {
   private readonly neighbours = new Set<string>();
 
   constructor(
-    readonly edition: number,
-    indexed: Word[],
-    vocabulary: VocabularyEntry[],
+    readonly indexed: Word[],
+    readonly vocabulary: VocabularyEntry[],
   ) {
     for (const word of indexed) {
       this.words.set(word.stem, { ...word, indexed: true });

@@ -74,11 +74,15 @@ const stems = new LRUCache<string, string>({
     ),
 });
 
+export function stemOfSpelling(spelling: string): string {
+  return stems.memo(spelling.slice(0, LONGEST_WORD));
+}
+
 /** Words as punctuation and spaces part them, fillers included. `9ahwa` and `fm623` stay whole. */
 export function wordsIn(text: string): Word[] {
   const spellings = joinThousands(text).toLowerCase().match(WORD) ?? [];
   return spellings
-    .map((spelling) => ({ spelling, stem: stems.memo(spelling.slice(0, LONGEST_WORD)) }))
+    .map((spelling) => ({ spelling, stem: stemOfSpelling(spelling) }))
     .filter((word) => word.stem !== '');
 }
 

@@ -1,48 +1,61 @@
-/** Concepts as tsqueries: one that says what matches, and a ladder that says how well. */
+/** Concepts as matches: one that says what is found, and a ladder that says how well. */
 import { modelKeyOf, type Concept, type Run } from './concepts';
-import { allOf, anyOf, INITIALS, lexeme, mark, NOTHING, WEIGHT } from './lexemes';
+import {
+  allOf,
+  anyOf,
+  INITIALS,
+  lexeme,
+  mark,
+  NOTHING,
+  phraseOf,
+  PLACE,
+  prefix,
+  type LexemeMatch,
+  type Match,
+  type Place,
+} from './match';
 import { hasDigit } from './normalise';
 
-const IN_NAME = WEIGHT.head + WEIGHT.name;
 const SHORTEST_MODEL_PREFIX = 3;
 
-function within(weights: string, run: Run): string {
-  return allOf(run.map((stem) => lexeme(stem, weights)));
+function matchOfStem(stem: string, place: Place): LexemeMatch {
+  return stem.endsWith('*') ? prefix(stem.slice(0, -1), place) : lexeme(stem, place);
 }
 
-function opening(run: Run, operator?: '<->'): string {
-  return allOf(
-    run.map((stem, at) => lexeme(stem, at === 0 ? WEIGHT.head : IN_NAME)),
-    operator,
-  );
+function within(place: Place, run: Run): Match {
+  return allOf(run.map((stem) => matchOfStem(stem, place)));
 }
 
-function beginsModel(key: string | undefined): string[] {
-  return key && key.length >= SHORTEST_MODEL_PREFIX ? [lexeme(`${mark.model(key)}*`)] : [];
+function opening(run: Run, combine: (parts: LexemeMatch[]) => Match = allOf): Match {
+  return combine(run.map((stem, at) => matchOfStem(stem, at === 0 ? PLACE.head : PLACE.name)));
 }
 
-export function matchOfConcept(concept: Concept): string {
+function beginsModel(key: string | undefined): Match[] {
+  return key && key.length >= SHORTEST_MODEL_PREFIX ? [prefix(mark.model(key))] : [];
+}
+
+export function matchOfConcept(concept: Concept): Match {
   const { exact, completions, synonyms, guesses, related, modelKey } = concept;
   return anyOf([
-    ...[...exact, ...completions].map((run) => within('', run)),
-    ...synonyms.map((run) => within(IN_NAME, run)),
+    ...[...exact, ...completions].map((run) => within(PLACE.detail, run)),
+    ...synonyms.map((run) => within(PLACE.name, run)),
     ...guesses.map((run) => opening(run)),
-    ...related.map((run) => opening(run, '<->')),
+    ...related.map((run) => opening(run, phraseOf)),
     ...beginsModel(modelKey),
     ...(modelKey ? [lexeme(mark.fitsModel(modelKey))] : []),
   ]);
 }
 
 /** Two letters begin some word of most names, so alone they must open the name, brand or model. */
-export function matchesOfConcepts(concepts: Concept[]): string[] {
+export function matchesOfConcepts(concepts: Concept[]): Match[] {
   const [word, ...others] = concepts.flatMap(({ words }) => words);
   return word && others.length === 0 && !word.isCode && word.stem.length <= INITIALS
-    ? [anyOf([lexeme(word.stem), lexeme(`${mark.initials(word.stem)}*`)])]
+    ? [anyOf([lexeme(word.stem), prefix(mark.initials(word.stem))])]
     : concepts.map(matchOfConcept);
 }
 
 /** `text` is the query as typed, which may as a whole be a model, with its brand or without. */
-export function matchOfModel(text: string): string {
+export function matchOfModel(text: string): Match {
   const key = modelKeyOf(text);
   if (!key) return NOTHING;
   const mayGoOn = hasDigit(key) && /\D/.test(key);
@@ -51,30 +64,30 @@ export function matchOfModel(text: string): string {
 
 /** A match stands on the first rung that it passes, or below them all. */
 export interface Ladder {
-  model: string;
+  model: Match;
   /** The name opens with the query, and the vocabulary agrees that this is the thing. */
-  agreedPhrase: string;
-  phrase: string;
-  exactName: string;
-  synonymName: string;
+  agreedPhrase: Match;
+  phrase: Match;
+  exactName: Match;
+  synonymName: Match;
   /** It is the kind of thing asked for, and the rest of the query is in its details. */
-  kind: string;
+  kind: Match;
   /** The name mentions it, as that of a part or a cleaner does. */
-  mention: string;
-  guessedKind: string;
-  relatedKind: string;
+  mention: Match;
+  guessedKind: Match;
+  relatedKind: Match;
 }
 
 export function ladderOf(text: string, concepts: Concept[]): Ladder {
-  const some = (runs: (concept: Concept) => Run[]): string =>
+  const some = (runs: (concept: Concept) => Run[]): Match =>
     anyOf(concepts.flatMap(runs).map((run) => opening(run)));
-  const every = (runs: (concept: Concept) => Run[]): string =>
-    allOf(concepts.map((concept) => anyOf(runs(concept).map((run) => within(IN_NAME, run)))));
+  const every = (runs: (concept: Concept) => Run[]): Match =>
+    allOf(concepts.map((concept) => anyOf(runs(concept).map((run) => within(PLACE.name, run)))));
   const modelKeys = [modelKeyOf(text), ...concepts.map((concept) => concept.modelKey)];
   const phrase = concepts.every(({ exact }) => exact[0])
     ? opening(
         concepts.flatMap(({ exact }) => exact[0] ?? []),
-        '<->',
+        phraseOf,
       )
     : NOTHING;
   const kind = some(({ exact, synonyms }) => [...exact, ...synonyms]);

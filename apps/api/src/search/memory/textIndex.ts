@@ -1,0 +1,90 @@
+import { isDeepStrictEqual } from 'node:util';
+import { TypedFastBitSet } from 'typedfastbitset';
+import type { SearchDocument } from '../text/document';
+import { Lexicon, type VocabularyEntry } from '../text/lexicon';
+import { PLACE, type Place } from '../text/match';
+import { hasDigit, stemOfSpelling, type Word } from '../text/normalise';
+import { docOf, postingOf, PostingLists } from './postings';
+
+/** Replaced documents are let be until they outnumber the others by this many. */
+const REPLACED_ALLOWED = 1000;
+
+/**
+ * Documents by their words. A document is known by its number, `doc`. One that changes gets a new
+ * number and its old one stops being live, so postings are only ever appended.
+ */
+export class TextIndex<Key, Item> {
+  readonly postings = new PostingLists();
+  readonly live = new TypedFastBitSet();
+  private readonly items: Item[] = [];
+  private readonly docs = new Map<Key, number>();
+  /** By spelling, for words of letters, which are what a typo may be corrected to. */
+  private readonly stems = new Map<string, string>();
+  private words: Word[] | undefined;
+  private lexicon: Lexicon | undefined;
+
+  get docCount(): number {
+    return this.items.length;
+  }
+
+  get isWorthReloading(): boolean {
+    return this.items.length > 2 * this.docs.size + REPLACED_ALLOWED;
+  }
+
+  docOf(key: Key): number | undefined {
+    return this.docs.get(key);
+  }
+
+  itemOf(doc: number): Item {
+    return this.items[doc] as Item;
+  }
+
+  put(key: Key, item: Item, { names, details, marks }: SearchDocument): void {
+    const former = this.docs.get(key);
+    if (former !== undefined) this.live.remove(former);
+    const doc = this.items.push(item) - 1;
+    this.docs.set(key, doc);
+    this.live.add(doc);
+    this.words = undefined;
+
+    for (const mark of marks) this.postings.add(mark, postingOf(doc, 0, PLACE.detail));
+    let position = 0;
+    const place = (spelling: string, where: Place): void =>
+      this.postings.add(this.stemOf(spelling), postingOf(doc, ++position, where));
+    for (const { terms, head } of names) {
+      terms.forEach((term, at) => place(term, at === head ? PLACE.head : PLACE.name));
+      // No phrase runs from one name into the next.
+      position++;
+    }
+    for (const term of details) place(term, PLACE.detail);
+  }
+
+  private stemOf(spelling: string): string {
+    const known = this.stems.get(spelling);
+    if (known !== undefined) return known;
+    if (hasDigit(spelling)) return spelling;
+    const stem = stemOfSpelling(spelling);
+    this.stems.set(spelling, stem);
+    return stem;
+  }
+
+  /** Each stem that a live document has, in its shortest spelling. */
+  private liveWords(): Word[] {
+    const longestFirst = [...this.stems].sort(
+      ([a], [b]) => b.length - a.length || (a < b ? 1 : -1),
+    );
+    return [...new Map(longestFirst.map(([spelling, stem]) => [stem, spelling]))]
+      .filter(([stem]) => this.postings.of(stem).some((posting) => this.live.has(docOf(posting))))
+      .map(([stem, spelling]) => ({ stem, spelling }));
+  }
+
+  /** It is slow to make, so it is kept for as long as the words and the vocabulary are the same. */
+  lexiconWith(vocabulary: VocabularyEntry[]): Lexicon {
+    if (!this.words) {
+      this.words = this.liveWords();
+      if (!isDeepStrictEqual(this.words, this.lexicon?.indexed)) this.lexicon = undefined;
+    }
+    if (this.lexicon?.vocabulary !== vocabulary) this.lexicon = new Lexicon(this.words, vocabulary);
+    return this.lexicon;
+  }
+}
