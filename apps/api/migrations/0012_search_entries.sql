@@ -108,5 +108,5 @@ create trigger vocabulary_changed after insert or update or delete on search_voc
 grant select on product_entries, listing_entries, catalog_changes to tajhiz_guest;
 grant insert, update on product_entries, listing_entries to tajhiz_office;
 grant insert, update (edition), delete on catalog_changes
-  to tajhiz_office, tajhiz_member, tajhiz_jobs;
-grant usage on catalog_editions to tajhiz_office, tajhiz_member, tajhiz_jobs;
+  to tajhiz_office, tajhiz_member, tajhiz_jobs, tajhiz_signin;
+grant usage on catalog_editions to tajhiz_office, tajhiz_member, tajhiz_jobs, tajhiz_signin;
