@@ -8,9 +8,11 @@ import { shippedFile } from '../../src/paths';
 
 export const scratchFolder = () => mkdtempSync(join(tmpdir(), 'tajhiz-'));
 
-function spawnCommand(args: string[], environment: Record<string, string>) {
-  const child = spawn(process.execPath, ['--import=tsx', 'src/cli.ts', ...args], {
-    cwd: shippedFile(''),
+/** `program` is a built `tajhiz`, which then runs away from the sources. */
+function spawnCommand(args: string[], environment: Record<string, string>, program?: string) {
+  const entry = program ? [program] : ['--import=tsx', 'src/cli.ts'];
+  const child = spawn(process.execPath, [...entry, ...args], {
+    cwd: program ? tmpdir() : shippedFile(''),
     env: { PATH: process.env.PATH, PORT: '0', ...environment },
   });
   const printed = { stdout: '', stderr: '' };
@@ -25,13 +27,17 @@ function spawnCommand(args: string[], environment: Record<string, string>) {
 }
 
 /** Runs to its end, and gives `{ status, stdout, stderr }`. */
-export function runCommand(args: string[], environment: Record<string, string>) {
-  return spawnCommand(args, environment).ended;
+export function runCommand(args: string[], environment: Record<string, string>, program?: string) {
+  return spawnCommand(args, environment, program).ended;
 }
 
 /** Starts `demo` or `serve`, and waits until it prints its address. */
-export async function startCommand(name: 'demo' | 'serve', environment: Record<string, string>) {
-  const { child, printed, ended } = spawnCommand([name], environment);
+export async function startCommand(
+  name: 'demo' | 'serve',
+  environment: Record<string, string>,
+  program?: string,
+) {
+  const { child, printed, ended } = spawnCommand([name], environment, program);
   const url = await new Promise<string>((resolve, reject) => {
     child.stdout.on('data', () => {
       const address = /http:\/\/127\.0\.0\.1:\d+/.exec(printed.stdout);

@@ -22,9 +22,17 @@ export async function startTestServer(
 ) {
   const database = await copyOfDatabase(contents);
   await beforeStart?.(database.engine);
+  return serveTestDatabase(database, environment);
+}
+
+/** The same, on a database that the caller has opened. Stopping the server drops it. */
+export async function serveTestDatabase(
+  database: Awaited<ReturnType<typeof copyOfDatabase>>,
+  environment: Environment = {},
+  clock = createTestClock(),
+) {
   const mailbox = await startMailbox();
   const push = await startPushService();
-  const clock = createTestClock();
   const logLines: string[] = [];
   const dataDir = mkdtempSync(join(tmpdir(), 'tajhiz-'));
   const settings = readSettings({
