@@ -68,6 +68,55 @@ describe('a transaction', () => {
     await expect(swallowing).rejects.toThrow('rolled back');
   });
 
+  it('runs statements started together in order, and commits behind them', async () => {
+    const put = (tx, key) => sql`insert into installation values (${key}, '')`.execute(tx);
+    const find = (on, key) => sql`select key from installation where key = ${key}`.execute(on);
+    const [, { rows }] = await db.asOffice((tx) =>
+      tx.commitBehind(Promise.all([put(tx, 'kept'), find(tx, 'kept')])),
+    );
+    expect(rows).toEqual([{ key: 'kept' }]);
+
+    const effects = [];
+    const failing = db.asOffice((tx) => {
+      tx.afterCommit(() => effects.push('undone'));
+      return tx.commitBehind(Promise.all([put(tx, 'undone'), put(tx, 'kept'), find(tx, 'kept')]));
+    });
+    await expect(failing).rejects.toMatchObject({ code: '23505' });
+    expect([effects, (await find(db.guest, 'undone')).rows]).toEqual([[], []]);
+    expect((await find(db.guest, 'kept')).rows).toHaveLength(1);
+  });
+
+  it('rolls back the statements still under way when it throws, and refuses later ones', async () => {
+    let leaked;
+    const failing = db.asOffice(async (tx) => {
+      leaked = tx;
+      sql`insert into installation values (${'stray'}, '')`.execute(tx).catch(() => {});
+      sql`select 1 / ${0}::int`.execute(tx).catch(() => {});
+      throw new Error('no');
+    });
+    await expect(failing).rejects.toThrow('no');
+    await expect(sql`select 1`.execute(leaked)).rejects.toThrow('has ended');
+    const { rows } = await sql`select from installation where key = 'stray'`.execute(db.guest);
+    expect(rows).toEqual([]);
+  });
+
+  it('can reuse a statement whose first run failed', async () => {
+    const share = (by) => sql`select 12 / ${by}::int as each_share`.execute(db.guest);
+    await expect(share(0)).rejects.toMatchObject({ code: '22012' });
+    expect((await share(3)).rows).toEqual([{ eachShare: 4 }]);
+    expect((await share(4)).rows).toEqual([{ eachShare: 3 }]);
+  });
+
+  it('acts for a user during one statement only', async () => {
+    const who = async (on) =>
+      (await sql`select current_user as role, acting_user() as id`.execute(on)).rows[0];
+    const id = crypto.randomUUID();
+    expect([await who(db.member(id)), await who(db.guest)]).toEqual([
+      { role: 'tajhiz_member', id },
+      { role: 'tajhiz_guest', id: null },
+    ]);
+  });
+
   it('sends its mail and signals only if it commits', async () => {
     const heard = [];
     services.signals.on({ topic: 'test' }, (data) => heard.push(data));

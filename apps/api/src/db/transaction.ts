@@ -1,49 +1,85 @@
-import { Kysely } from 'kysely';
+import type { Kysely } from 'kysely';
 import type pg from 'pg';
-import { dialectOver } from './dialect';
+import { kyselyOver } from './dialect';
+import { pipelineOf, type Outcome, type Statement } from './pipeline';
 import type { DB } from './rows.generated';
 
 /** Something to run queries on, inside a transaction or not. */
 export type Sql = Kysely<DB>;
 
-/** An open transaction. Throwing out of it rolls everything back. */
+/**
+ * An open transaction. Throwing out of it rolls everything back. Statements that are started together,
+ * as in `Promise.all`, share a round trip and run in that order, each seeing what the last one did.
+ */
 export type Tx = Sql & {
   /** Runs once the transaction has committed, and never if it does not. */
   afterCommit(effect: () => void): void;
+  /**
+   * Sends COMMIT in the round trip of the statements just started. An error in them still rolls back,
+   * but no statement can follow, and throwing afterwards undoes nothing.
+   */
+  commitBehind<Result>(last: Promise<Result>): Promise<Result>;
 };
 
 export type TxWork<Result> = (tx: Tx) => Promise<Result>;
 
-/** Runs `work` on a client that it then releases. `opening` shares BEGIN's round trip. */
+/** Whose rights a transaction has. */
+export interface Standing {
+  role: string;
+  /** The user that row-level security goes by. */
+  userId?: string;
+}
+
+const BEGIN: Statement = { name: 'begin', text: 'begin' };
+const COMMIT: Statement = { name: 'commit', text: 'commit' };
+// Alone, or the failure of a statement still under way would skip it.
+const ROLLBACK: Statement = { text: 'rollback', script: true };
+
+function assume({ role, userId = '' }: Standing): Statement {
+  const text = `select from set_config('role', $1, true) r, set_config('tajhiz.user_id', $2, true) u`;
+  return { name: 'assume', text, values: [role, userId] };
+}
+
+function ignore(): void {}
+
+/** Runs `work` on a client that it then releases. BEGIN travels with the first statement. */
 export async function transact<Result>(
   client: pg.PoolClient,
-  opening: string,
+  standing: Standing,
   work: TxWork<Result>,
 ): Promise<Result> {
+  const pipeline = pipelineOf(client);
   const effects: (() => void)[] = [];
-  let open = true;
-  const acquire = async (): Promise<pg.PoolClient> => {
-    if (!open) throw new Error('The transaction has ended');
-    return client;
-  };
-  const tx: Tx = Object.assign(new Kysely<DB>({ dialect: dialectOver(acquire, () => {}) }), {
+  const opening = Promise.all([pipeline.send(BEGIN), pipeline.send(assume(standing))]);
+  opening.catch(ignore);
+  let ending: Promise<unknown> | undefined;
+  let committed = false;
+
+  const commit = (): Promise<unknown> =>
+    (ending ??= pipeline.send(COMMIT).then(async ({ tag }) => {
+      // After a swallowed SQL error, PostgreSQL answers COMMIT with ROLLBACK and no error.
+      if (tag !== 'COMMIT') throw new Error('The transaction was rolled back by an earlier error');
+      await opening;
+      committed = true;
+    }));
+  const send = (statement: Statement): Promise<Outcome> =>
+    ending ? Promise.reject(new Error('The transaction has ended')) : pipeline.send(statement);
+  const tx: Tx = Object.assign(kyselyOver(send), {
     afterCommit: (effect: () => void) => void effects.push(effect),
+    commitBehind: async <Last>(last: Promise<Last>) => (await Promise.all([last, commit()]))[0],
   });
-  let result: Result;
+
   try {
-    await client.query(`begin; ${opening}`);
-    result = await work(tx).finally(() => (open = false));
-    // After a swallowed SQL error, PostgreSQL answers COMMIT with ROLLBACK and no error.
-    const { command } = await client.query('commit');
-    if (command !== 'COMMIT')
-      throw new Error('The transaction was rolled back by an earlier error');
+    const result = await work(tx);
+    await commit();
+    return result;
   } catch (error) {
+    await (ending ??= Promise.resolve()).catch(ignore);
     // Only a lost connection fails here, and the pool drops those.
-    await client.query('rollback').catch(() => {});
+    if (!committed) await pipeline.send(ROLLBACK).catch(ignore);
     throw error;
   } finally {
     client.release();
+    if (committed) for (const effect of effects) effect();
   }
-  for (const effect of effects) effect();
-  return result;
 }

@@ -7,7 +7,7 @@ import { readCartOffers } from './cartOffers';
 
 export const cartHandlers: HandlersFor<typeof cartRoutes> = {
   async readCart({ actor: { userId }, query }, { db }) {
-    const lines = await db.asUser(userId, (tx) => readCartLines(tx, userId));
+    const lines = await readCartLines(db.member(userId), userId);
     return priceCart(lines, query.city ?? null);
   },
 
@@ -15,8 +15,10 @@ export const cartHandlers: HandlersFor<typeof cartRoutes> = {
     // Read before any wait for a connection, which would make the edits look later than they are.
     const now = clock.now();
     return db.asUser(userId, async (tx) => {
-      await applyCartEdits(tx, userId, body, now);
-      const lines = await readCartLines(tx, userId);
+      const [, lines] = await Promise.all([
+        applyCartEdits(tx, userId, body, now),
+        readCartLines(tx, userId),
+      ]);
       if (lines.length > MAX_CART_LINES) {
         throw new Refusal('cart_full', { message: `A cart holds ${MAX_CART_LINES} lines at most` });
       }

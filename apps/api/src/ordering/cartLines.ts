@@ -1,7 +1,8 @@
 import type { CartEdits } from '@tajhiz/contract';
 import { editTimeOnServer, latestEdits, type CartOffer, type OfferedLine } from '@tajhiz/rules';
 import { sql } from 'kysely';
-import type { Tx } from '../db/transaction';
+import { compiledOnce } from '../db/compiledOnce';
+import type { Sql, Tx } from '../db/transaction';
 import { Refusal } from '../http/refusal';
 import { CART_OFFER_COLUMNS } from './cartOffers';
 
@@ -13,37 +14,75 @@ export interface StoredLine extends OfferedLine<
   updatedAt: Date;
 }
 
-/**
- * The user's lines with their offers. `lockOffers` holds the offers until the transaction ends, and
- * takes them by id, as every writer of stock does, so that none waits on another in a circle.
- */
-export async function readCartLines(
-  tx: Tx,
-  userId: string,
-  { lockOffers = false } = {},
-): Promise<StoredLine[]> {
-  const rows = await tx
-    .selectFrom('cartLines')
-    .innerJoin('offers', 'offers.id', 'cartLines.offerId')
-    .innerJoin('products', 'products.id', 'offers.productId')
-    .innerJoin('vendors', 'vendors.id', 'offers.vendorId')
-    .select(CART_OFFER_COLUMNS)
-    .select(['offers.vatPercent', 'vendors.rib', 'cartLines.id as lineId', 'cartLines.updatedAt'])
-    .select(['quantity', 'priceAtAdd', 'stockAtAdd'])
-    .where('userId', '=', userId)
-    .where('quantity', '>', sql.lit(0))
-    .$if(lockOffers, (query) => query.orderBy('offers.id').forNoKeyUpdate('offers'))
-    .execute();
-  return rows.map(({ lineId, quantity, priceAtAdd, stockAtAdd, updatedAt, ...offer }) => ({
-    id: lineId,
-    offerId: offer.id,
-    quantity,
-    priceAtAdd,
-    stockAtAdd,
-    updatedAt,
-    offer,
-  }));
+type Owner = { userId: string };
+type LineRow = StoredLine['offer'] &
+  Omit<StoredLine, 'id' | 'offerId' | 'offer'> & { lineId: string };
+
+function linesReader({
+  lock,
+}: {
+  lock: boolean;
+}): (on: Sql, userId: string) => Promise<StoredLine[]> {
+  const read = compiledOnce<Owner, LineRow>(({ userId }, db) =>
+    db
+      .selectFrom('cartLines')
+      .innerJoin('offers', 'offers.id', 'cartLines.offerId')
+      .innerJoin('products', 'products.id', 'offers.productId')
+      .innerJoin('vendors', 'vendors.id', 'offers.vendorId')
+      .select(CART_OFFER_COLUMNS)
+      .select(['offers.vatPercent', 'vendors.rib', 'cartLines.id as lineId', 'cartLines.updatedAt'])
+      .select(['quantity', 'priceAtAdd', 'stockAtAdd'])
+      .where('userId', '=', userId)
+      .where('quantity', '>', sql.lit(0))
+      .$if(lock, (query) => query.orderBy('offers.id').forNoKeyUpdate('offers')),
+  );
+  return async (on, userId) =>
+    (await read(on, { userId })).map(
+      ({ lineId, quantity, priceAtAdd, stockAtAdd, updatedAt, ...offer }) => ({
+        id: lineId,
+        offerId: offer.id,
+        quantity,
+        priceAtAdd,
+        stockAtAdd,
+        updatedAt,
+        offer,
+      }),
+    );
 }
+
+/** The user's lines with their offers. */
+export const readCartLines = linesReader({ lock: false });
+
+/**
+ * Also holds the offers until the transaction ends. It takes them by id, as every writer of stock
+ * does, so that none waits on another in a circle.
+ */
+export const lockCartLines = linesReader({ lock: true });
+
+// The lock on the user keeps an edit out of the middle of a checkout.
+const storeEdits = compiledOnce<Owner & { edits: string }, { offerId: string }>(
+  ({ userId, edits }) => sql`
+    with buyer as (select id from users where id = ${userId} for no key update),
+    edit as (
+      select *, (select true from offers where offers.id = offer_id) as known
+      from json_populate_recordset(null::cart_lines, ${edits})
+    ),
+    kept as (
+      insert into cart_lines as stored
+        (user_id, offer_id, quantity, price_at_add, stock_at_add, updated_at, device_id, device_time)
+      select buyer.id, offer_id, quantity, price_at_add, stock_at_add, updated_at, device_id, device_time
+      from buyer, edit where known
+      on conflict (user_id, offer_id) do update
+      set quantity = excluded.quantity, price_at_add = excluded.price_at_add,
+        stock_at_add = excluded.stock_at_add, updated_at = excluded.updated_at,
+        device_id = excluded.device_id, device_time = excluded.device_time
+      where case when excluded.device_id = stored.device_id
+          then excluded.device_time > stored.device_time
+          else excluded.updated_at >= stored.updated_at end
+        and excluded.updated_at >= coalesce(stored.ordered_at, '-infinity')
+    )
+    select offer_id from edit where known is null and quantity > 0`,
+);
 
 /**
  * Keeps, for each line, the later of the stored edit and the one sent. Between two devices that is
@@ -65,29 +104,7 @@ export async function applyCartEdits(
     device_id: deviceId,
     device_time: Date.parse(edit.updatedAt),
   }));
-  // The lock on the user keeps an edit out of the middle of a checkout.
-  const { rows: unknown } = await sql<{ offerId: string }>`
-    with buyer as (select id from users where id = ${userId} for no key update),
-    edit as (
-      select *, (select true from offers where offers.id = offer_id) as known
-      from json_populate_recordset(null::cart_lines, ${JSON.stringify(edits)})
-    ),
-    kept as (
-      insert into cart_lines as stored
-        (user_id, offer_id, quantity, price_at_add, stock_at_add, updated_at, device_id, device_time)
-      select buyer.id, offer_id, quantity, price_at_add, stock_at_add, updated_at, device_id, device_time
-      from buyer, edit where known
-      on conflict (user_id, offer_id) do update
-      set quantity = excluded.quantity, price_at_add = excluded.price_at_add,
-        stock_at_add = excluded.stock_at_add, updated_at = excluded.updated_at,
-        device_id = excluded.device_id, device_time = excluded.device_time
-      where case when excluded.device_id = stored.device_id
-          then excluded.device_time > stored.device_time
-          else excluded.updated_at >= stored.updated_at end
-        and excluded.updated_at >= coalesce(stored.ordered_at, '-infinity')
-    )
-    select offer_id from edit where known is null and quantity > 0
-  `.execute(tx);
+  const unknown = await storeEdits(tx, { userId, edits: JSON.stringify(edits) });
   if (unknown.length > 0) {
     throw new Refusal('unknown_offer', {
       lines: unknown.map(({ offerId }) => ({

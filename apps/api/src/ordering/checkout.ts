@@ -3,7 +3,7 @@ import { priceCart } from '@tajhiz/rules';
 import { randomUUID } from 'node:crypto';
 import type { Tx } from '../db/transaction';
 import { found, Refusal } from '../http/refusal';
-import { readCartLines } from './cartLines';
+import { lockCartLines } from './cartLines';
 import { refuseUnlessOrderable } from './checkoutChecks';
 import { claimKey } from './checkoutKeys';
 import { writeOrders } from './checkoutWrites';
@@ -35,7 +35,7 @@ export async function checkOut(
   if (buyer.businessName === null) throw new Refusal('profile_incomplete');
   const site = found(buyer.site);
 
-  const cart = priceCart(await readCartLines(tx, attempt.userId, { lockOffers: true }), site.city);
+  const cart = priceCart(await lockCartLines(tx, attempt.userId), site.city);
   refuseUnlessOrderable(cart, request);
   await writeOrders(tx, { ...attempt, groupId, buyer, site, request, cart });
   return { groupId, repeated: false };
