@@ -8,6 +8,8 @@ export default {
     // The root's dependencies are what the server's bundle loads at run time.
     '.': { ignoreDependencies: [...Object.keys(dependencies), 'turbo'] },
     'apps/api': { entry: ['src/pdf/pdfThread.js'] },
+    // The peers' own projects are installed and run outside the workspace.
+    bench: { ignore: ['peers/{medusa,vendure}/**'] },
     // Expo's presets load these.
     'apps/mobile': {
       ignoreDependencies: ['babel-plugin-react-compiler'],
