@@ -68,14 +68,15 @@ export class TextIndex<Key, Item> {
     return stem;
   }
 
-  /** Each stem that a live document has, in its shortest spelling. */
+  /** Each stem that a live document has, in its shortest spelling. Their order settles ties. */
   private liveWords(): Word[] {
     const longestFirst = [...this.stems].sort(
       ([a], [b]) => b.length - a.length || (a < b ? 1 : -1),
     );
     return [...new Map(longestFirst.map(([spelling, stem]) => [stem, spelling]))]
       .filter(([stem]) => this.postings.of(stem).some((posting) => this.live.has(docOf(posting))))
-      .map(([stem, spelling]) => ({ stem, spelling }));
+      .map(([stem, spelling]) => ({ stem, spelling }))
+      .sort((a, b) => (a.stem < b.stem ? -1 : 1));
   }
 
   /** It is slow to make, so it is kept for as long as the words and the vocabulary are the same. */
