@@ -86,6 +86,69 @@ for (const [language, proof] of [
   });
 }
 
+test('while deletion is pending the catalog stays open, and the rest says why it is not', async ({
+  openApp,
+  server,
+}) => {
+  const t = wordsIn('fr');
+  const user = await newBuyer(server);
+  await user.api.requestDeletion({ body: { password: user.password } });
+  const as = await server.guest.signIn({ body: user });
+  const [product] = (await server.guest.listProducts({ query: { q: 'FM-623' } })).items;
+  const [listing] = (await server.guest.listListings({ query: {} })).items;
+  const page = await openApp('/cart', { as });
+  const { button, heading, tab } = accountSteps(page, t);
+  const explained = shown(page, t('common.errors.deletion_pending'));
+  await expect(explained).toBeVisible();
+
+  await page.goto(`${server.url}/app/products/${product.id}`);
+  await page.getByTestId('heart').first().click();
+  await expect(explained).toBeVisible();
+  await page.goto(`${server.url}/app/listings/${listing.id}`);
+  await button('hospitality.sendRequest').click();
+  await expect(explained).toBeVisible();
+  await expect(page.getByRole('textbox')).toHaveCount(0);
+
+  await button('erasure.pending.open').click();
+  await expect(heading('erasure.pending.title')).toBeVisible();
+  await button('erasure.pending.cancel').click();
+  await tab('cart');
+  await expect(shown(page, t('ordering.cart.empty'))).toBeVisible();
+});
+
+for (const [language, words] of [
+  [
+    'fr',
+    { email: 'Adresse e-mail du compte', code: 'Code reçu par e-mail', done: 'Demande reçue' },
+  ],
+  ['ar', { email: 'البريد الإلكتروني للحساب', code: 'الرمز المرسل بالبريد', done: 'توصلنا بطلبك' }],
+] as const) {
+  test(`the public page deletes an account without the app (${language})`, async ({
+    page,
+    server,
+  }) => {
+    const user = await newBuyer(server);
+    const submit = async (label, text) => {
+      await page.getByLabel(label).fill(text);
+      await page.getByRole('button').click();
+    };
+    await page.goto(`${server.url}/delete-account?lang=${language}`);
+    await submit(words.email, user.email.toUpperCase());
+    await submit(words.code, '12345');
+    await expect(page.getByRole('alert')).toBeVisible();
+    await expectAccessible(page);
+    await submit(words.code, await mailedCode(server, user.email));
+    await expect(page.getByRole('heading', { name: words.done })).toBeVisible();
+    await expect(user.api.readProfile()).rejects.toMatchObject({ status: 401 });
+    const faces = await page.evaluate(async () =>
+      [...(await document.fonts.ready)]
+        .filter((face) => face.status === 'loaded')
+        .map((face) => face.family),
+    );
+    expect(faces).toContain(language === 'fr' ? 'Display' : 'Arabic');
+  });
+}
+
 test('a guest opens the legal pages in the language of the app', async ({ openApp, server }) => {
   const page = await openApp('/account', { language: 'ar' });
   const { row } = accountSteps(page, wordsIn('ar'));

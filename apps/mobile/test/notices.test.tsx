@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { dismissAllNotificationsAsync, phone } from 'expo-notifications';
 import { router } from 'expo-router';
 import { Linking } from 'react-native';
@@ -43,6 +43,22 @@ test('a vendor is asked once; a refusal shows the hint, and allowing it later re
   dismissAllNotificationsAsync.mockClear();
   await act(() => signOut());
   expect(dismissAllNotificationsAsync).toHaveBeenCalled();
+});
+
+test('a phone that signs out offline stops its own pushes, until the next user signs in', async () => {
+  phone.permission = { granted: true, canAskAgain: true };
+  phone.registered = false;
+  await signInAs('buyer');
+  await renderApp('/account');
+  await waitFor(() => expect(phone.registered).toBe(true));
+
+  act(() => onlineManager.setOnline(false));
+  await act(() => signOut());
+  await waitFor(() => expect(phone.registered).toBe(false));
+
+  act(() => onlineManager.setOnline(true));
+  await act(() => signInAs('vendor'));
+  await waitFor(() => expect(phone.registered).toBe(true));
 });
 
 test('a screen that throws offers a retry and a way home', async () => {

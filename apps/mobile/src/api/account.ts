@@ -20,6 +20,15 @@ export function cachedProfile(): UserProfile | undefined {
   return cache.getQueryData(keys.profile(useSession.getState().userId));
 }
 
+/** Whether the account awaits deletion. */
+export function isLeaving(): boolean {
+  return Boolean(cachedProfile()?.eraseAt);
+}
+
+export function useLeaving(): boolean {
+  return Boolean(useProfile().data?.eraseAt);
+}
+
 /** Takes the profile that a write answered with. A read that began before it would undo it. */
 export function takeProfile(profile: UserProfile): void {
   const queryKey = keys.profile(profile.id);
@@ -34,7 +43,7 @@ export async function saveProfile(body: InputOf<'saveProfile'>['body']): Promise
 /** The default address comes first. Its data is undefined for a guest. */
 export function useAddresses(): UseQueryResult<SiteAddress[]> {
   const user = useUserId();
-  const leaving = Boolean(useProfile().data?.eraseAt);
+  const leaving = useLeaving();
   return useQuery({
     queryKey: keys.addresses(user),
     queryFn: async ({ signal }) => (await api.listAddresses({ signal })).items,

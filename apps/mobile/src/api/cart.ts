@@ -3,6 +3,7 @@ import { SECOND_MS, type CartEdit, type OfferedLine } from '@tajhiz/rules';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { changeCartLine, takeAccountCart, takeOfferTerms, useCartStore } from '@/stores/cart';
 import { useUserId } from '@/stores/session';
+import { isLeaving } from './account';
 import { api } from './client';
 import { keys } from './keys';
 
@@ -35,6 +36,8 @@ async function exchange(): Promise<void> {
     return;
   }
 
+  // The edits wait for the deletion to be cancelled.
+  if (isLeaving()) return;
   const edits = nextEdits();
   try {
     const body = { lines: edits, deviceId, sentAt: new Date().toISOString() };

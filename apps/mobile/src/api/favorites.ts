@@ -2,6 +2,7 @@
 import type { ProductSummary, SavedFavorite, TradeListing } from '@tajhiz/contract';
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { useSession, useUserId } from '@/stores/session';
+import { isLeaving } from './account';
 import { cache } from './cache';
 import { api } from './client';
 import { keys } from './keys';
@@ -12,7 +13,7 @@ function favoritesOf(user: string | null): Omit<UseQueryOptions<SavedFavorite[]>
   return {
     queryKey: keys.favorites(user),
     queryFn: async ({ signal }) => (await api.listFavorites({ signal })).items,
-    enabled: user !== null,
+    enabled: () => user !== null && !isLeaving(),
   };
 }
 

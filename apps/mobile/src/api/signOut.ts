@@ -2,7 +2,9 @@
 import { sessionIdOf } from '@tajhiz/contract';
 import { MINUTE_MS, SECOND_MS } from '@tajhiz/rules';
 import { onlineManager, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { hideToast } from '@/components/ui/Toast';
+import { refusePushes } from '@/lib/pushDevice';
 import { forgetSharedFiles } from '@/lib/shareFile';
 import { forgetBrowsing } from '@/stores/browsing';
 import { useCartStore, wipeCart } from '@/stores/cart';
@@ -10,7 +12,7 @@ import { forgetComparison } from '@/stores/comparison';
 import { setPreferences } from '@/stores/preferences';
 import { forgetPremises } from '@/stores/premises';
 import { useServerDues } from '@/stores/serverDues';
-import { closeSession, useSession } from '@/stores/session';
+import { closeSession, useSession, useUserId } from '@/stores/session';
 import { forgetPrivateQueries } from './cache';
 import { syncCart } from './cart';
 import { api } from './client';
@@ -66,7 +68,7 @@ async function endSessions(ids: string[]): Promise<null> {
 /** As a query, it tries again at start, on foreground and when the connection returns. */
 export function useSessionEndings(): void {
   const ids = useServerDues((dues) => dues.sessionsToEnd);
-  useQuery({
+  const { isPaused, isError } = useQuery({
     queryKey: keys.sessionEndings(ids),
     queryFn: () => endSessions(ids),
     enabled: ids.length > 0,
@@ -74,4 +76,9 @@ export function useSessionEndings(): void {
     gcTime: 0,
     meta: { saved: false },
   });
+  // Until the server hears, it still pushes the last user's news to this phone.
+  const unheard = useUserId() === null && (isPaused || isError);
+  useEffect(() => {
+    if (unheard) refusePushes();
+  }, [unheard]);
 }

@@ -31,7 +31,19 @@ export async function showPermissionPrompt(): Promise<void> {
   await Notifications.requestPermissionsAsync();
 }
 
+let unregistering: Promise<unknown> = Promise.resolve();
+
+/** Stops pushes without the server, until the next `fetchPushToken`. Android must reach Google for it. */
+export function refusePushes(): void {
+  unregistering = Promise.allSettled([
+    // Otherwise Expo registers the phone again at the next start.
+    Notifications.setAutoServerRegistrationEnabledAsync(false),
+    Notifications.unregisterForNotificationsAsync(),
+  ]);
+}
+
 export async function fetchPushToken(projectId: string): Promise<string> {
+  await unregistering;
   return (await Notifications.getExpoPushTokenAsync({ projectId })).data;
 }
 

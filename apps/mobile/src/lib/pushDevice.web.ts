@@ -9,6 +9,8 @@ export const openPushChannel = unavailable;
 export const showPermissionPrompt = unavailable;
 export const fetchPushToken = unavailable;
 
+export function refusePushes(): void {}
+
 export function clearShownPushes(): void {}
 
 export function watchPushTaps(): () => void {

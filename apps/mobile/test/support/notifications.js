@@ -5,6 +5,7 @@ const phone = {
   permission: { granted: false, canAskAgain: true },
   answer: false,
   prompts: 0,
+  registered: false,
   lastResponse: null,
   tap(data) {
     const request = { identifier: JSON.stringify(data), content: { data } };
@@ -25,7 +26,12 @@ module.exports = {
     phone.permission = { granted: phone.answer, canAskAgain: true };
     return phone.permission;
   },
-  getExpoPushTokenAsync: async ({ projectId }) => ({ data: `ExponentPushToken[${projectId}]` }),
+  async getExpoPushTokenAsync({ projectId }) {
+    phone.registered = true;
+    return { data: `ExponentPushToken[${projectId}]` };
+  },
+  setAutoServerRegistrationEnabledAsync: async () => {},
+  unregisterForNotificationsAsync: async () => void (phone.registered = false),
   getLastNotificationResponse: () => phone.lastResponse,
   clearLastNotificationResponse: () => void (phone.lastResponse = null),
   addNotificationResponseReceivedListener(listener) {

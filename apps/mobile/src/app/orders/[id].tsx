@@ -8,7 +8,7 @@ export default function OrderRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { t } = useTranslation();
   return (
-    <AccountGate title={t('orders.one')} reason="orders">
+    <AccountGate title={t('orders.one')} reason="orders" whileLeaving>
       <BuyerOrderScreen id={id} />
     </AccountGate>
   );

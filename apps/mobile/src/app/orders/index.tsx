@@ -9,7 +9,7 @@ import { goToTab } from '@/lib/navigation';
 export default function OrdersRoute(): ReactNode {
   const { t } = useTranslation();
   return (
-    <AccountGate title={t('orders.title')} reason="orders">
+    <AccountGate title={t('orders.title')} reason="orders" whileLeaving>
       <Screen title={t('orders.title')} backTo="/account" scroll={false}>
         <OrderList
           party="buyer"

@@ -3,16 +3,19 @@ import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { Activity, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useProfile } from '@/api/account';
+import { useLeaving, useProfile } from '@/api/account';
 import { BlankState, Screen } from '@/components/ui';
 import { hideToast } from '@/components/ui/Toast';
 import { useSession } from '@/stores/session';
 import { askForProfile, askToSignIn, type SignInReason } from './errand';
+import { ClosedWhileLeaving } from './leaving';
 
 interface AccountGateProps {
   /** The screen's title, shown while it is closed. */
   title: string;
   reason?: SignInReason;
+  /** The screen stays open while the account awaits deletion. */
+  whileLeaving?: boolean;
   children: ReactNode;
 }
 
@@ -20,11 +23,17 @@ interface AccountGateProps {
  * Goes around a private screen. After a 401 the screen is hidden and not dropped, so what was typed
  * is still there for the same user. For any other user it starts afresh.
  */
-export function AccountGate({ title, reason = 'account', children }: AccountGateProps): ReactNode {
+export function AccountGate({
+  title,
+  reason = 'account',
+  whileLeaving,
+  children,
+}: AccountGateProps): ReactNode {
   const { t } = useTranslation();
   const { userId, lapsed } = useSession();
   const unfinished = useProfile().data?.isComplete === false && reason === 'checkout';
-  const open = userId !== null && !unfinished;
+  const barred = useLeaving() && !whileLeaving;
+  const open = userId !== null && !unfinished && !barred;
   const [owner, setOwner] = useState<string | null>(null);
   const keptFor = open ? userId : lapsed ? owner : null;
   if (keptFor !== owner) setOwner(keptFor);
@@ -59,7 +68,7 @@ export function AccountGate({ title, reason = 'account', children }: AccountGate
       )}
       {!open && (
         <Screen title={title} backTo="/account">
-          {prompt}
+          {barred ? <ClosedWhileLeaving /> : prompt}
         </Screen>
       )}
     </>

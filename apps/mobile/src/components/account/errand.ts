@@ -2,11 +2,12 @@
 import type { SignedIn } from '@tajhiz/contract';
 import { router, type Href } from 'expo-router';
 import { create } from 'zustand';
-import { cachedProfile, takeProfile } from '@/api/account';
+import { cachedProfile, isLeaving, takeProfile } from '@/api/account';
 import { hideToast, showToast } from '@/components/ui/Toast';
 import { i18n } from '@/lib/i18n';
 import { goBack, goToTab } from '@/lib/navigation';
 import { openSession, useSession } from '@/stores/session';
+import { unlessLeaving } from './leaving';
 
 /** Chooses the sentence that says why. Only `checkout` also needs a complete profile. */
 export type SignInReason = 'account' | 'favorites' | 'orders' | 'requests' | 'checkout';
@@ -35,14 +36,14 @@ export function askForProfile(errand: Errand): void {
 
 /** Does something in place, such as saving a favorite, after signing in if need be. */
 export function runWithAccount(reason: SignInReason, run: () => void): void {
-  if (useSession.getState().userId) run();
+  if (useSession.getState().userId) unlessLeaving(run);
   else askToSignIn({ reason, run });
 }
 
 /** Opens a private screen, by way of sign-in and profile setup if need be. */
 export function openWithAccount(reason: SignInReason, open: Href): void {
   if (!useSession.getState().userId) askToSignIn({ reason, open });
-  else if (reason === 'checkout' && cachedProfile()?.isComplete === false) {
+  else if (reason === 'checkout' && cachedProfile()?.isComplete === false && !isLeaving()) {
     askForProfile({ reason, open });
   } else router.push(open);
 }

@@ -1,3 +1,4 @@
 export { AccountGate } from './AccountGate';
 export { openWithAccount, runWithAccount } from './errand';
 export { ProofFields } from './ProofFields';
+export { ClosedWhileLeaving, unlessLeaving } from './leaving';

@@ -3,6 +3,7 @@ import { MAX_QUANTITY, type CartOffer } from '@tajhiz/rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
+import { unlessLeaving } from '@/components/account';
 import { Button, showToast } from '@/components/ui';
 import { putInCart } from '@/stores/cart';
 
@@ -47,7 +48,7 @@ export function AddToCart({
       kind={leading ? 'primary' : 'secondary'}
       label={t('ordering.offers.add')}
       aria-label={t('ordering.offers.addFrom', { vendor: offer.vendorName })}
-      onPress={add}
+      onPress={() => unlessLeaving(add)}
     />
   );
 }

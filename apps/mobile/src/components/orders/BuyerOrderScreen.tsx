@@ -2,7 +2,7 @@ import type { OrderSlip } from '@tajhiz/contract';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useProfile } from '@/api/account';
+import { useLeaving } from '@/api/account';
 import { useOrderSlip } from '@/api/orders';
 import { ContactVendorButton } from '@/components/requests/requestEntries';
 import { Button, QueryView, Screen } from '@/components/ui';
@@ -37,7 +37,7 @@ export function BuyerOrderScreen({ id }: { id: string }): ReactNode {
   const query = useOrderSlip('buyer', id);
   const reorder = useReorder();
   // An account that awaits deletion has no cart.
-  const leaving = Boolean(useProfile().data?.eraseAt);
+  const leaving = useLeaving();
 
   const mainAction = (order: OrderSlip): ReactNode =>
     canBeCancelled(order) ? (
