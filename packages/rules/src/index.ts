@@ -10,6 +10,7 @@ export * from './money';
 export * from './offerComparison';
 export * from './orderStatus';
 export * from './phones';
+export * from './remembered';
 export * from './reorder';
 export * from './text';
 export * from './vat';

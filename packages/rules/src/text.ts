@@ -1,5 +1,6 @@
 /** Arabic-Indic and Persian digits and separators, as the Western ones that Morocco writes. */
 export function westernDigits(text: string): string {
+  if (!/[٠-٬۰-۹]/.test(text)) return text;
   // Both blocks start on a multiple of 16, so the low four bits are the digit.
   return text
     .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) & 0xf))

@@ -1,4 +1,4 @@
-import { toCentimes, toMad, type Language } from '@tajhiz/rules';
+import { remembered, toCentimes, toMad, type Language } from '@tajhiz/rules';
 import { attributeOf, factIdsOf } from './dictionary/attributes';
 import { familyOf, type FamilyId } from './dictionary/families';
 import type { Facts } from './dictionary/types';
@@ -8,17 +8,23 @@ import { spellAlone } from './wording';
 const PACK_FACTS = ['piecesPerPack', 'contentsL', 'contentsKg', 'dosage'];
 const MOST_ON_A_CARD = 4;
 
-/** The few facts that a card needs for its key line, its unit price and its fit. */
-export function cardFacts(facts: Facts, family: FamilyId | null): Facts {
+const cardFactIdsOf = remembered((family: FamilyId | null): string[] => {
   const { card, needs, soldByContents } = familyOf(family);
-  const ids = [
+  return [
     ...card.flatMap((id) => factIdsOf(attributeOf(id))),
     ...(soldByContents ? PACK_FACTS : ['piecesPerPack']),
     ...(needs || family === null ? FIT_FACTS : []),
   ];
-  return Object.fromEntries(
-    ids.flatMap((id) => (facts[id] === undefined ? [] : [[id, facts[id]]])),
-  );
+});
+
+/** The few facts that a card needs for its key line, its unit price and its fit. */
+export function cardFacts(facts: Facts, family: FamilyId | null): Facts {
+  const few: Facts = {};
+  for (const id of cardFactIdsOf(family)) {
+    const fact = facts[id];
+    if (fact !== undefined) few[id] = fact;
+  }
+  return few;
 }
 
 /** `["6 niveaux", "GN 1/1", "230 V mono", "5,3 kW"]` */

@@ -1,12 +1,9 @@
-/**
- * A filter is a token: `levels:6`, `gasType:butane`, or the band `widthMm:600~800`. The bare id
- * marks a product that states the attribute at all, which is how those that lack it are counted.
- */
+/** A filter is a token: `levels:6`, `gasType:butane`, or the band `widthMm:600~800`. */
 import type { Language } from '@tajhiz/rules';
 import { derivedFrom } from './derived';
-import { ATTRIBUTES, attributeOf, findAttribute } from './dictionary/attributes';
+import { ATTRIBUTES, attributeOf, factIdsOf, findAttribute } from './dictionary/attributes';
 import { familyOf, type FamilyId } from './dictionary/families';
-import type { Attribute, Facts, MeasuredAttribute } from './dictionary/types';
+import type { Attribute, Fact, Facts, MeasuredAttribute } from './dictionary/types';
 import { choicesIn } from './reading/sheet';
 import { inOwnOrder, spellChoices, spellMeasure, spellValue } from './wording';
 
@@ -21,22 +18,26 @@ function bandOf(bands: readonly number[], value: number): string {
   return above < 0 ? `${bands.at(-1)}~` : `${bands[above - 1] ?? ''}~${bands[above]}`;
 }
 
-function optionsOf(attribute: Attribute, facts: Facts): string[] {
-  const fact = facts[attribute.type === 'range' ? attribute.ends.max : attribute.id];
-  if (fact === undefined) return [];
+function optionsOf(attribute: Attribute, fact: Fact): string[] {
   return 'bands' in attribute && attribute.bands
     ? [bandOf(attribute.bands, Number(fact))]
     : choicesIn(fact);
 }
 
+/** A range is filtered by its upper end. */
+const FACET_OF_FACT = new Map(
+  ATTRIBUTES.filter(isFacet).map((attribute) => [factIdsOf(attribute).at(-1), attribute]),
+);
+
 export function facetTokens(facts: Facts): string[] {
-  const known = { ...derivedFrom(facts), ...facts };
-  return ATTRIBUTES.filter(isFacet).flatMap((attribute) => {
-    const options = optionsOf(attribute, known);
-    return options.length === 0
-      ? []
-      : [attribute.id, ...options.map((option) => `${attribute.id}:${option}`)];
-  });
+  const tokens = [];
+  // A fact is derived only where it is not stated.
+  for (const [id, fact] of [...Object.entries(facts), ...Object.entries(derivedFrom(facts))]) {
+    const attribute = FACET_OF_FACT.get(id);
+    if (!attribute) continue;
+    for (const option of optionsOf(attribute, fact)) tokens.push(`${attribute.id}:${option}`);
+  }
+  return tokens;
 }
 
 /** The attributes that a family is filtered by, the most telling first. */

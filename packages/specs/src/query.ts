@@ -1,5 +1,6 @@
 /** Lets a search for "220v" or "2 bacs" find a product however its sheet spells them. */
-import { ATTRIBUTES, attributeOf } from './dictionary/attributes';
+import { remembered } from '@tajhiz/rules';
+import { attributeOf, findAttribute } from './dictionary/attributes';
 import type { ChoiceAttribute, Facts, NumberAttribute } from './dictionary/types';
 import { UNITS, type UnitId } from './dictionary/units';
 import { mentionsOf } from './reading/choices';
@@ -10,11 +11,15 @@ const LONGEST_QUERY = 200;
 /** Choices that buyers type and suppliers write in shorthand. Others are ordinary words. */
 const SPELLED_CHOICES = ['phases', 'trayFormat'] as const;
 
-function tokenOf(name: string, value: unknown): string {
-  return `${name}${String(value)}`
+const plainToken = remembered((text: string) =>
+  text
     .toLowerCase()
     .replace('.', 'p')
-    .replace(/[^a-z0-9]/g, '');
+    .replace(/[^a-z0-9]/g, ''),
+);
+
+function tokenOf(name: string, value: unknown): string {
+  return plainToken(`${name}${String(value)}`);
 }
 
 function measureToken(unit: UnitId, value: number): string {
@@ -26,14 +31,14 @@ function measureToken(unit: UnitId, value: number): string {
 
 /** What a product is found by. A token says "600 litres", and not of what. */
 export function measureTokens(facts: Facts): string[] {
-  const tokens = ATTRIBUTES.flatMap((attribute) => {
-    const fact = facts[attribute.id];
-    if (fact === undefined) return [];
-    if (attribute.type === 'number') return measureToken(attribute.unit, Number(fact));
-    if (attribute.type === 'count') return tokenOf(quantityOf(attribute), fact);
-    return SPELLED_CHOICES.some((id) => id === attribute.id) ? tokenOf(attribute.id, fact) : [];
-  });
-  return [...new Set(tokens)];
+  const tokens = new Set<string>();
+  for (const [id, fact] of Object.entries(facts)) {
+    const attribute = findAttribute(id);
+    if (attribute?.type === 'number') tokens.add(measureToken(attribute.unit, Number(fact)));
+    else if (attribute?.type === 'count') tokens.add(tokenOf(quantityOf(attribute), fact));
+    else if (SPELLED_CHOICES.some((spelled) => spelled === id)) tokens.add(tokenOf(id, fact));
+  }
+  return [...tokens];
 }
 
 function tokenOfFigure({ terms, quantity }: Figure): string | null {
@@ -68,7 +73,11 @@ export function readQueryMeasures(query: string): QueryMeasures {
       to,
       token: tokenOf(attribute.id, choices[0]?.value),
     })),
-    ...figures.map((figure) => ({ ...figure, token: tokenOfFigure(figure) })),
+    ...figures.map((figure) => ({
+      from: figure.from,
+      to: figure.to,
+      token: tokenOfFigure(figure),
+    })),
   ].sort((a, b) => a.from - b.from);
 
   const measures: QueryMeasures['measures'] = [];

@@ -7,10 +7,9 @@ import type {
   PriceListLayout,
   RowProblem,
 } from '@tajhiz/contract/office';
-import { toMad } from '@tajhiz/rules';
+import { remembered, toMad } from '@tajhiz/rules';
 import type { KnownCatalog, OfferTerms } from './knownCatalog';
 import { categoryFinder, rowMatcher, type Match } from './matching';
-import { oncePerValue } from './oncePerValue';
 import { priceWithTax, type Reading } from './reading/cells';
 import type { ListedRow } from './reading/readRow';
 import { slicesOf } from '../slices';
@@ -53,7 +52,7 @@ function changesTo(
 
 function rowPlanner(known: KnownCatalog, choices: ImportChoices): (row: ListedRow) => PlannedRow {
   const matchRow = rowMatcher(known);
-  const findCategory = oncePerValue(categoryFinder(known.categories));
+  const findCategory = remembered(categoryFinder(known.categories));
   const claimedBy = new Map<string, number>();
   const newOffer: Omit<OfferTerms, 'priceMad'> & { priceMad?: string } = {
     sku: null,

@@ -1,4 +1,4 @@
-import { withoutDirectionMarks } from '@tajhiz/rules';
+import { remembered, withoutDirectionMarks } from '@tajhiz/rules';
 import { findAttribute } from '../dictionary/attributes';
 import type { Attribute, SpecPair } from '../dictionary/types';
 import { BLANKS } from '../dictionary/words';
@@ -127,20 +127,7 @@ function tidy(text: string): string {
   return withoutDirectionMarks(text).replace(/℃/g, '°C').trim();
 }
 
-const MOST_REMEMBERED = 5000;
-
-/** A catalog repeats the same labels, and the same whole rows, over and over. */
-function remembering<T>(): (text: string, read: () => T) => T {
-  const known = new Map<string, T>();
-  return (text, read) => {
-    if (known.size >= MOST_REMEMBERED) known.clear();
-    if (!known.has(text)) known.set(text, read());
-    return known.get(text) as T;
-  };
-}
-
-const rememberedLabel = remembering<Label>();
-const rememberedRow = remembering<RowReading>();
+const labelOf = remembered((key: string) => readLabel(tidy(key)));
 
 function readAfresh({ key, value }: SpecPair): RowReading {
   if (key.length > LONGEST.key || value.length > LONGEST.text)
@@ -151,7 +138,7 @@ function readAfresh({ key, value }: SpecPair): RowReading {
     tokens.every((token) => token.kind === 'sign') || findBlank(tokens, 0)?.to === tokens.length;
   if (isBlank) return { source, tokens, claims: [] };
 
-  const label = rememberedLabel(key, () => readLabel(tidy(key)));
+  const label = labelOf(key);
   const claims =
     source.length > LONGEST.figures
       ? []
@@ -167,8 +154,10 @@ function readAfresh({ key, value }: SpecPair): RowReading {
   return { source, tokens, claims, needsLabel: !isPlain };
 }
 
+const readRepeated = remembered(readAfresh, ({ key, value }) => `${key.length} ${key}${value}`);
+
 export function readRow(pair: SpecPair): RowReading {
   const { key, value } = pair;
   if (key.length + value.length > LONGEST.figures) return readAfresh(pair);
-  return rememberedRow(`${key.length} ${key}${value}`, () => readAfresh(pair));
+  return readRepeated(pair);
 }

@@ -1,4 +1,4 @@
-import { foldText } from '@tajhiz/rules';
+import { foldText, remembered } from '@tajhiz/rules';
 import { NUMBER_WORDS } from '../dictionary/words';
 
 export interface Token {
@@ -31,11 +31,6 @@ const BESIDE_TIMES = '(?:mm|cm|m|[lphwdø]|lg|larg|prof|haut|ht|gn|en)';
 const WORDS_AROUND_TIMES = new RegExp(`^${BESIDE_TIMES}?(?:x${BESIDE_TIMES}?)+$`, 'i');
 const SPELLED_NUMBERS = NUMBER_WORDS.split(', ');
 
-/** Most tokens are plain ASCII, and Unicode normalisation is the costliest step of reading. */
-function fold(raw: string): string {
-  return /^[ -~]+$/.test(raw) ? raw.toLowerCase() : foldText(raw);
-}
-
 function stem(folded: string): string {
   return folded
     .replace(/^(?:بال|ال|لل)(?=.{2})/, '')
@@ -45,33 +40,34 @@ function stem(folded: string): string {
 
 function wordOf(raw: string): Pick<Token, 'kind' | 'text'> {
   if (/^[dl]['’]$/i.test(raw)) return { kind: 'word', text: 'de' };
-  const folded = fold(raw).replace("'", '');
+  const folded = foldText(raw).replace("'", '');
   const spelled = SPELLED_NUMBERS.indexOf(folded);
   if (spelled >= 0) return { kind: 'number', text: String(spelled + 2) };
   return { kind: folded === 'x' ? 'sign' : 'word', text: stem(folded) };
 }
 
+type Piece = Pick<Token, 'kind' | 'text' | 'raw'>;
+
+const piecesOfWord = remembered((word: string): Piece[] => {
+  const parts = WORDS_AROUND_TIMES.test(word) ? word.split(/(x)/i).filter(Boolean) : [word];
+  return parts.map((raw) => ({ ...wordOf(raw), raw }));
+});
+
 export function tokenize(source: string): Token[] {
   const tokens: Token[] = [];
-  const push = (raw: string, start: number, { kind, text }: Pick<Token, 'kind' | 'text'>): void => {
-    tokens.push({
-      kind,
-      text,
-      raw,
-      start,
-      end: start + raw.length,
-      glued: tokens.at(-1)?.end === start,
-    });
+  let end = -1;
+  const push = (start: number, { kind, text, raw }: Piece): number => {
+    tokens.push({ kind, text, raw, start, end: start + raw.length, glued: end === start });
+    return (end = start + raw.length);
   };
   for (const { 0: raw, 1: number, 2: word, index } of source.matchAll(PIECE)) {
     if (number) {
-      push(raw, index, { kind: 'number', text: fold(raw).replace(/[ ']/g, '') });
+      push(index, { kind: 'number', text: foldText(raw).replace(/[ ']/g, ''), raw });
     } else if (word) {
-      const parts = WORDS_AROUND_TIMES.test(raw) ? raw.split(/(x)/i).filter(Boolean) : [raw];
-      parts.reduce((start, part) => (push(part, start, wordOf(part)), start + part.length), index);
+      piecesOfWord(word).reduce(push, index);
     } else if (raw !== '.') {
-      const text = raw.startsWith('..') ? '~' : (SIGNS[raw] ?? fold(raw));
-      push(raw, index, { kind: text === 'ø' ? 'word' : 'sign', text });
+      const text = raw.startsWith('..') ? '~' : (SIGNS[raw] ?? foldText(raw));
+      push(index, { kind: text === 'ø' ? 'word' : 'sign', text, raw });
     }
   }
   return tokens;
@@ -79,8 +75,10 @@ export function tokenize(source: string): Token[] {
 
 /** What a number may mean. "1.200" is either of two, and only what is believable can tell. */
 export function meaningsOf({ text }: Token): number[] {
-  const digits = Number(text.replace(/\D/g, ''));
-  if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(text)) return [digits / 1000, digits];
+  if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(text)) {
+    const digits = Number(text.replace(/\D/g, ''));
+    return [digits / 1000, digits];
+  }
   if (/^\d+([.,]\d+)?$/.test(text)) return [Number(text.replace(',', '.'))];
   if (/^\d{1,3}(\.\d{3})+,\d{1,2}$|^\d{1,3}(,\d{3})+\.\d{1,2}$/.test(text)) {
     return [Number(text.replace(/[.,](?=\d{3})/g, '').replace(',', '.'))];
@@ -90,5 +88,7 @@ export function meaningsOf({ text }: Token): number[] {
 
 /** The indexes from `from` up to, and without, `to`. */
 export function span(from: number, to: number): number[] {
-  return Array.from({ length: Math.max(0, to - from) }, (_, offset) => from + offset);
+  const indexes = [];
+  for (let at = from; at < to; at++) indexes.push(at);
+  return indexes;
 }

@@ -5,10 +5,10 @@ import {
   type PriceListLayout,
   type RowProblem,
 } from '@tajhiz/contract/office';
+import { remembered } from '@tajhiz/rules';
 import type { SpecPair } from '@tajhiz/specs';
 import type { z } from 'zod';
 import { isFilled, type Cell } from '../files/sheet';
-import { oncePerValue } from '../oncePerValue';
 import {
   delayReader,
   priceWithTax,
@@ -104,10 +104,10 @@ export function rowReader(
   const columns = layout.map((column, index) => ({ ...column, index }));
   const byRole = new Map<ColumnRole, Column>(columns.map((column) => [column.role, column]));
   const specColumns = columns.filter(({ role }) => role === 'spec');
-  const readCities = oncePerValue(cityListReader(cities));
-  const readOnHand = oncePerValue(readStock);
-  const readDelay = oncePerValue(delayReader(byRole.get('delay')?.title ?? ''));
-  const readWarranty = oncePerValue(warrantyReader(byRole.get('warranty')?.title ?? ''));
+  const readCities = remembered(cityListReader(cities));
+  const readOnHand = remembered(readStock);
+  const readDelay = remembered(delayReader(byRole.get('delay')?.title ?? ''));
+  const readWarranty = remembered(warrantyReader(byRole.get('warranty')?.title ?? ''));
 
   return (cells, row) => {
     const problems: RowProblem[] = [];
@@ -155,10 +155,9 @@ export function rowReader(
       warrantyMonths: take(byRole.get('warranty'), readWarranty),
       cities: take(byRole.get('cities'), readCities),
       active: take(byRole.get('active'), readYesOrNo),
-      specs: specColumns.flatMap((column) => {
-        const value = take(column, readSpecValue);
-        return value === undefined ? [] : { key: column.title, value };
-      }),
+      specs: specColumns
+        .map((column) => ({ key: column.title, value: take(column, readSpecValue) }))
+        .filter((pair): pair is SpecPair => pair.value !== undefined),
       problems,
     };
   };

@@ -41,7 +41,7 @@ export async function indexListings(tx: Tx, ids: string[]): Promise<void> {
     derive: ({ id, section, title, titleAr, details }) => ({
       id,
       document: documentOf({
-        names: [title, titleAr],
+        names: [termsIn(title), termsIn(titleAr ?? '')],
         details: termsIn(`${SECTION_WORDS[section]}, ${details}`),
       }),
     }),

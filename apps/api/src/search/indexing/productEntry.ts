@@ -69,9 +69,11 @@ function termsOfFacts(facts: Facts, family: FamilyId | null): Word[] {
 
 /** A chair in "Chaises et tabourets" is not to be found as a stool. */
 function termsOfCategories({ levels }: Lineage, head: Word | undefined): Word[] {
-  return levels.flatMap(({ terms, holdsSeveralKinds }) =>
-    holdsSeveralKinds && terms.some(({ stem }) => stem === head?.stem) ? [] : terms,
+  const telling = levels.filter(
+    ({ terms, holdsSeveralKinds }) =>
+      !holdsSeveralKinds || !terms.some(({ stem }) => stem === head?.stem),
   );
+  return ([] as Word[]).concat(...telling.map(({ terms }) => terms));
 }
 
 export function productEntryOf(product: IndexedProduct, lineage: Lineage): ProductEntry {
@@ -89,16 +91,14 @@ export function productEntryOf(product: IndexedProduct, lineage: Lineage): Produ
   const document = documentOf(
     product.active
       ? {
-          names: [name, nameAr],
+          names: [nameTerms, termsIn(nameAr ?? '')],
           brand,
           model,
           details: [...termsOfCategories(lineage, nameTerms[0]), ...termsOfFacts(facts, family)],
           marks: [
             ...shelfIds.map(mark.category),
             mark.family(family),
-            ...facetTokens(facts)
-              .filter((token) => token.includes(':'))
-              .map(mark.facet),
+            ...facetTokens(facts).map(mark.facet),
             ...ownKeys.map(mark.model),
             ...fittedKeys.map(mark.fitsModel),
             ...[...measureTokens(facts), ...namedMeasures].map(mark.measure),

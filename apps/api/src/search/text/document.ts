@@ -5,7 +5,7 @@ const MOST_TERMS = 300;
 
 interface Searchable {
   /** In each language. Their first word says what kind of thing this is. */
-  names: (string | null)[];
+  names: Word[][];
   brand?: string;
   model?: string;
   details: Word[];
@@ -22,28 +22,28 @@ export interface SearchDocument {
 
 export function documentOf({ names, brand = '', model = '', ...rest }: Searchable): SearchDocument {
   const placed = new Set<string>();
-  const place = ({ stem, spelling }: Word): string => (placed.add(stem), spelling);
-  const placeIfNew = (terms: Word[]): string[] =>
-    terms.flatMap((term) =>
-      placed.has(term.stem) || placed.size >= MOST_TERMS ? [] : place(term),
-    );
+  const isNew = ({ stem }: Word): boolean =>
+    !placed.has(stem) && placed.size < MOST_TERMS && Boolean(placed.add(stem));
+  const spellingsOf = (terms: Word[]): string[] => terms.map((term) => term.spelling);
 
   const brandTerms = termsIn(brand);
   const modelTerms = termsIn(model);
   const openings = [brandTerms[0], modelTerms[0]];
-  const named = names.flatMap((name) => {
-    if (!name) return [];
-    const terms = termsIn(name).slice(0, MOST_TERMS);
+  const named = names.map((name) => {
+    const terms = name.slice(0, MOST_TERMS);
     const head = terms.findIndex(
       ({ stem }) => !hasDigit(stem) && !brandTerms.some((term) => term.stem === stem),
     );
     openings.push(terms[head]);
-    return { terms: terms.map(place), head };
+    for (const { stem } of terms) placed.add(stem);
+    return { terms: spellingsOf(terms), head };
   });
-  const initials = openings.flatMap((term) => (term ? mark.initials(term.stem) : []));
+  const maker = { terms: spellingsOf([...brandTerms, ...modelTerms].filter(isNew)), head: -1 };
+  const marks = new Set(rest.marks);
+  for (const term of openings) if (term) marks.add(mark.initials(term.stem));
   return {
-    names: [...named, { terms: placeIfNew([...brandTerms, ...modelTerms]), head: -1 }],
-    details: placeIfNew(rest.details),
-    marks: [...new Set([...(rest.marks ?? []), ...initials])],
+    names: [...named, maker].filter(({ terms }) => terms.length > 0),
+    details: spellingsOf(rest.details.filter(isNew)),
+    marks: [...marks],
   };
 }

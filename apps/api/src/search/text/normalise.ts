@@ -2,8 +2,7 @@
  * The one way in which documents, queries and the vocabulary become words. PostgreSQL's stemmers are
  * no use here: they part `réfrigéré` from `refrigere` and damage model codes.
  */
-import { foldText, hasArabicLetters, westernDigits } from '@tajhiz/rules';
-import { LRUCache } from 'lru-cache';
+import { foldText, hasArabicLetters, remembered, westernDigits } from '@tajhiz/rules';
 
 export interface Word {
   /** As written, in lower case. */
@@ -63,40 +62,45 @@ export function joinThousands(text: string): string {
   return westernDigits(text).replace(SPACED_THOUSANDS, '$1$2');
 }
 
-/** A catalog repeats a few thousand words over and over. */
-const stems = new LRUCache<string, string>({
-  max: 20_000,
-  memoMethod: (spelling) =>
-    stemOf(
-      foldText(spelling)
-        .replaceAll(',', '.')
-        .replace(/[^\p{L}\d.]/gu, ''),
-    ),
+export function stemOfSpelling(spelling: string): string {
+  return stemOf(
+    foldText(spelling.slice(0, LONGEST_WORD))
+      .replaceAll(',', '.')
+      .replace(/[^\p{L}\d.]/gu, ''),
+  );
+}
+
+/** A word, and the same with its letters parted from its digits. */
+const readWord = remembered((spelling: string): { word: Word; pieces: Word[] } => {
+  const word = { spelling, stem: stemOfSpelling(spelling) };
+  if (!hasDigit(word.stem)) return { word, pieces: word.stem === '' ? [] : [word] };
+  const pieces = word.stem.match(PIECE) ?? [];
+  return { word, pieces: pieces.map((piece) => ({ spelling: piece, stem: stemOf(piece) })) };
 });
 
-export function stemOfSpelling(spelling: string): string {
-  return stems.memo(spelling.slice(0, LONGEST_WORD));
+function spellingsIn(text: string): string[] {
+  return joinThousands(text).toLowerCase().match(WORD) ?? [];
 }
 
 /** Words as punctuation and spaces part them, fillers included. `9ahwa` and `fm623` stay whole. */
 export function wordsIn(text: string): Word[] {
-  const spellings = joinThousands(text).toLowerCase().match(WORD) ?? [];
-  return spellings
-    .map((spelling) => ({ spelling, stem: stemOfSpelling(spelling) }))
+  return spellingsIn(text)
+    .map((spelling) => readWord(spelling).word)
     .filter((word) => word.stem !== '');
 }
 
 /** What is indexed: no fillers, and letters parted from digits, so that `FM-623` is `fm623`. */
 export function termsIn(text: string): Word[] {
-  const pieces = wordsIn(text).flatMap((word) =>
-    hasDigit(word.stem)
-      ? (word.stem.match(PIECE) ?? []).map((piece) => ({ spelling: piece, stem: stemOf(piece) }))
-      : word,
-  );
-  // After a number, a lone letter is a unit or the end of a code.
-  return pieces.filter(
-    (word, at) => !isFiller(word) || (word.stem === 'l' && hasDigit(pieces[at - 1]?.stem ?? '')),
-  );
+  const terms: Word[] = [];
+  let before = '';
+  for (const spelling of spellingsIn(text)) {
+    for (const piece of readWord(spelling).pieces) {
+      // After a number, a lone letter is a unit or the end of a code.
+      if (!isFiller(piece) || (piece.stem === 'l' && hasDigit(before))) terms.push(piece);
+      before = piece.stem;
+    }
+  }
+  return terms;
 }
 
 export function stemsIn(text: string): string[] {
