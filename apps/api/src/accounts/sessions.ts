@@ -1,12 +1,16 @@
-import { DAY_MS, shiftDate, type Language } from '@tajhiz/rules';
+import { DAY_MS, HOUR_MS, shiftDate, type Language } from '@tajhiz/rules';
+import DataLoader from 'dataloader';
 import { sql } from 'kysely';
 import { randomBytes, randomUUID } from 'node:crypto';
+import { compiledOnce } from '../db/compiledOnce';
 import { sendSignal, type SignalKind } from '../db/signals';
 import type { Tx } from '../db/transaction';
-import type { Services } from '../services';
+import { perServer, type Services } from '../services';
 import { digestOf } from './secrets';
 
 export const IDLE_LIMIT_MS = 90 * DAY_MS;
+const NOTE_USE_EVERY_MS = HOUR_MS;
+const TOKENS_PER_LOOKUP = 200;
 const IDS_PER_SIGNAL = 100;
 
 /** Who is calling, read from the database on every request. */
@@ -44,15 +48,52 @@ export async function openSession(
   return token;
 }
 
-export async function actorHolding(
+const findHolders = compiledOnce<
+  { hashes: Buffer[]; unusedSince: Date; notedSince: Date },
+  Actor & { place: number; useNoted: boolean }
+>(
+  ({ hashes, unusedSince, notedSince }) =>
+    sql`select * from session_holders(${hashes}, ${unusedSince}, ${notedSince})`,
+);
+
+async function holdersOf(
   { db, clock }: Services,
-  token: string,
-): Promise<Actor | undefined> {
+  tokens: readonly string[],
+): Promise<(Actor | undefined)[]> {
   const now = clock.now();
-  const { rows } = await sql<Actor>`
-    select * from session_holder(${digestOf(token)}, ${now}, ${idleCutoff(now)})
-  `.execute(db.guest);
-  return rows[0];
+  const holders = await findHolders(db.guest, {
+    hashes: tokens.map(digestOf),
+    unusedSince: idleCutoff(now),
+    notedSince: shiftDate(now, -NOTE_USE_EVERY_MS),
+  });
+  const unnoted = holders.filter(({ useNoted }) => !useNoted).map(({ sessionId }) => sessionId);
+  if (unnoted.length > 0) {
+    // A session that is locked is being ended or noted, and must not hold up the others.
+    await db.asSignIn((tx) =>
+      tx.commitBehind(
+        sql`update device_sessions set last_used_at = ${now} where id in (
+          select id from device_sessions where id = any(${unnoted}::uuid[])
+          for no key update skip locked)`.execute(tx),
+      ),
+    );
+  }
+  const actors = tokens.map((): Actor | undefined => undefined);
+  for (const holder of holders) actors[holder.place] = holder;
+  return actors;
+}
+
+/** The requests that arrive in one turn of the event loop share a lookup. Nothing is remembered. */
+const lookups = perServer(
+  (services) =>
+    new DataLoader((tokens: readonly string[]) => holdersOf(services, tokens), {
+      cache: false,
+      maxBatchSize: TOKENS_PER_LOOKUP,
+      batchScheduleFn: (lookUp) => setImmediate(lookUp),
+    }),
+);
+
+export function actorHolding(services: Services, token: string): Promise<Actor | undefined> {
+  return lookups(services).load(token);
 }
 
 async function announceEnd(tx: Tx, sessions: { id: string }[]): Promise<void> {

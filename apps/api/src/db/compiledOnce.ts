@@ -8,7 +8,15 @@ class Slot {
   constructor(readonly name: string | symbol) {}
 }
 
-const slots = new Proxy({}, { get: (_, name) => sql.val(new Slot(name)) });
+const slots = new Proxy(
+  {},
+  {
+    get: (_, name) => sql.val(new Slot(name)),
+    ownKeys() {
+      throw new Error('Stand-ins cannot be spread: take each by its name');
+    },
+  },
+);
 const builder = kyselyOver(() => Promise.reject(new Error('This query is only to be compiled')));
 
 /**

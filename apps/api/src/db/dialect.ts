@@ -24,13 +24,28 @@ const MAX_PREPARED_PARAMETERS = 100;
 
 const snakeCased = new Map<string, string>();
 
+function snakeCase(name: string): string {
+  const known = snakeCased.get(name);
+  if (known) return known;
+  const written = name.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
+  snakeCased.set(name, written);
+  return written;
+}
+
+/** Rows with camelCase keys, as the one value that `json_populate_recordset` takes. */
+export function jsonRows(rows: readonly Record<string, unknown>[]): string {
+  return JSON.stringify(
+    rows.map((row) => {
+      const columns: Record<string, unknown> = {};
+      for (const name in row) columns[snakeCase(name)] = row[name];
+      return columns;
+    }),
+  );
+}
+
 class SnakeCaseCompiler extends PostgresQueryCompiler {
-  protected override compileUnwrappedIdentifier({ name }: IdentifierNode): void {
-    const written =
-      snakeCased.get(name) ??
-      this.sanitizeIdentifier(name.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`));
-    snakeCased.set(name, written);
-    this.append(written);
+  protected override compileUnwrappedIdentifier(node: IdentifierNode): void {
+    this.append(this.sanitizeIdentifier(snakeCase(node.name)));
   }
 }
 

@@ -27,6 +27,7 @@ export const COLUMN_CLASSES: ColumnClasses = {
       'userId',
     ],
   },
+  announcements: { kept: ['happenings', 'id'] },
   appliedMigrations: { kept: ['name'] },
   attemptTallies: { erased: ['attempts', 'email', 'kind', 'resetsAt', 'source'] },
   boughtProducts: {

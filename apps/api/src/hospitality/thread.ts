@@ -5,7 +5,8 @@ import type { Updateable } from 'kysely';
 import type { ServiceRequests } from '../db/rows.generated';
 import type { Tx } from '../db/transaction';
 import { found, Refusal } from '../http/refusal';
-import { announce, type Happening } from '../notices/announce';
+import { announce } from '../notices/announce';
+import type { Happening } from '../notices/occasions';
 import { belongsTo } from '../ordering/orderSide';
 import type { Services } from '../services';
 import type { RequestSide } from './requestSide';
@@ -32,10 +33,10 @@ type RequestEvent = Extract<TradeChange, { requestId: string }>['type'];
 
 export function requestHappening(
   type: RequestEvent,
-  { id, status, userId, vendorId }: LockedRequest,
+  { id, status }: LockedRequest,
   by: TradeSide,
 ): Happening {
-  return { change: { type, requestId: id, status }, by, userId, vendorId };
+  return { change: { type, requestId: id, status }, by };
 }
 
 async function lockRequest(tx: Tx, side: RequestSide, id: string): Promise<LockedRequest> {

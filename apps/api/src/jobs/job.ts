@@ -16,7 +16,19 @@ export interface RecurringJob {
   run(services: Services): Promise<void>;
 }
 
+/** Work that waits in a table of its own, for when a job for each item would cost too much. */
+export interface Outbox {
+  name: string;
+  /** How long it lets items gather once it is woken. */
+  gatherMs: number;
+  batchSize: number;
+  /** Takes the oldest items and says how many there were. */
+  workBatch(services: Services): Promise<number>;
+}
+
 export interface JobQueue {
+  /** Starts this server's worker at the commit. Failing that, any server's next poll finds the work. */
+  wake(tx: Tx, work: { name: string }): void;
   /** Queues one job for each item, in one statement. */
   add<Data extends object>(
     tx: Tx,

@@ -5,10 +5,13 @@ import { erasureJob } from '../erasure/erasureJob';
 import { mailJob } from '../mail/queueMail';
 import { noticeJob } from '../notices/fanOut';
 import { pushJob, receiptJob } from '../notices/push';
+import { relayJob } from '../notices/relay';
 import { socketSweep } from '../notices/socket';
-import type { JobKind, RecurringJob } from './job';
+import type { JobKind, Outbox, RecurringJob } from './job';
 
 export const jobKinds: JobKind<object>[] = [mailJob, noticeJob, pushJob, receiptJob];
+
+export const outboxes: Outbox[] = [relayJob];
 
 export const recurringJobs: RecurringJob[] = [
   backupExpiry,

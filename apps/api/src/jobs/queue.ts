@@ -20,7 +20,7 @@ export interface WorkableQueue extends JobQueue {
   workBatch(kind: JobKind<object>, services: Services): Promise<number>;
   /** Gives the jobs of a server that died another try. */
   reclaimAbandoned(): Promise<void>;
-  onUrgent(kind: JobKind<object>, wake: () => void): void;
+  onWake(work: { name: string }, start: () => void): void;
 }
 
 function executorOn(tx: Tx): PgBoss.Db {
@@ -28,7 +28,8 @@ function executorOn(tx: Tx): PgBoss.Db {
 }
 
 export function openJobQueue(db: Database, log: Logger): WorkableQueue {
-  const urgent = new EventEmitter();
+  const alarms = new EventEmitter();
+  const wake: JobQueue['wake'] = (tx, { name }) => tx.afterCommit(() => alarms.emit(name));
   const boss = new PgBoss({
     db: {
       executeSql: (text, values) => db.asJobs((tx) => executorOn(tx).executeSql(text, values)),
@@ -58,8 +59,8 @@ export function openJobQueue(db: Database, log: Logger): WorkableQueue {
       if (items.length === 0) return;
       const startAfter = options && String(options.delaySeconds);
       const jobs = items.map((data) => ({ name: kind.name, data, startAfter, ...RETRY_POLICY }));
+      if (kind.urgent) wake(tx, kind);
       await boss.insert(jobs, { db: executorOn(tx) });
-      if (kind.urgent) tx.afterCommit(() => urgent.emit(kind.name));
     },
 
     async workBatch(kind, services) {
@@ -84,6 +85,7 @@ export function openJobQueue(db: Database, log: Logger): WorkableQueue {
       await db.asJobs((tx) => sql`delete from pgboss.job where state = 'failed'`.execute(tx));
     },
 
-    onUrgent: (kind, wake) => void urgent.on(kind.name, wake),
+    wake,
+    onWake: ({ name }, start) => void alarms.on(name, start),
   };
 }

@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@tajhiz/rules';
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as delay } from 'node:timers/promises';
 import type { Services } from '../services';
-import { jobKinds, recurringJobs } from './jobList';
+import { jobKinds, outboxes, recurringJobs } from './jobList';
 import type { WorkableQueue } from './queue';
 
 const POLL_MS = 2 * SECOND_MS;
@@ -48,7 +48,18 @@ export function startWorkers(queue: WorkableQueue, services: Services): Workers 
         await nextTurn();
       }
     });
-    queue.onUrgent(kind, trigger);
+    queue.onWake(kind, trigger);
+    return trigger;
+  });
+  const relayed = outboxes.map((outbox) => {
+    const trigger = lane(outbox.name, POLL_MS, async () => {
+      await delay(outbox.gatherMs);
+      for (let taken = Infinity; taken >= outbox.batchSize; await nextTurn()) {
+        taken = await outbox.workBatch(services);
+        jobsWorked += taken;
+      }
+    });
+    queue.onWake(outbox, trigger);
     return trigger;
   });
   const recurring = [
@@ -62,6 +73,7 @@ export function startWorkers(queue: WorkableQueue, services: Services): Workers 
     async drain() {
       for (let before = -1; before !== jobsWorked;) {
         before = jobsWorked;
+        await runAll(relayed);
         await runAll(queued);
       }
     },
@@ -69,7 +81,7 @@ export function startWorkers(queue: WorkableQueue, services: Services): Workers 
     stop() {
       stopped = true;
       timers.forEach(clearInterval);
-      return runAll([...queued, ...recurring]);
+      return runAll([...relayed, ...queued, ...recurring]);
     },
   };
 }

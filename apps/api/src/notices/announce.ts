@@ -1,29 +1,28 @@
 /** The one call by which orders and requests reach sockets, phones and mailboxes. */
-import type { OrderSlip, TradeChange, TradeSide } from '@tajhiz/contract';
+import type { OrderSlip, TradeSide } from '@tajhiz/contract';
+import { sql } from 'kysely';
+import { compiledOnce } from '../db/compiledOnce';
 import type { Tx } from '../db/transaction';
 import type { Services } from '../services';
-import { noticeJob } from './fanOut';
-import { occasionOf, type Occasion } from './occasions';
-import { relayToSockets, type Concerned } from './relay';
+import type { Happening, Occasion } from './occasions';
+import { relayJob } from './relay';
 
-export interface Happening extends Concerned {
-  /** Where the change alone does not tell. */
-  occasion?: Occasion;
-}
+const store = compiledOnce<{ happenings: string }>(
+  ({ happenings }) => sql`select from announce(${happenings})`,
+);
 
-/** Costs the transaction one statement. Nothing leaves unless it commits. */
-export async function announce(services: Services, tx: Tx, ...all: Happening[]): Promise<void> {
+/** Costs the transaction one statement. Nothing leaves unless it commits, and then all of it does. */
+export async function announce({ jobs }: Services, tx: Tx, ...all: Happening[]): Promise<void> {
   if (all.length === 0) return;
-  const notices = all.flatMap(({ change, by, occasion = occasionOf(change) }) =>
-    occasion ? [{ change, by, occasion }] : [],
-  );
-  await services.jobs.add(tx, noticeJob, notices);
-  tx.afterCommit(() => relayToSockets(services, all));
+  jobs.wake(tx, relayJob);
+  await store(tx, { happenings: JSON.stringify(all) });
 }
 
-export function orderHappening(order: OrderSlip, by: TradeSide, occasion?: Occasion): Happening {
-  const { id, number, status, userId, vendorId } = order;
+export function orderHappening(
+  { id, status }: Pick<OrderSlip, 'id' | 'status'>,
+  by: TradeSide,
+  occasion?: Occasion,
+): Happening {
   const type = status === 'placed' ? 'order.created' : 'order.updated';
-  const change: TradeChange = { type, orderId: id, number, status };
-  return { change, by, occasion, userId, vendorId };
+  return { change: { type, orderId: id, status }, by, occasion };
 }

@@ -1,6 +1,6 @@
 import type { NoticeChannel, NoticeKind } from '@tajhiz/contract';
 import type { Language } from '@tajhiz/rules';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { DB } from '../db/rows.generated';
 import type { Tx } from '../db/transaction';
 
@@ -15,12 +15,13 @@ export interface Recipient {
 
 type Users = SelectQueryBuilder<DB, 'users', object>;
 
-/** Read for each event, so that unlinking a user silences them at once. */
+/** A condition on `users`. It is tested for each event, so that unlinking a user silences them at once. */
+export function worksFor(vendorId: Expression<unknown>): Expression<SqlBool> {
+  return sql`users.vendor_id = ${vendorId} and users.erase_at is null`;
+}
+
 export function vendorStaff(tx: Tx, vendorIds: string[]): Users {
-  return tx
-    .selectFrom('users')
-    .where(sql<boolean>`vendor_id = any(${vendorIds}::uuid[])`)
-    .where('eraseAt', 'is', null);
+  return tx.selectFrom('users').where(worksFor(sql`any(${vendorIds}::uuid[])`));
 }
 
 export function usersAmong(tx: Tx, ids: (string | null)[]): Users {

@@ -13,18 +13,24 @@ import { channelsFor, kindOf, type QueuedNotice } from './occasions';
 import { pushJob, type QueuedPush } from './push';
 import { mailWording, pushWording, type NoticeTopic } from './wording';
 
+interface NoticeBundle {
+  notices: QueuedNotice[];
+}
+
 function topicIdOf(change: TradeChange): string {
   return 'orderId' in change ? change.orderId : change.requestId;
 }
 
-async function readTopics(tx: Tx, notices: readonly QueuedNotice[]): Promise<NoticeTopic[]> {
+async function readTopics(tx: Tx, notices: QueuedNotice[]): Promise<Map<string, NoticeTopic>> {
   const ids = notices.map(({ change }) => topicIdOf(change));
-  const orders = await readOrders(tx, (all) => all.where(sql<boolean>`id = any(${ids}::uuid[])`));
-  const { rows: requests } = await sql<NoticeTopic>`
-    select r.id, r.user_id, r.vendor_id, v.name as vendor_name
-    from service_requests r join vendors v on v.id = r.vendor_id
-    where r.id = any(${ids}::uuid[])`.execute(tx);
-  return [...orders, ...requests];
+  const [orders, { rows: requests }] = await Promise.all([
+    readOrders(tx, (all) => all.where(sql<boolean>`id = any(${ids}::uuid[])`)),
+    sql<NoticeTopic>`
+      select r.id, r.user_id, r.vendor_id, v.name as vendor_name
+      from service_requests r join vendors v on v.id = r.vendor_id
+      where r.id = any(${ids}::uuid[])`.execute(tx),
+  ]);
+  return new Map([...orders, ...requests].map((topic) => [topic.id, topic]));
 }
 
 function address(
@@ -54,16 +60,19 @@ function address(
   };
 }
 
-function fanOut(notices: readonly QueuedNotice[], services: Services): Promise<void> {
+function fanOut(jobs: readonly NoticeBundle[], services: Services): Promise<void> {
+  const notices = jobs.flatMap((job) => job.notices);
   return services.db.asJobs(async (tx) => {
     const topics = await readTopics(tx, notices);
-    const buyerIds = topics.map(({ userId }) => userId);
-    const vendorIds = topics.map(({ vendorId }) => vendorId);
-    const buyers = await readRecipients(usersAmong(tx, buyerIds));
-    const staff = await readRecipients(vendorStaff(tx, vendorIds));
+    const buyerIds = [...topics.values()].map(({ userId }) => userId);
+    const vendorIds = [...topics.values()].map(({ vendorId }) => vendorId);
+    const [buyers, staff] = await Promise.all([
+      readRecipients(usersAmong(tx, buyerIds)),
+      readRecipients(vendorStaff(tx, vendorIds)),
+    ]);
     const addressed = notices.flatMap((notice) => {
       // A request is erased with its buyer.
-      const topic = topics.find(({ id }) => id === topicIdOf(notice.change));
+      const topic = topics.get(topicIdOf(notice.change));
       if (!topic) return [];
       return [
         ...buyers
@@ -75,10 +84,12 @@ function fanOut(notices: readonly QueuedNotice[], services: Services): Promise<v
       ];
     });
     const pushes = addressed.flatMap((one) => one.pushes);
-    await services.jobs.add(tx, pushJob, pushes);
-    await queueMail(services, tx, ...addressed.flatMap((one) => one.letters));
+    const letters = addressed.flatMap((one) => one.letters);
+    await tx.commitBehind(
+      Promise.all([services.jobs.add(tx, pushJob, pushes), queueMail(services, tx, ...letters)]),
+    );
   });
 }
 
 /** It waits for the next poll, so that a run of checkouts is worked in batches. */
-export const noticeJob: JobKind<QueuedNotice> = { name: 'notice', run: inBatches(fanOut) };
+export const noticeJob: JobKind<NoticeBundle> = { name: 'notice', run: inBatches(fanOut) };

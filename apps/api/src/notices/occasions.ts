@@ -5,7 +5,17 @@ import type { OrderStatus } from '@tajhiz/rules';
 export type Occasion =
   OrderStatus | 'tracking' | 'request_sent' | 'request_read' | 'request_reply' | 'request_closed';
 
-/** The data of a queued notice. It names no user, and the job finds out who is concerned. */
+type OrderChange = Extract<TradeChange, { orderId: string }>;
+
+/** What a transaction announces. The relay adds an order's number, and finds out who is concerned. */
+export interface Happening {
+  change: Omit<OrderChange, 'number'> | Exclude<TradeChange, OrderChange>;
+  by: TradeSide;
+  /** Where the change alone does not tell. */
+  occasion?: Occasion;
+}
+
+/** A notice in the queue. It names no user, and the job finds out who is concerned. */
 export interface QueuedNotice {
   change: TradeChange;
   by: TradeSide;

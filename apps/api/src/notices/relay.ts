@@ -1,64 +1,88 @@
 /**
- * Carries committed changes to the sockets of every server. It does so just after their commit and
- * not within it, because PostgreSQL commits the transactions that notify one at a time.
+ * Turns announcements into socket events for every server and a job for the pushes and mail. It takes
+ * many at once, because PostgreSQL commits the transactions that notify one at a time: a checkout
+ * that notified for itself would wait for every other's flush to disk.
  */
-import type { TradeChange, TradeEvent, TradeSide } from '@tajhiz/contract';
-import DataLoader from 'dataloader';
+import type { TradeChange, TradeEvent } from '@tajhiz/contract';
+import { sql } from 'kysely';
+import { compiledOnce } from '../db/compiledOnce';
 import { sendSignal, type SignalKind } from '../db/signals';
-import { perServer, type Services } from '../services';
-import { vendorStaff } from './audience';
+import type { Outbox } from '../jobs/job';
+import type { Services } from '../services';
+import { worksFor } from './audience';
+import { noticeJob } from './fanOut';
+import { occasionOf, type Happening } from './occasions';
 
-const GATHER_MS = 10;
+const ANNOUNCEMENTS_AT_ONCE = 100;
 const DELIVERIES_PER_SIGNAL = 30;
-
-export interface Concerned {
-  change: TradeChange;
-  by: TradeSide;
-  /** The buyer, unless their account has been erased. */
-  userId: string | null;
-  vendorId: string;
-}
 
 type Delivery = [userId: string, event: TradeEvent];
 
 export const socketDeliveries: SignalKind<Delivery[]> = { topic: 'socket-deliveries' };
 
-function broadcast({ db }: Services, changes: readonly Concerned[]): Promise<null[]> {
+interface Taken {
+  happening: Happening;
+  /** Null for a request. */
+  number: string | null;
+  /** Null once the buyer's account is erased. */
+  buyerId: string | null;
+  staffIds: string[];
+}
+
+// A request is erased with its buyer, and then has nobody to tell.
+const takeOldest = compiledOnce<{ limit: number }, Taken>(
+  ({ limit }) => sql`
+    with taken as (
+      delete from announcements where id = any (array(
+        select id from announcements order by id limit ${limit} for update skip locked))
+      returning id, happenings
+    )
+    select happening, topic.number, topic.user_id as buyer_id,
+      array(select id from users where ${worksFor(sql`topic.vendor_id`)}) as staff_ids
+    from taken
+    cross join json_array_elements(happenings) with ordinality listed (happening, place)
+    left join lateral (
+      select number, user_id, vendor_id from orders
+      where id = (happening #>> '{change,orderId}')::uuid
+      union all
+      select null, user_id, vendor_id from service_requests
+      where id = (happening #>> '{change,requestId}')::uuid
+      limit 1
+    ) topic on true
+    order by taken.id, place`,
+);
+
+function changeOf({ happening: { change }, number }: Taken): TradeChange {
+  return 'orderId' in change ? { ...change, number: number ?? '' } : change;
+}
+
+function deliveriesOf(taken: Taken): Delivery[] {
+  const event = { ...changeOf(taken), by: taken.happening.by };
+  const toStaff = taken.staffIds.map((id): Delivery => [id, { ...event, side: 'vendor' }]);
+  return taken.buyerId ? [[taken.buyerId, { ...event, side: 'buyer' }], ...toStaff] : toStaff;
+}
+
+function relayOldest({ db, jobs }: Services): Promise<number> {
   return db.asJobs(async (tx) => {
-    const vendorIds = changes.map(({ vendorId }) => vendorId);
-    const staff = await vendorStaff(tx, vendorIds).select(['id', 'vendorId']).execute();
-    const deliveries = changes.flatMap(({ change, by, userId, vendorId }) => {
-      const forVendor = staff
-        .filter((user) => user.vendorId === vendorId)
-        .map(({ id }): Delivery => [id, { ...change, by, side: 'vendor' }]);
-      return userId
-        ? [[userId, { ...change, by, side: 'buyer' }] as Delivery, ...forVendor]
-        : forVendor;
+    const all = await takeOldest(tx, { limit: ANNOUNCEMENTS_AT_ONCE });
+    const notices = all.flatMap((taken) => {
+      const change = changeOf(taken);
+      const { by, occasion = occasionOf(change) } = taken.happening;
+      return occasion ? [{ change, by, occasion }] : [];
     });
+    const steps = [jobs.add(tx, noticeJob, notices.length > 0 ? [{ notices }] : [])];
+    const deliveries = all.flatMap(deliveriesOf);
     while (deliveries.length > 0) {
-      await sendSignal(tx, socketDeliveries, deliveries.splice(0, DELIVERIES_PER_SIGNAL));
+      steps.push(sendSignal(tx, socketDeliveries, deliveries.splice(0, DELIVERIES_PER_SIGNAL)));
     }
-    return changes.map(() => null);
+    await tx.commitBehind(Promise.all(steps));
+    return all.length;
   });
 }
 
-const relay = perServer((services) => ({
-  last: Promise.resolve(),
-  batches: new DataLoader<Concerned, null>((changes) => broadcast(services, changes), {
-    cache: false,
-    batchScheduleFn: (flush) => setTimeout(flush, GATHER_MS),
-  }),
-}));
-
-export function relayToSockets(services: Services, changes: Concerned[]): void {
-  const state = relay(services);
-  const sent = Promise.all(changes.map((change) => state.batches.load(change))).catch(
-    (err: unknown) => services.log.warn({ err }, 'socket events were not relayed'),
-  );
-  state.last = state.last.then(async () => void (await sent));
-}
-
-/** Resolves once every change committed so far has been handed to the database. */
-export function relayFinished(services: Services): Promise<void> {
-  return relay(services).last;
-}
+export const relayJob: Outbox = {
+  name: 'relay',
+  gatherMs: 20,
+  batchSize: ANNOUNCEMENTS_AT_ONCE,
+  workBatch: relayOldest,
+};

@@ -6,7 +6,7 @@ import type { RawData, WebSocket } from 'ws';
 import { actorHolding, sessionsEnded } from '../accounts/sessions';
 import type { RecurringJob } from '../jobs/job';
 import { perServer, type Services } from '../services';
-import { relayFinished, socketDeliveries } from './relay';
+import { socketDeliveries } from './relay';
 import { SocketHub } from './socketHub';
 
 const SOCKET_OPTIONS = {
@@ -56,7 +56,6 @@ export async function mountSocket(app: FastifyInstance, services: Services): Pro
     preClose: async () => hub.closeAll(),
   });
   app.get(SOCKET_PATH, { websocket: true }, (socket) => welcome(services, socket));
-  app.addHook('onClose', () => relayFinished(services));
 
   services.signals.on(socketDeliveries, (deliveries) => {
     for (const [userId, event] of deliveries) hub.tell(userId, event);

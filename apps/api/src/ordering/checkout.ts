@@ -6,7 +6,7 @@ import { found, Refusal } from '../http/refusal';
 import { lockCartLines } from './cartLines';
 import { refuseUnlessOrderable } from './checkoutChecks';
 import { claimKey } from './checkoutKeys';
-import { writeOrders } from './checkoutWrites';
+import type { Purchase } from './checkoutWrites';
 
 interface Attempt {
   userId: string;
@@ -15,30 +15,33 @@ interface Attempt {
 }
 
 /**
- * Turns the user's cart into one order for each vendor, or throws and leaves everything as it was.
- * Locks are taken in one order everywhere: the user, then offers by id.
- * `repeated` means that this key had already placed these orders.
+ * Checks the user's cart in one round trip, and gives what `writeOrders` is to write, or the group that
+ * this key has already placed. Locks are taken in one order everywhere: the user, then offers by id.
  */
-export async function checkOut(
+export async function reviewCheckout(
   tx: Tx,
   attempt: Attempt,
   request: CheckoutRequest,
-): Promise<{ groupId: string; repeated: boolean }> {
+): Promise<Purchase | { earlierGroupId: string }> {
+  const { userId, key, now } = attempt;
   const groupId = randomUUID();
-  const claim = await claimKey(tx, { ...attempt, groupId, addressId: request.addressId });
+  const [claim, lines] = await Promise.all([
+    claimKey(tx, { userId, key, now, groupId, addressId: request.addressId }),
+    lockCartLines(tx, userId),
+  ]);
   if ('earlierGroupId' in claim) {
     if (claim.earlierGroupId === null) throw new Refusal('checkout_closed');
-    return { groupId: claim.earlierGroupId, repeated: true };
+    return { earlierGroupId: claim.earlierGroupId };
   }
   const { buyer } = claim;
   // A profile is saved whole, so one of its fields speaks for all.
   if (buyer.businessName === null) throw new Refusal('profile_incomplete');
   const site = found(buyer.site);
 
-  const cart = priceCart(await lockCartLines(tx, attempt.userId), site.city);
+  const cart = priceCart(lines, site.city);
   refuseUnlessOrderable(cart, request);
-  await writeOrders(tx, { ...attempt, groupId, buyer, site, request, cart });
-  return { groupId, repeated: false };
+  const groups = cart.groups.map((group) => ({ id: randomUUID(), ...group }));
+  return { userId, now, groupId, buyer, site, request, groups };
 }
 
 /** The group that a key placed. If it placed none, it is closed, so the answer is final. */

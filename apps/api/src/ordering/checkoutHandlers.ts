@@ -2,7 +2,8 @@ import type { checkoutRoutes, OrderSlip } from '@tajhiz/contract';
 import type { Tx } from '../db/transaction';
 import type { HandlersFor } from '../http/handler';
 import { announce, orderHappening } from '../notices/announce';
-import { checkOut, settleKey } from './checkout';
+import { reviewCheckout, settleKey } from './checkout';
+import { writeOrders } from './checkoutWrites';
 import { readOrders } from './readOrders';
 
 function ordersOfGroup(tx: Tx, userId: string, groupId: string): Promise<OrderSlip[]> {
@@ -15,11 +16,18 @@ export const checkoutHandlers: HandlersFor<typeof checkoutRoutes> = {
   checkOutCart: ({ actor: { userId }, headers, body }, services) =>
     services.db.asUser(userId, async (tx) => {
       const attempt = { userId, key: headers['idempotency-key'], now: services.clock.now() };
-      const { groupId, repeated } = await checkOut(tx, attempt, body);
-      const orders = await ordersOfGroup(tx, userId, groupId);
-      const placed = repeated ? [] : orders.map((order) => orderHappening(order, 'buyer'));
-      await announce(services, tx, ...placed);
-      return { groupId, orders };
+      const review = await reviewCheckout(tx, attempt, body);
+      if ('earlierGroupId' in review) {
+        const groupId = review.earlierGroupId;
+        return { groupId, orders: await ordersOfGroup(tx, userId, groupId) };
+      }
+      const placed = review.groups.map(({ id }) =>
+        orderHappening({ id, status: 'placed' }, 'buyer'),
+      );
+      const [orders] = await tx.commitBehind(
+        Promise.all([writeOrders(tx, review), announce(services, tx, ...placed)]),
+      );
+      return { groupId: review.groupId, orders };
     }),
 
   settleCheckout: ({ actor: { userId }, headers }, { db, clock }) =>

@@ -3,6 +3,7 @@
  * became of that checkout. Both lock the user first, so the second sees all that the first did.
  */
 import { sql } from 'kysely';
+import { compiledOnce } from '../db/compiledOnce';
 import type { Tx } from '../db/transaction';
 import { Refusal } from '../http/refusal';
 
@@ -33,12 +34,8 @@ interface Claim {
   now: Date;
 }
 
-/** A new key gives the buyer, read under the lock. A used one gives the group that it stands for. */
-export async function claimKey(
-  tx: Tx,
-  { userId, key, groupId, addressId, now }: Claim,
-): Promise<{ buyer: Buyer } | { earlierGroupId: string | null }> {
-  const { rows } = await sql<Buyer & { leaving: boolean; claimed: boolean }>`
+const insertClaim = compiledOnce<Claim, Buyer & { leaving: boolean; claimed: boolean }>(
+  ({ userId, key, groupId, addressId, now }) => sql`
     with buyer as (
       select id, full_name, business_name, ice, erase_at is not null as leaving
       from users where id = ${userId} for no key update
@@ -54,9 +51,15 @@ export async function claimKey(
         'directions', directions, 'contactName', contact_name, 'contactPhone', contact_phone)
       from addresses join cities on cities.id = city where addresses.id = ${addressId}
     ) as site
-    from buyer
-  `.execute(tx);
-  const [buyer] = rows;
+    from buyer`,
+);
+
+/** A new key gives the buyer, read under the lock. A used one gives the group that it stands for. */
+export async function claimKey(
+  tx: Tx,
+  claim: Claim,
+): Promise<{ buyer: Buyer } | { earlierGroupId: string | null }> {
+  const [buyer] = await insertClaim(tx, claim);
   // Both can have happened between the session's check and the lock.
   if (!buyer) throw new Refusal('session_gone');
   if (buyer.leaving) throw new Refusal('deletion_pending');
@@ -65,8 +68,8 @@ export async function claimKey(
   const earlier = await tx
     .selectFrom('checkouts')
     .select('groupId')
-    .where('userId', '=', userId)
-    .where('key', '=', key)
+    .where('userId', '=', claim.userId)
+    .where('key', '=', claim.key)
     .executeTakeFirstOrThrow();
   return { earlierGroupId: earlier.groupId };
 }

@@ -45,15 +45,16 @@ async function lockOffersOf(tx: Tx, orderIds: string[]): Promise<void> {
 }
 
 async function endReservation(tx: Tx, orderId: string, leaving: number): Promise<void> {
-  await lockOffersOf(tx, [orderId]);
-  // A recount may have left fewer units on hand than were reserved.
-  await sql`
-    update offers
-    set reserved = reserved - line.quantity,
-      on_hand = greatest(on_hand - line.quantity * ${leaving}, 0)
-    from order_lines line where line.order_id = ${orderId} and line.offer_id = offers.id`.execute(
-    tx,
-  );
+  await Promise.all([
+    lockOffersOf(tx, [orderId]),
+    // A recount may have left fewer units on hand than were reserved.
+    sql`
+      update offers
+      set reserved = reserved - line.quantity,
+        on_hand = greatest(on_hand - line.quantity * ${leaving}, 0)
+      from order_lines line where line.order_id = ${orderId} and line.offer_id = offers.id
+    `.execute(tx),
+  ]);
 }
 
 export async function applyOrderMove(
@@ -71,24 +72,26 @@ export async function applyOrderMove(
     });
   }
   const at = services.clock.now();
-  await tx
-    .updateTable('orders')
-    .set({
-      status,
-      updatedAt: at,
-      ...(move.status === 'shipped' && { trackingNumber: move.trackingNumber }),
-      ...(move.status === 'rejected' && { rejectionReason: move.reason }),
-    })
-    .where('id', '=', id)
-    .execute();
-  await tx
-    .insertInto('orderEvents')
-    .values({ orderId: id, status, at, byUserId: side.userId })
-    .execute();
   const leaving = LEAVING_THE_SHELF[status];
-  if (leaving !== undefined) await endReservation(tx, id, leaving);
-  const order = await readOrderOf(tx, side, id);
-  await announce(services, tx, orderHappening(order, side.party));
+  const writes = Promise.all([
+    tx
+      .updateTable('orders')
+      .set({
+        status,
+        updatedAt: at,
+        ...(move.status === 'shipped' && { trackingNumber: move.trackingNumber }),
+        ...(move.status === 'rejected' && { rejectionReason: move.reason }),
+      })
+      .where('id', '=', id)
+      .execute(),
+    tx
+      .insertInto('orderEvents')
+      .values({ orderId: id, status, at, byUserId: side.userId })
+      .execute(),
+    leaving !== undefined && endReservation(tx, id, leaving),
+    announce(services, tx, orderHappening({ id, status }, side.party)),
+  ]);
+  const [, order] = await Promise.all([writes, readOrderOf(tx, side, id)]);
   return order;
 }
 

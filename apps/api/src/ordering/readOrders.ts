@@ -18,14 +18,17 @@ export function hasStatusAmong(statuses: readonly OrderStatus[]): Expression<Sql
 const iso = (instant: string): string => `to_char(${instant}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 const OPEN = OPEN_ORDER_STATUSES.map((status) => `'${status}'`).join(', ');
 
-const WHOLE_ORDER = sql.raw(`
+/** An order `o`, without its lines and events. */
+export const ORDER_HEADING = sql.raw(`
   o.id, o.number, o.user_id, o.vendor_id, o.vendor_name, o.group_id, o.status, o.payment_method,
   o.vendor_rib, o.buyer_name, o.business_name, o.ice, o.address_snapshot, o.city, o.phone, o.note,
   o.subtotal_mad, o.delivery_fee_mad, o.total_mad, o.tracking_number, o.rejection_reason,
   ${iso('o.created_at')} as created_at, ${iso('o.updated_at')} as updated_at,
   case when o.status in (${OPEN})
     then ${iso('o.created_at + make_interval(days => o.delivery_days)')}
-  end as estimated_delivery_at,
+  end as estimated_delivery_at`);
+
+const ORDER_CONTENTS = sql.raw(`
   (select json_agg(json_build_object(
       'id', l.id, 'orderId', l.order_id, 'offerId', l.offer_id, 'productId', l.product_id,
       'productName', l.product_name, 'productNameAr', l.product_name_ar,
@@ -48,6 +51,7 @@ const WHOLE_ORDER = sql.raw(`
 export async function readOrders(tx: Sql, choose: OrderChoice): Promise<OrderSlip[]> {
   const chosen = choose(tx.selectFrom('orders')).selectAll();
   const { rows } = await sql<OrderSlip>`
-    select ${WHOLE_ORDER} from ${chosen} o order by o.created_at desc, o.id`.execute(tx);
+    select ${ORDER_HEADING}, ${ORDER_CONTENTS}
+    from ${chosen} o order by o.created_at desc, o.id`.execute(tx);
   return rows;
 }

@@ -67,6 +67,20 @@ test('nothing leaves a transaction that rolls back', async () => {
   );
 });
 
+test('what a server commits just before it dies still reaches the socket and the mailbox', async () => {
+  const first = await order();
+  const line = await listenAs(server, buyer);
+  const { services } = server;
+  const dying = { ...services, jobs: { ...services.jobs, wake() {} } };
+  await services.db.asUser(buyer.id, (tx) =>
+    announce(dying, tx, orderHappening({ ...first, status: 'delivered' }, 'vendor')),
+  );
+  await line.heard({ number: first.number, status: 'delivered', side: 'buyer' });
+  const subjects = (await server.mailTo(buyer.email)).map((mail) => mail.subject);
+  expect(subjects).toContain(`Commande ${first.number} livrée`);
+  expect(await server.sql('select from announcements')).toEqual([]);
+});
+
 test('signing out closes that session’s sockets and no others', async () => {
   const user = await newBuyer(server);
   const other = await server.guest.signIn({ body: { email: user.email, password: user.password } });

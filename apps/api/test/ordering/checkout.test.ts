@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { checkOut } from '../../src/ordering/checkout';
+import { reviewCheckout } from '../../src/ordering/checkout';
 import {
   addOffer,
   addSeller,
@@ -188,7 +188,7 @@ describe('a refusal', () => {
     );
     const attempt = { userId: buyer.id, key: 'late', now: server.clock.now() };
     const late = server.services.db.asUser(buyer.id, (tx) =>
-      checkOut(tx, attempt, buyer.call.body),
+      reviewCheckout(tx, attempt, buyer.call.body),
     );
     await expect(late).rejects.toMatchObject({ reply: { code: 'deletion_pending' } });
   });
