@@ -3,6 +3,7 @@ import { compareOffers } from '.';
 
 const offer = (id, priceMad, deliveryFeeMad, deliveryDays, rest = {}) => ({
   id,
+  vendorId: id,
   priceMad,
   deliveryFeeMad,
   deliveryDays,
@@ -42,4 +43,28 @@ it('follows the quantity past a free-delivery threshold and past the stock', () 
 
 it('gives no mark where there is nothing to beat', () => {
   expect(compare({ quantity: 4 })[0]).toMatchObject({ cheapest: false, fastest: false });
+});
+
+it('charges no second delivery for a vendor who is already in the cart', () => {
+  expect(compare({ alongside: { anfa: '500.00' } })).toMatchObject([
+    { offer: { id: 'anfa' }, totalMad: '1000.00', sharesDelivery: true, cheapest: true },
+    { offer: { id: 'saiss' }, sharesDelivery: false, extraMad: '200.00' },
+    {},
+  ]);
+  expect(compare({ alongside: { anfa: '3000.00' } })[0]).toMatchObject({
+    totalMad: '1000.00',
+    sharesDelivery: false,
+    savedFeeMad: null,
+  });
+});
+
+it('takes off the fee that the cart saves by reaching free delivery', () => {
+  const need = { quantity: 1, city: 'fes', sort: 'delivered', alongside: { anfa: '2990.00' } };
+  expect(compare(need)[0]).toMatchObject({
+    deliveryFeeMad: '0.00',
+    savedFeeMad: '650.00',
+    totalMad: '350.00',
+  });
+  const [trifle] = compareOffers([{ ...offers[1], priceMad: '10.00' }], need);
+  expect(trifle).toMatchObject({ savedFeeMad: '10.00', totalMad: '0.00' });
 });

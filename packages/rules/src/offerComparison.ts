@@ -7,6 +7,7 @@ export const OFFER_SORTS = ['delivered', 'price', 'delay'] as const;
 export type OfferSort = (typeof OFFER_SORTS)[number];
 
 interface ComparableOffer extends DeliveryTerms, DeliveryArea {
+  vendorId: string;
   priceMad: string;
   stock: number;
   deliveryDays: number;
@@ -16,12 +17,19 @@ interface Need {
   quantity: number;
   city: string | null;
   sort: OfferSort;
+  /** The subtotal of the cart's other products, by vendor. A vendor delivers them all for one fee. */
+  alongside?: Readonly<Record<string, string>>;
 }
 
 export interface ComparedOffer<Offer> {
   offer: Offer;
   subtotalMad: string;
+  /** What it adds to the cart's delivery fees. */
   deliveryFeeMad: string;
+  /** Its vendor's fee is already counted for other products in the cart. */
+  sharesDelivery: boolean;
+  /** The fee that it takes off the cart by reaching free delivery, up to its own subtotal. */
+  savedFeeMad: string | null;
   totalMad: string;
   obstacles: OrderObstacle[];
   cheapest: boolean;
@@ -45,14 +53,17 @@ function winning(figures: number[]): number | null {
 /** Offers that cannot be ordered come last and take no mark. */
 export function compareOffers<Offer extends ComparableOffer>(
   offers: readonly Offer[],
-  { quantity, city, sort }: Need,
+  { quantity, city, sort, alongside = {} }: Need,
 ): ComparedOffer<Offer>[] {
   const quotes = offers.map((offer) => {
     const price = toCentimes(offer.priceMad);
-    const fee = deliveryFeeFor(offer, price * quantity);
+    const subtotal = price * quantity;
+    const others = toCentimes(alongside[offer.vendorId] ?? '0.00');
+    const feeSoFar = deliveryFeeFor(offer, others);
+    const fee = Math.max(deliveryFeeFor(offer, others + subtotal) - feeSoFar, -subtotal);
     const obstacles = obstaclesToOrdering(offer, quantity, city);
-    const delivered = price * quantity + fee;
-    return { offer, obstacles, fee, price, delivered, delay: offer.deliveryDays };
+    const delivered = subtotal + fee;
+    return { offer, obstacles, fee, feeSoFar, price, delivered, delay: offer.deliveryDays };
   });
   const orderable = quotes.filter((quote) => quote.obstacles.length === 0);
   const bestTotal = winning(orderable.map((quote) => quote.delivered));
@@ -63,13 +74,15 @@ export function compareOffers<Offer extends ComparableOffer>(
       Math.sign(a.obstacles.length) - Math.sign(b.obstacles.length) ||
       TIE_BREAKS[sort].reduce((order, figure) => order || a[figure] - b[figure], 0),
   );
-  return quotes.map(({ offer, obstacles, fee, delivered, delay }) => {
+  return quotes.map(({ offer, obstacles, fee, feeSoFar, delivered, delay }) => {
     const canOrder = obstacles.length === 0;
     const extra = canOrder && bestTotal !== null ? delivered - bestTotal : 0;
     return {
       offer,
       subtotalMad: toMad(delivered - fee),
-      deliveryFeeMad: toMad(fee),
+      deliveryFeeMad: toMad(Math.max(fee, 0)),
+      sharesDelivery: feeSoFar > 0 && fee === 0,
+      savedFeeMad: fee < 0 ? toMad(-fee) : null,
       totalMad: toMad(delivered),
       obstacles,
       cheapest: canOrder && delivered === bestTotal,

@@ -3,9 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProductSheets } from '@/api/specs';
 import { openCategory } from '@/components/catalog/categories';
-import { ComparedProduct } from '@/components/specs/ComparedProduct';
+import { ComparedProduct, ComparedProducts } from '@/components/specs/ComparedProduct';
 import { ColumnTags, ComparisonTable } from '@/components/specs/ComparisonTable';
-import { BlankState, Chip, ChipRow, RetryBanner, Row, Screen } from '@/components/ui';
+import { BlankState, Chip, ChipRow, RetryBanner, Screen } from '@/components/ui';
 import { goToTab } from '@/lib/navigation';
 import { useComparison } from '@/stores/comparison';
 
@@ -21,6 +21,7 @@ export default function CompareRoute(): ReactNode {
   return (
     <Screen
       title={t('specs.compare.title')}
+      stickyAt={comparable ? 1 : undefined}
       top={
         comparable && (
           <>
@@ -37,16 +38,16 @@ export default function CompareRoute(): ReactNode {
                 onPress={() => setDifferencesOnly(false)}
               />
             </ChipRow>
-            <ColumnTags products={products} />
           </>
         )
       }
     >
-      <Row wrap gap="md" align="stretch">
+      <ComparedProducts>
         {queries.map((query, at) => (
           <ComparedProduct key={ids[at]} id={ids[at] as string} query={query} />
         ))}
-      </Row>
+      </ComparedProducts>
+      {comparable && <ColumnTags products={products} />}
       {comparable && <ComparisonTable products={products} differencesOnly={differencesOnly} />}
       {ids.length < 2 && (
         <BlankState

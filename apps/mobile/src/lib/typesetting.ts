@@ -1,4 +1,4 @@
-import { isolateLtr } from '@tajhiz/rules';
+import { inLanguage, isolateLtr, type Language } from '@tajhiz/rules';
 
 const NUMBER = String.raw`\d{1,6}(?:[.,]\d{1,3})?`;
 const SIZE = String.raw`${NUMBER}(?:\s?×\s?${NUMBER}){1,2}`;
@@ -16,4 +16,9 @@ export function bindMeasures(name: string): string {
   return name.replace(/(\d|GN|×) (?=\S)/g, (match, before: string, at: number) =>
     name[at - 1] === '/' ? match : `${before}\u00a0`,
   );
+}
+
+/** A product's or a listing's name in the user's language, ready to be wrapped. */
+export function nameIn(language: Language, french: string, arabic: string | null): string {
+  return bindMeasures(inLanguage(language, french, arabic));
 }

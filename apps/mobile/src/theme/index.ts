@@ -1,6 +1,6 @@
-import { PALETTES, type Palette, type Scheme, type Tone } from '@tajhiz/look';
+import { COLUMN_WIDTH, PALETTES, type Palette, type Scheme, type Tone } from '@tajhiz/look';
 import { createContext, use } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 export { COLUMN_WIDTH, RADIUS, SPACE, TOUCH_SIZE, type Tone, type Voice } from '@tajhiz/look';
 
@@ -8,6 +8,18 @@ export const SchemeContext = createContext<Scheme>('light');
 
 export function usePalette(): Palette {
   return PALETTES[use(SchemeContext)];
+}
+
+/** The width of a screen's content, as text sees it: larger text leaves less. */
+export function useReadingWidth(): number {
+  const { width, fontScale } = useWindowDimensions();
+  return Math.min(width, COLUMN_WIDTH) / fontScale;
+}
+
+/** `narrow` is the smallest phones, or a usual one with large text. `wide` is a tablet. */
+export function useWidthClass(): 'narrow' | 'usual' | 'wide' {
+  const width = useReadingWidth();
+  return width < 360 ? 'narrow' : width < 600 ? 'usual' : 'wide';
 }
 
 /** Makes a hook that gives a style sheet for the current scheme. Each sheet is built once. */

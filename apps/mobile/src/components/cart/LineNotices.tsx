@@ -1,7 +1,6 @@
 import {
   blockedLines,
   blocksCheckout,
-  inLanguage,
   type CartFlag,
   type PricedCart,
   type PricedLine,
@@ -12,6 +11,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCityName } from '@/api/cities';
 import { Button, Column, Icon, Notice, Price, Row, Text } from '@/components/ui';
+import { nameIn } from '@/lib/typesetting';
 import { useLanguage } from '@/stores/preferences';
 import type { Tone } from '@/theme';
 import { fixFor, isDeadEnd } from './lineFixes';
@@ -80,7 +80,7 @@ export function FirstBlock({ cart, city }: { cart: PricedCart; city: string | nu
   const [line, ...others] = blockedLines(cart);
   const flag = line?.flags.find(blocksCheckout);
   if (!line || !flag) return null;
-  const name = inLanguage(language, line.offer.productName, line.offer.productNameAr);
+  const name = nameIn(language, line.offer.productName, line.offer.productNameAr);
   return (
     <Column gap="xs" testID="first-block">
       <Text voice="caption" ink="soft">

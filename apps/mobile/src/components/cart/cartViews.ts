@@ -26,6 +26,17 @@ export function useVendorView<View>(
   });
 }
 
+/** Each vendor's subtotal without this product, so that adding one of its offers moves no quote. */
+export function useSubtotalsBeside(productId: string): Record<string, string> {
+  return useCartStore(
+    useShallow(({ lines }) => {
+      const others = Object.values(lines).filter((line) => line.offer.productId !== productId);
+      const { groups } = priceCart(others, null);
+      return Object.fromEntries(groups.map((group) => [group.vendorId, group.subtotalMad]));
+    }),
+  );
+}
+
 export function useCartLineCount(): number {
   return useCartStore((cart) => Object.keys(cart.lines).length);
 }

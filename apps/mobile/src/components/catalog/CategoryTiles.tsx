@@ -2,11 +2,13 @@ import type { CatalogCategory } from '@tajhiz/contract';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { BlankState, Card, Column, Icon, Picture, Text, TileGrid } from '@/components/ui';
-import { SPACE } from '@/theme';
+import { SPACE, useReadingWidth, useWidthClass } from '@/theme';
 import { categoryGlyph, openCategory, useNameOf } from './categories';
 import { CARD_PICTURE_SIZE } from './ProductCard';
+
+const TABLET_PICTURE_SIZE = 144;
 
 interface TilesProps {
   categories: CatalogCategory[];
@@ -14,8 +16,7 @@ interface TilesProps {
 
 /** How many tiles fit across, when each needs this width at the normal size of text. */
 function useColumns(tileWidth: number, most: number): number {
-  const { width, fontScale } = useWindowDimensions();
-  return Math.max(2, Math.min(most, Math.floor(width / fontScale / tileWidth)));
+  return Math.max(2, Math.min(most, Math.floor(useReadingWidth() / tileWidth)));
 }
 
 export function CategoryIconTiles({ categories }: TilesProps): ReactNode {
@@ -42,8 +43,9 @@ export function CategoryIconTiles({ categories }: TilesProps): ReactNode {
 export function CategoryPictureTiles({ categories }: TilesProps): ReactNode {
   const { t } = useTranslation();
   const nameOf = useNameOf();
+  const size = useWidthClass() === 'wide' ? TABLET_PICTURE_SIZE : CARD_PICTURE_SIZE;
   return (
-    <TileGrid columns={useColumns(190, 4)}>
+    <TileGrid columns={useColumns(190, 3)}>
       {categories.map((category) => (
         <Card
           key={category.id}
@@ -51,7 +53,7 @@ export function CategoryPictureTiles({ categories }: TilesProps): ReactNode {
           onPress={() => openCategory(category.id)}
           style={styles.pictureTile}
         >
-          <Picture imageKey={category.imageKey} size={CARD_PICTURE_SIZE} style={styles.picture} />
+          <Picture imageKey={category.imageKey} size={size} style={styles.picture} />
           <Column gap="none" style={styles.caption}>
             <Text voice="label">{nameOf(category)}</Text>
             <Text voice="caption" ink="faint">

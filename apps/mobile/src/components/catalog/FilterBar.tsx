@@ -11,7 +11,7 @@ import type { FilterControl } from './useListFilters';
 
 interface FilterBarProps {
   list: FilterControl;
-  /** Chips that come first, such as the measures of a search. */
+  /** Chips that lead the filters, such as the measures of a search. */
   children?: ReactNode;
 }
 
@@ -28,15 +28,15 @@ export function FilterBar({ list, children }: FilterBarProps): ReactNode {
   return (
     <>
       <ChipRow>
-        {children}
-        <PriceChip list={list} />
-        <SpecChips list={list} />
         <Chip
           icon={ArrowUpDown}
-          label={sortLabel}
+          label={filters.sort ? sortLabel : t('catalog.sort.title')}
           aria-label={t('catalog.sort.current', { sort: sortLabel })}
           onPress={() => setSheet('sort')}
         />
+        {children}
+        <PriceChip list={list} />
+        <SpecChips list={list} />
         <Chip
           label={t('catalog.filters.inStock')}
           selected={filters.inStock}

@@ -14,9 +14,9 @@ import { useNameOf } from './categories';
 
 export const CARD_PICTURE_SIZE = 88;
 
-export function MakerLine({ product, lines }: { product: ProductSummary; lines?: 1 }): ReactNode {
+export function MakerLine({ product }: { product: ProductSummary }): ReactNode {
   return (
-    <Text voice="eyebrow" ink="faint" numberOfLines={lines}>
+    <Text voice="eyebrow" ink="faint" numberOfLines={2}>
       {[product.brand, product.model].filter(Boolean).join(' · ')}
     </Text>
   );
@@ -43,11 +43,11 @@ export function ProductCard({ product, onOpen }: ProductCardProps): ReactNode {
         <Picture imageKey={product.imageKey} size={CARD_PICTURE_SIZE} />
         <Column fill gap="xs">
           <View style={styles.besideCorner}>
-            <MakerLine product={product} lines={1} />
-            <Text voice="strong" numberOfLines={3}>
-              {nameOf(product)}
-            </Text>
+            <MakerLine product={product} />
           </View>
+          <Text voice="strong" numberOfLines={4}>
+            {nameOf(product)}
+          </Text>
           <KeyLine product={product} />
           {product.lowestPriceMad === null ? (
             <StatusSeal tone="neutral" label={t('catalog.unavailable')} />

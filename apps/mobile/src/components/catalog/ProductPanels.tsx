@@ -18,11 +18,11 @@ import {
   Touchable,
 } from '@/components/ui';
 import { useLanguage } from '@/stores/preferences';
-import { RADIUS, themedStyles, TOUCH_SIZE } from '@/theme';
+import { RADIUS, themedStyles, TOUCH_SIZE, useWidthClass } from '@/theme';
 import { openCategory, useNameOf } from './categories';
 import { CARD_PICTURE_SIZE, MakerLine } from './ProductCard';
 
-const PICTURE_HEIGHT = 220;
+const PICTURE_HEIGHTS = { narrow: 180, usual: 220, wide: 320 };
 
 interface ProductHeadProps {
   product: ProductSummary;
@@ -36,11 +36,12 @@ export function ProductHead({ product, imageKeys = [] }: ProductHeadProps): Reac
   const styles = useStyles();
   const name = useNameOf()(product);
   const [shown, setShown] = useState(0);
+  const height = PICTURE_HEIGHTS[useWidthClass()];
   return (
     <>
       <Picture
         imageKey={imageKeys[shown] ?? product.imageKey}
-        size={PICTURE_HEIGHT}
+        size={height}
         previewSize={CARD_PICTURE_SIZE}
         label={name}
         style={styles.picture}
@@ -95,6 +96,7 @@ export function ProductDetails({ product }: { product: ProductSheet }): ReactNod
 export function OffersBar({ product }: { product: ProductSummary }): ReactNode {
   const { t } = useTranslation();
   const { id, lowestPriceMad, offerCount: count } = product;
+  const narrow = useWidthClass() === 'narrow';
   if (lowestPriceMad === null) {
     return (
       <>
@@ -115,6 +117,7 @@ export function OffersBar({ product }: { product: ProductSummary }): ReactNode {
     <TotalBar
       label={t(count > 1 ? 'catalog.product.from' : 'catalog.product.only')}
       mad={lowestPriceMad}
+      compact={narrow}
     >
       <Button
         label={t('catalog.product.compareOffers', { count })}

@@ -1,6 +1,5 @@
 import type { CatalogCategory } from '@tajhiz/contract';
 import type { CategoryIcon } from '@tajhiz/look';
-import { inLanguage } from '@tajhiz/rules';
 import { router } from 'expo-router';
 import Armchair from 'lucide-react-native/icons/armchair';
 import BedDouble from 'lucide-react-native/icons/bed-double';
@@ -15,7 +14,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { Glyph } from '@/components/ui';
-import { bindMeasures } from '@/lib/typesetting';
+import { nameIn } from '@/lib/typesetting';
 import { useLanguage } from '@/stores/preferences';
 
 const ICONS: Partial<Record<string, Glyph>> = {
@@ -58,5 +57,5 @@ export function openCategory(id: string): void {
 /** Gives a product's or a category's name in the user's language. */
 export function useNameOf(): (named: { name: string; nameAr: string | null }) => string {
   const language = useLanguage();
-  return ({ name, nameAr }) => bindMeasures(inLanguage(language, name, nameAr));
+  return ({ name, nameAr }) => nameIn(language, name, nameAr);
 }

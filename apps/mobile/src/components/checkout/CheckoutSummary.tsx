@@ -1,10 +1,11 @@
-import { blocksCheckout, inLanguage, type PricedCart } from '@tajhiz/rules';
+import { blocksCheckout, type PricedCart } from '@tajhiz/rules';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeliveryFee } from '@/components/cart/DeliveryFee';
 import { LineNotices } from '@/components/cart/LineNotices';
 import { VendorHeading } from '@/components/cart/VendorCartCard';
 import { Card, LeaderRow, LtrText, Price, Row, TearLine, Text } from '@/components/ui';
+import { nameIn } from '@/lib/typesetting';
 import { useLanguage } from '@/stores/preferences';
 
 /** The orders that are about to be placed, one slip for each vendor. */
@@ -27,7 +28,7 @@ export function CheckoutSummary({
               {t('ordering.checkout.times', { quantity: line.quantity })}
             </LtrText>
             <Text fill ink="soft">
-              {inLanguage(language, line.offer.productName, line.offer.productNameAr)}
+              {nameIn(language, line.offer.productName, line.offer.productNameAr)}
             </Text>
             {line.offer.available && <Price mad={line.lineTotalMad} />}
           </Row>

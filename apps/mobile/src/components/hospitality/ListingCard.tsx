@@ -1,5 +1,4 @@
 import type { TradeListing } from '@tajhiz/contract';
-import { inLanguage } from '@tajhiz/rules';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { keepTappedListing } from '@/api/listings';
 import { CARD_PICTURE_SIZE } from '@/components/catalog/ProductCard';
 import { FavoriteHeart } from '@/components/favorites/FavoriteHeart';
 import { Card, Column, Picture, Price, Row, StatusSeal, Text, Touchable } from '@/components/ui';
+import { nameIn } from '@/lib/typesetting';
 import { useLanguage } from '@/stores/preferences';
 import { SPACE } from '@/theme';
 
@@ -62,15 +62,13 @@ export function ListingCard({
         <Row gap="md" align="flex-start">
           <Picture imageKey={listing.imageKeys[0]} size={CARD_PICTURE_SIZE} />
           <Column fill gap="xs">
-            <Column gap="none" style={styles.besideHeart}>
-              <Text voice="eyebrow" ink="faint" numberOfLines={1}>
-                {cityName(listing.city)}
-              </Text>
-              <Text voice="strong" numberOfLines={3}>
-                {inLanguage(language, listing.title, listing.titleAr)}
-              </Text>
-            </Column>
-            <Text voice="caption" ink="faint" numberOfLines={1}>
+            <Text voice="eyebrow" ink="faint" style={styles.besideHeart}>
+              {cityName(listing.city)}
+            </Text>
+            <Text voice="strong" numberOfLines={4}>
+              {nameIn(language, listing.title, listing.titleAr)}
+            </Text>
+            <Text voice="caption" ink="faint">
               {listing.vendorName}
             </Text>
             {listing.active ? (

@@ -27,6 +27,7 @@ import {
 } from '@/components/ui';
 import { isNotFound } from '@/lib/failures';
 import { goToTab } from '@/lib/navigation';
+import { nameIn } from '@/lib/typesetting';
 import { useLanguage } from '@/stores/preferences';
 import { SPACE } from '@/theme';
 import { ListingTerms } from './ListingCard';
@@ -66,7 +67,7 @@ function ListingDetail({ listing }: { listing: TradeListing }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const cityName = useCityName();
-  const title = inLanguage(language, listing.title, listing.titleAr);
+  const title = nameIn(language, listing.title, listing.titleAr);
   return (
     <>
       <Photos imageKeys={listing.imageKeys} />

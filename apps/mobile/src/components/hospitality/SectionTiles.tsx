@@ -1,9 +1,9 @@
 import { LISTING_SECTIONS } from '@tajhiz/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Card, Chip, ChipRow, Column, Icon, SectionHeading, Text, TileGrid } from '@/components/ui';
-import { RADIUS, SPACE, themedStyles } from '@/theme';
+import { RADIUS, SPACE, themedStyles, useReadingWidth } from '@/theme';
 import { openSection, SECTION_GLYPHS } from './sections';
 
 const NARROWEST_PAIR = 260;
@@ -11,9 +11,9 @@ const NARROWEST_PAIR = 260;
 export function SectionTiles(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const width = useReadingWidth();
   return (
-    <TileGrid columns={width / fontScale < NARROWEST_PAIR ? 1 : 2}>
+    <TileGrid columns={width < NARROWEST_PAIR ? 1 : 2}>
       {LISTING_SECTIONS.map((section) => (
         <Card key={section} role="link" onPress={() => openSection(section)} style={styles.tile}>
           <View style={styles.badge}>

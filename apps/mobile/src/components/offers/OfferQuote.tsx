@@ -4,9 +4,10 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCityName } from '@/api/cities';
-import { DeliveryFee, FreeDeliveryHint } from '@/components/cart/DeliveryFee';
+import { FreeDeliveryHint } from '@/components/cart/DeliveryFee';
 import {
   Card,
+  Hairline,
   Icon,
   LeaderRow,
   LtrText,
@@ -20,6 +21,7 @@ import {
 import { useCartStore } from '@/stores/cart';
 import { useLanguage } from '@/stores/preferences';
 import { AddToCart } from './AddToCart';
+import { OfferTerms, QuotedDelivery } from './OfferTerms';
 import { ServedCities } from './ServedCities';
 
 const GIVES_WAY = { flexShrink: 1 };
@@ -92,30 +94,22 @@ export function OfferQuote({
   const inCart = useCartStore((cart) => cart.lines[offer.id]?.quantity ?? 0);
   const cityName = city === null ? '' : nameOf(city);
   const orderable = quote.obstacles.length === 0;
-  const warranty =
-    offer.warrantyMonths > 0
-      ? t('ordering.offers.months', { count: offer.warrantyMonths })
-      : t('ordering.offers.noWarranty');
 
   return (
     <Card testID="offer-quote" look={orderable ? (quote.cheapest ? 'marked' : 'plain') : 'muted'}>
       <QuoteHead quote={quote} cityName={cityName} />
+      <OfferTerms offer={offer} />
+      <Hairline />
+      <ServedCities offer={offer} city={city} />
       <LeaderRow label={t(quantity > 1 ? 'ordering.offers.unitPrice' : 'ordering.offers.price')}>
         <Price mad={offer.priceMad} />
       </LeaderRow>
       {orderable && (
-        <LeaderRow
-          label={city ? t('ordering.deliveryTo', { city: cityName }) : t('orders.delivery')}
-        >
-          <DeliveryFee mad={quote.deliveryFeeMad} />
-        </LeaderRow>
-      )}
-      <LeaderRow label={t('ordering.offers.delayAndWarranty')}>
-        {`${t('ordering.days', { count: offer.deliveryDays })} · ${warranty}`}
-      </LeaderRow>
-      <ServedCities offer={offer} city={city} />
-      {orderable && (
         <>
+          <QuotedDelivery
+            quote={quote}
+            label={city ? t('ordering.deliveryTo', { city: cityName }) : t('orders.delivery')}
+          />
           <FreeDeliveryHint feeMad={quote.deliveryFeeMad} fromMad={offer.freeDeliveryFromMad} />
           <TearLine />
           <TotalBar

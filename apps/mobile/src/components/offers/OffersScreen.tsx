@@ -1,16 +1,10 @@
 import type { ProductSheet } from '@tajhiz/contract';
-import {
-  compareOffers,
-  inLanguage,
-  MAX_QUANTITY,
-  OFFER_SORTS,
-  type OfferSort,
-} from '@tajhiz/rules';
+import { compareOffers, MAX_QUANTITY, OFFER_SORTS, type OfferSort } from '@tajhiz/rules';
 import PackageX from 'lucide-react-native/icons/package-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProductSheet } from '@/api/catalog';
-import { useCartLineCount, useCartView } from '@/components/cart/cartViews';
+import { useCartLineCount, useCartView, useSubtotalsBeside } from '@/components/cart/cartViews';
 import { openCategory } from '@/components/catalog/categories';
 import { chooseDeliverTo } from '@/components/cities/chooseCity';
 import { DeliverToChip } from '@/components/cities/DeliverToChip';
@@ -30,6 +24,7 @@ import {
   TotalBar,
 } from '@/components/ui';
 import { goToTab } from '@/lib/navigation';
+import { nameIn } from '@/lib/typesetting';
 import { useCartStore } from '@/stores/cart';
 import { useDeliverTo, useLanguage } from '@/stores/preferences';
 import { OfferQuote } from './OfferQuote';
@@ -45,6 +40,7 @@ function OfferList({ product, quantity, sort, chosen }: OfferListProps): ReactNo
   const { t } = useTranslation();
   const language = useLanguage();
   const city = useDeliverTo();
+  const alongside = useSubtotalsBeside(product.id);
   if (product.offers.length === 0) {
     return (
       <BlankState
@@ -62,8 +58,8 @@ function OfferList({ product, quantity, sort, chosen }: OfferListProps): ReactNo
     <>
       <Row gap="md">
         <Picture imageKey={product.imageKey} size={44} />
-        <Text fill voice="label" ink="soft" numberOfLines={2}>
-          {inLanguage(language, product.name, product.nameAr)}
+        <Text fill voice="label" ink="soft">
+          {nameIn(language, product.name, product.nameAr)}
         </Text>
       </Row>
       {city === null && (
@@ -73,7 +69,7 @@ function OfferList({ product, quantity, sort, chosen }: OfferListProps): ReactNo
           action={{ label: t('ordering.offers.chooseCity'), onPress: chooseDeliverTo }}
         />
       )}
-      {compareOffers(product.offers, { quantity, city, sort }).map((quote, rank) => (
+      {compareOffers(product.offers, { quantity, city, sort, alongside }).map((quote, rank) => (
         <OfferQuote
           key={quote.offer.id}
           product={product}

@@ -13,7 +13,7 @@ const ROW_HEIGHT = 24;
 const ROW_SIZED = { marginVertical: (ROW_HEIGHT - TOUCH_SIZE) / 2 };
 const GIVES_WAY = { flexShrink: 1 };
 
-/** The stock and where it is delivered. A long list of cities opens on a tap. */
+/** Where an offer is delivered. A long list of cities opens on a tap. */
 export function ServedCities({
   offer,
   city,
@@ -37,10 +37,10 @@ export function ServedCities({
   }
 
   const row = (
-    <LeaderRow label={t('ordering.offers.stockAndCities')}>
+    <LeaderRow label={t('ordering.offers.cities')}>
       <Row gap="xs">
-        <Text voice="figure" align="end" style={GIVES_WAY}>
-          {`${t('ordering.offers.units', { count: offer.stock })} · ${summary()}`}
+        <Text voice="label" align="end" style={GIVES_WAY}>
+          {summary()}
         </Text>
         {folded && <Icon icon={open ? ChevronUp : ChevronDown} size={16} ink="accent" />}
       </Row>

@@ -23,7 +23,7 @@ export function CopyableValue({ label, value, children }: CopyableValueProps): R
   }
 
   return (
-    <Row>
+    <Row gap="none">
       <Column fill gap="none">
         <Text voice="caption" ink="faint">
           {label}
@@ -42,4 +42,5 @@ export function CopyableValue({ label, value, children }: CopyableValueProps): R
   );
 }
 
-const styles = StyleSheet.create({ button: { marginEnd: -SPACE.md } });
+/** Its empty edges take no room, which leaves a whole RIB one line on the smallest phone. */
+const styles = StyleSheet.create({ button: { marginHorizontal: -SPACE.md } });

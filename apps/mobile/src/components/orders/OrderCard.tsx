@@ -1,9 +1,10 @@
 import type { OrderSlip } from '@tajhiz/contract';
-import { inLanguage, spellDate, type OrderParty } from '@tajhiz/rules';
+import { spellDate, type OrderParty } from '@tajhiz/rules';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Column, Hairline, LtrText, Picture, Price, Row, Text } from '@/components/ui';
+import { bindMeasures, nameIn } from '@/lib/typesetting';
 import { useLanguage } from '@/stores/preferences';
 import { orderOutlook } from './orderOutlook';
 import { OrderStatusSeal } from './OrderStatusSeal';
@@ -13,9 +14,10 @@ export function OutlookLine({ order }: { order: OrderSlip }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { kind, at } = orderOutlook(order);
+  const date = bindMeasures(spellDate(at, language, 'dayInYear'));
   return (
     <Text fill voice="caption" ink={kind === 'overdue' ? 'warning' : 'faint'}>
-      {t(`orders.outlookLine.${kind}`, { date: spellDate(at, language, 'dayInYear') })}
+      {t(`orders.outlookLine.${kind}`, { date })}
     </Text>
   );
 }
@@ -41,12 +43,10 @@ export function OrderCard({ order, party }: { order: OrderSlip; party: OrderPart
       <Row gap="md">
         <Picture imageKey={first?.imageKey} size={56} />
         <Column fill gap="none">
-          <Text voice="strong" numberOfLines={1}>
-            {otherParty(t, order, party)}
-          </Text>
+          <Text voice="strong">{otherParty(t, order, party)}</Text>
           {first && (
-            <Text voice="caption" ink="soft" numberOfLines={others.length > 0 ? 1 : 2}>
-              {inLanguage(language, first.productName, first.productNameAr)}
+            <Text voice="caption" ink="soft" numberOfLines={3}>
+              {nameIn(language, first.productName, first.productNameAr)}
             </Text>
           )}
           {others.length > 0 && (

@@ -1,12 +1,5 @@
 import type { OrderSlip, OrderSlipLine } from '@tajhiz/contract';
-import {
-  formatFigure,
-  inLanguage,
-  isolateLtr,
-  spellPercent,
-  toCentimes,
-  vatShares,
-} from '@tajhiz/rules';
+import { formatFigure, isolateLtr, spellPercent, toCentimes, vatShares } from '@tajhiz/rules';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +18,9 @@ import {
   TotalBar,
   Touchable,
 } from '@/components/ui';
+import { nameIn } from '@/lib/typesetting';
 import { useLanguage } from '@/stores/preferences';
+import { SPACE } from '@/theme';
 
 function GoodsLine({ line }: { line: OrderSlipLine }): ReactNode {
   const language = useLanguage();
@@ -34,8 +29,8 @@ function GoodsLine({ line }: { line: OrderSlipLine }): ReactNode {
       <Row gap="md">
         <Picture imageKey={line.imageKey} size={56} />
         <Column fill gap="xs">
-          <Text voice="label">{inLanguage(language, line.productName, line.productNameAr)}</Text>
-          <Row wrap gap="xs">
+          <Text voice="label">{nameIn(language, line.productName, line.productNameAr)}</Text>
+          <Row wrap gap="none" style={styles.figures}>
             <LtrText voice="code" ink="faint">
               {`${line.quantity} × ${formatFigure(line.unitPriceMad)}`}
             </LtrText>
@@ -92,4 +87,7 @@ export function OrderGoods({ order }: { order: OrderSlip }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ lineTotal: { marginStart: 'auto' } });
+const styles = StyleSheet.create({
+  figures: { columnGap: SPACE.md },
+  lineTotal: { marginStart: 'auto' },
+});

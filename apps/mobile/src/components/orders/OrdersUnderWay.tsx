@@ -14,14 +14,16 @@ export function OrdersUnderWay({ cancellable }: { cancellable?: boolean }): Reac
       <Card look="marked" onPress={() => router.push(`/orders/${order.id}`)}>
         <Column gap="xs">
           <Row>
-            <LtrText>{order.number}</LtrText>
-            <Text fill voice="strong" numberOfLines={1}>
+            <Text fill voice="strong">
               {order.vendorName}
             </Text>
             <OrderStatusSeal status={order.status} />
           </Row>
           <Row>
             <OutlookLine order={order} />
+            <LtrText voice="code" ink="soft">
+              {order.number}
+            </LtrText>
           </Row>
         </Column>
       </Card>

@@ -1,10 +1,11 @@
-import { formatMad, inLanguage, type ReorderedLine } from '@tajhiz/rules';
+import { formatMad, type ReorderedLine } from '@tajhiz/rules';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCityName } from '@/api/cities';
 import { Button, Card, Notice, Sheet, Text } from '@/components/ui';
 import { goToTab } from '@/lib/navigation';
+import { nameIn } from '@/lib/typesetting';
 import { useDeliverTo, useLanguage } from '@/stores/preferences';
 import type { NamedPastLine, Reorder } from './useReorder';
 
@@ -28,7 +29,7 @@ function ChangedLine({ change, onCompare }: ChangedLineProps): ReactNode {
   };
   return (
     <Card>
-      <Text voice="strong">{inLanguage(language, line.productName, line.productNameAr)}</Text>
+      <Text voice="strong">{nameIn(language, line.productName, line.productNameAr)}</Text>
       {changes.map(
         (flag) =>
           flag !== 'stock_changed' && (

@@ -1,5 +1,5 @@
 import type { BoughtProduct } from '@tajhiz/contract';
-import { formatMad, inLanguage, spellDate, toCentimes } from '@tajhiz/rules';
+import { formatMad, spellDate, toCentimes } from '@tajhiz/rules';
 import { router } from 'expo-router';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
@@ -11,11 +11,12 @@ import {
   Column,
   Hairline,
   Picture,
-  Price,
   Row,
   Text,
+  TotalBar,
   Touchable,
 } from '@/components/ui';
+import { nameIn } from '@/lib/typesetting';
 import { useLanguage } from '@/stores/preferences';
 
 interface BoughtProductCardProps {
@@ -48,7 +49,7 @@ export function BoughtProductCard({ product, onReorder }: BoughtProductCardProps
   const { t } = useTranslation();
   const language = useLanguage();
   const { id, quantity } = product;
-  const name = inLanguage(language, product.productName, product.productNameAr);
+  const name = nameIn(language, product.productName, product.productNameAr);
   const again = t('orders.purchases.again', { quantity });
   return (
     <Card testID={`bought-${id}`}>
@@ -56,10 +57,8 @@ export function BoughtProductCard({ product, onReorder }: BoughtProductCardProps
         <Row gap="md">
           <Picture imageKey={product.imageKey} size={64} />
           <Column fill gap="none">
-            <Text voice="strong" numberOfLines={2}>
-              {name}
-            </Text>
-            <Text voice="caption" ink="soft" numberOfLines={1}>
+            <Text voice="strong">{name}</Text>
+            <Text voice="caption" ink="soft">
               {product.vendorName}
             </Text>
             <Text voice="caption" ink="faint">
@@ -72,13 +71,7 @@ export function BoughtProductCard({ product, onReorder }: BoughtProductCardProps
         </Row>
       </Touchable>
       <Hairline />
-      <Row spread wrap>
-        <Column gap="none">
-          <Text voice="eyebrow" ink="faint">
-            {t('orders.purchases.lastPrice')}
-          </Text>
-          <Price voice="price" mad={product.unitPriceMad} />
-        </Column>
+      <TotalBar compact label={t('orders.purchases.lastPrice')} mad={product.unitPriceMad}>
         {product.priceTodayMad !== null && product.stock > 0 ? (
           <Button
             compact
@@ -96,7 +89,7 @@ export function BoughtProductCard({ product, onReorder }: BoughtProductCardProps
             onPress={() => router.push(`/products/${id}/offers`)}
           />
         )}
-      </Row>
+      </TotalBar>
       <OfferToday product={product} />
     </Card>
   );

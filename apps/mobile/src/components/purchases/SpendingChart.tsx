@@ -51,7 +51,13 @@ export function SpendingChart({ months }: { months: readonly PeriodSpending[] })
           style={styles.turn}
         />
       </Row>
-      <Row role="radiogroup" aria-label={t('orders.purchases.byMonth')} gap="none" align="flex-end">
+      <Row
+        role="radiogroup"
+        aria-label={t('orders.purchases.byMonth')}
+        gap="none"
+        align="flex-end"
+        style={styles.months}
+      >
         {shown.map(({ period, totalMad }) => {
           const selected = period === chosen.period;
           const centimes = toCentimes(totalMad);
@@ -86,6 +92,7 @@ export function SpendingChart({ months }: { months: readonly PeriodSpending[] })
 
 const useStyles = themedStyles((palette) => ({
   turn: { marginEnd: -SPACE.md, marginTop: -SPACE.xs },
+  months: { marginHorizontal: -SPACE.sm },
   month: { flex: 1, gap: SPACE.xs },
   plot: {
     justifyContent: 'flex-end',

@@ -3,7 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, IconButton, Text, Touchable } from '@/components/ui';
-import { useInputFrame } from '@/components/ui/Input';
+import { useInputFrame, useSearchPlaceholder } from '@/components/ui/Input';
 
 const openSearch = (): void => router.push('/search');
 
@@ -11,6 +11,7 @@ const openSearch = (): void => router.push('/search');
 export function SearchEntry(): ReactNode {
   const { t } = useTranslation();
   const frame = useInputFrame();
+  const placeholder = useSearchPlaceholder(t('catalog.search.placeholder'));
   return (
     <Touchable
       aria-label={`${t('catalog.search.label')}, ${t('catalog.search.placeholder')}`}
@@ -19,7 +20,7 @@ export function SearchEntry(): ReactNode {
     >
       <Icon icon={Search} ink="faint" />
       <Text fill voice="input" ink="faint" numberOfLines={1}>
-        {t('catalog.search.placeholder')}
+        {placeholder}
       </Text>
     </Touchable>
   );

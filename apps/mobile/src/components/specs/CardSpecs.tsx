@@ -10,7 +10,7 @@ export function KeyLine({ product: { facts, family } }: { product: ProductSummar
   const values = keyLine(facts, family, useLanguage());
   if (values.length === 0) return null;
   return (
-    <Text testID="key-line" voice="code" ink="soft" numberOfLines={2}>
+    <Text testID="key-line" voice="code" ink="soft">
       {values.join('\u00a0· ')}
     </Text>
   );

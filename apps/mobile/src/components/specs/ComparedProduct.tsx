@@ -16,15 +16,17 @@ import {
   Skeleton,
   StatusSeal,
   Text,
+  TileGrid,
   Touchable,
 } from '@/components/ui';
 import { failureMessage } from '@/lib/failures';
 import { useOnline } from '@/lib/useOnline';
 import { removeFromComparison } from '@/stores/comparison';
-import { SPACE, themedStyles } from '@/theme';
+import { SPACE, themedStyles, useReadingWidth } from '@/theme';
 import { UnitPriceLine } from './CardSpecs';
 
 const PICTURE_HEIGHT = 96;
+const NARROWEST_HEAD = 132;
 
 function Loaded({ product }: { product: ProductSheet }): ReactNode {
   const { t } = useTranslation();
@@ -37,7 +39,7 @@ function Loaded({ product }: { product: ProductSheet }): ReactNode {
       <Touchable role="link" onPress={() => router.push(`/products/${id}`)} style={styles.about}>
         <Picture imageKey={product.imageKey} size={PICTURE_HEIGHT} style={styles.picture} />
         <MakerLine product={product} />
-        <Text voice="label" numberOfLines={3}>
+        <Text voice="label" numberOfLines={4}>
           {name}
         </Text>
       </Touchable>
@@ -106,8 +108,15 @@ export function ComparedProduct({
   );
 }
 
+/** On one line where they all fit, as the table's columns are. Otherwise in pairs. */
+export function ComparedProducts({ children }: { children: ReactNode[] }): ReactNode {
+  const fitting = Math.floor((useReadingWidth() - 2 * SPACE.lg) / NARROWEST_HEAD);
+  const columns = fitting >= children.length ? children.length : Math.min(fitting, 2);
+  return <TileGrid columns={Math.max(columns, 1)}>{children}</TileGrid>;
+}
+
 const useStyles = themedStyles((palette) => ({
-  head: { flexGrow: 1, flexBasis: '40%', minWidth: 132 },
+  head: { flexGrow: 1, paddingBottom: SPACE.xs },
   about: { flexGrow: 1, justifyContent: 'flex-start', gap: SPACE.xs },
   picture: { width: '100%' },
   corner: { position: 'absolute', top: 0, end: 0, alignItems: 'center', justifyContent: 'center' },

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, Column, Hairline, LtrText, Row, SectionHeading, Text } from '@/components/ui';
 import { useLanguage } from '@/stores/preferences';
-import { COLUMN_WIDTH, SPACE } from '@/theme';
+import { COLUMN_WIDTH, SPACE, usePalette } from '@/theme';
 import { FitSeal } from './FitPanel';
 import { useSite } from './site';
 import { SpecValue, spoken } from './SpecValue';
@@ -30,11 +30,12 @@ const tagOf = ({ model, name }: ProductSheet): string => model || name;
 
 /** Stays above the table, so that a column is never anonymous. */
 export function ColumnTags({ products }: Compared): ReactNode {
+  const { page } = usePalette();
   if (useLayout(products.length) === 'list') return null;
   return (
-    <Row aria-hidden style={styles.inset}>
+    <Row aria-hidden align="flex-end" style={[styles.tags, { backgroundColor: page }]}>
       {products.map((product) => (
-        <LtrText key={product.id} fill voice="stamp" ink="accent" numberOfLines={1}>
+        <LtrText key={product.id} fill voice="stamp" ink="accent" numberOfLines={2}>
           {tagOf(product)}
         </LtrText>
       ))}
@@ -141,6 +142,8 @@ export function ComparisonTable({
 
 const styles = StyleSheet.create({
   inset: { paddingHorizontal: SPACE.md },
+  // One more than the table's padding, for its border.
+  tags: { paddingHorizontal: SPACE.md + 1, paddingVertical: SPACE.sm, marginBottom: -SPACE.md },
   fill: { flex: 1 },
   tag: { width: '36%' },
 });

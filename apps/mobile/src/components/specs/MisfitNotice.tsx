@@ -1,10 +1,10 @@
 import type { SiteAddress } from '@tajhiz/contract';
-import { inLanguage } from '@tajhiz/rules';
 import { explainCheck, judgeFit } from '@tajhiz/specs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProductSheets } from '@/api/specs';
 import { Column, Notice, Text } from '@/components/ui';
+import { nameIn } from '@/lib/typesetting';
 import { useLanguage } from '@/stores/preferences';
 import { usePremisesChoice } from '@/stores/premises';
 import { SPACE } from '@/theme';
@@ -41,7 +41,7 @@ export function MisfitNotice({ productIds, address }: MisfitNoticeProps): ReactN
     >
       {misfits.map(({ product, failed }) => (
         <Column key={product.id} gap="none" style={{ marginTop: SPACE.sm }}>
-          <Text voice="label">{inLanguage(language, product.name, product.nameAr)}</Text>
+          <Text voice="label">{nameIn(language, product.name, product.nameAr)}</Text>
           <Text voice="caption" ink="soft">
             {failed
               .map((check) => explainCheck(check, product.facts, premises, language))

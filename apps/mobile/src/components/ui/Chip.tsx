@@ -1,8 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView } from 'react-native';
-import { RADIUS, SPACE, themedStyles } from '@/theme';
+import { Platform } from 'react-native';
+import { RADIUS, themedStyles } from '@/theme';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -55,22 +55,6 @@ export function Chip({
   );
 }
 
-/** One line of chips that scrolls sideways, out to the edges of the screen. */
-export function ChipRow({ children }: { children: ReactNode }): ReactNode {
-  const styles = useStyles();
-  return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.row}
-      contentContainerStyle={styles.rowContent}
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
 const useStyles = themedStyles((palette) => ({
   chip: {
     flexDirection: 'row',
@@ -85,6 +69,4 @@ const useStyles = themedStyles((palette) => ({
   },
   selected: { borderColor: palette.accentInk, backgroundColor: palette.selected },
   label: { flexShrink: 1 },
-  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.lg },
-  rowContent: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, alignItems: 'center' },
 }));

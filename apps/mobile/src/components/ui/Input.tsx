@@ -5,7 +5,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useRightToLeft } from '@/stores/preferences';
-import { RADIUS, SPACE, themedStyles, usePalette } from '@/theme';
+import { RADIUS, SPACE, themedStyles, usePalette, useReadingWidth } from '@/theme';
 import { physicalSide, VOICE_STYLES } from '@/theme/typography';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
@@ -63,13 +63,23 @@ interface SearchBoxProps extends InputProps {
   onChangeText: (text: string) => void;
 }
 
-export function SearchBox({ label, ...input }: SearchBoxProps): ReactNode {
+/** The width at which every search box has room for its own placeholder. */
+const SMALLEST_PHONE = 320;
+
+/** A placeholder cannot wrap, so with large text it gives way to one word. */
+export function useSearchPlaceholder(wanted: string): string {
   const { t } = useTranslation();
+  return useReadingWidth() < SMALLEST_PHONE ? t('catalog.search.label') : wanted;
+}
+
+export function SearchBox({ label, placeholder = label, ...input }: SearchBoxProps): ReactNode {
+  const { t } = useTranslation();
+  const shown = useSearchPlaceholder(placeholder);
   return (
     <Input
       role="searchbox"
       aria-label={label}
-      placeholder={label}
+      placeholder={shown}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

@@ -1,5 +1,6 @@
-import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
 import { SPACE } from '@/theme';
@@ -74,7 +75,7 @@ export function OptionRow({ selected, ...row }: MenuRowProps & { selected: boole
     <MenuRow
       role="radio"
       aria-checked={selected}
-      end={selected && <Icon icon={Check} ink="accent" />}
+      end={<Icon icon={selected ? CircleCheck : Circle} ink={selected ? 'accent' : 'faint'} />}
       {...row}
     />
   );

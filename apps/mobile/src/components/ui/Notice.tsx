@@ -33,9 +33,20 @@ const ICONS: Record<Tone, Glyph> = {
   danger: CircleAlert,
 };
 
+/** Past this many characters, an action beside the words would squeeze them into a strip. */
+const LONG_WORDS = 70;
+
 /** Something that the user should know, in the flow of the screen, with at most one action. */
 export function Notice({ tone, title, message, action, ...rest }: NoticeProps): ReactNode {
   const { fill } = usePalette().tones[tone];
+  const long = (title ?? '').length + (message ?? '').length > LONG_WORDS;
+  const link = action && (
+    <Touchable onPress={action.onPress} style={long ? styles.actionBelow : styles.actionBeside}>
+      <Text voice="label" ink={tone} align={long ? 'start' : 'end'} style={styles.actionLabel}>
+        {action.label}
+      </Text>
+    </Touchable>
+  );
   return (
     <Row
       role={tone === 'danger' ? 'alert' : undefined}
@@ -57,14 +68,9 @@ export function Notice({ tone, title, message, action, ...rest }: NoticeProps): 
           </Text>
         )}
         {rest.children}
+        {long && link}
       </Column>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <Text voice="label" ink={tone} align="end" style={styles.actionLabel}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {!long && link}
     </Row>
   );
 }
@@ -72,6 +78,7 @@ export function Notice({ tone, title, message, action, ...rest }: NoticeProps): 
 const styles = StyleSheet.create({
   notice: { minHeight: TOUCH_SIZE, paddingHorizontal: SPACE.md, borderRadius: RADIUS.control },
   words: { paddingVertical: 10 },
-  action: { maxWidth: '40%' },
+  actionBeside: { maxWidth: '40%' },
+  actionBelow: { alignSelf: 'flex-start', marginBottom: -SPACE.sm },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -12,13 +12,22 @@ interface PriceProps {
   ink?: Ink;
   /** A price that no longer holds. */
   struck?: boolean;
+  /** An amount that is taken off, shown with a minus. */
+  deducted?: boolean;
   testID?: string;
 }
 
 const NO_BREAK_SPACE = '\u00a0';
 
 /** An amount never shrinks or truncates: the name beside it gives way. */
-export function Price({ mad, voice = 'figure', ink, struck, testID }: PriceProps): ReactNode {
+export function Price({
+  mad,
+  voice = 'figure',
+  ink,
+  struck,
+  deducted,
+  testID,
+}: PriceProps): ReactNode {
   const language = useLanguage();
   return (
     <Text
@@ -28,7 +37,7 @@ export function Price({ mad, voice = 'figure', ink, struck, testID }: PriceProps
       style={[styles.amount, language === 'ar' && styles.arabic, struck && styles.struck]}
     >
       <LtrText voice={voice} ink={ink}>
-        {formatFigure(mad)}
+        {(deducted ? '−' : '') + formatFigure(mad)}
       </LtrText>
       <Text voice="stamp">{NO_BREAK_SPACE}</Text>
       <Text voice="stamp" ink={ink}>

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { recheckConnection } from '@/lib/connection';
 import { failureMessage, isNotFound } from '@/lib/failures';
+import { goToTab } from '@/lib/navigation';
 import { useOnline } from '@/lib/useOnline';
 import { useLanguage } from '@/stores/preferences';
 import { BlankState } from './BlankState';
@@ -71,7 +72,12 @@ export function QueryView<Data>({
   const online = useOnline();
   const action = { label: t('common.retry'), onPress: () => retry(query) };
   if (isNotFound(query.error)) {
-    return missing ?? <BlankState icon={CircleAlert} title={failureMessage(t, query.error)} />;
+    const home = { label: t('common.lost.home'), onPress: () => goToTab('/') };
+    return (
+      missing ?? (
+        <BlankState icon={CircleAlert} title={failureMessage(t, query.error)} action={home} />
+      )
+    );
   }
   // Offline, the data kept from the previous key would pass for this key's for good.
   if (query.data !== undefined && (online || !query.isPlaceholderData)) {

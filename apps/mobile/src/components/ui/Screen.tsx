@@ -27,6 +27,8 @@ export interface ScreenOptions {
   footer?: ReactNode;
   /** Turn it off when the content is a list, which scrolls by itself. */
   scroll?: boolean;
+  /** The position of a child that stays at the top once it is scrolled to. */
+  stickyAt?: number;
   children?: ReactNode;
 }
 
@@ -39,6 +41,7 @@ export function Screen({
   top,
   footer,
   scroll = true,
+  stickyAt,
   children,
 }: ScreenOptions): ReactNode {
   const { t } = useTranslation();
@@ -80,6 +83,7 @@ export function Screen({
           {scroll ? (
             <KeyboardAwareScrollView
               tabIndex={0}
+              stickyHeaderIndices={stickyAt === undefined ? undefined : [stickyAt]}
               keyboardShouldPersistTaps="handled"
               bottomOffset={footerHeight + SPACE.xxl}
               contentContainerStyle={[styles.content, styles.scrolled]}

@@ -6,7 +6,7 @@ import BottomSheet, {
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
+import { Modal, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, SPACE, themedStyles } from '@/theme';
@@ -47,6 +47,7 @@ export function Sheet({ open, onClose, title, tall, children }: SheetProps): Rea
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const margin = Math.max(0, (useWindowDimensions().width - COLUMN_WIDTH) / 2);
   if (!open) return null;
   return (
     <Modal
@@ -70,7 +71,7 @@ export function Sheet({ open, onClose, title, tall, children }: SheetProps): Rea
           handleComponent={null}
           backgroundComponent={null}
           backdropComponent={Backdrop}
-          style={styles.sheet}
+          style={[styles.sheet, { marginHorizontal: margin }]}
         >
           <BottomSheetScrollView
             keyboardShouldPersistTaps="handled"
@@ -100,9 +101,6 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.page,
   },
   content: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: COLUMN_WIDTH,
     gap: SPACE.md,
     paddingHorizontal: SPACE.lg,
     paddingTop: SPACE.md,

@@ -1,7 +1,8 @@
 export { BlankState } from './BlankState';
 export { Button, IconButton } from './Button';
 export { Card } from './Card';
-export { Chip, ChipRow } from './Chip';
+export { Chip } from './Chip';
+export { ChipRow } from './ChipRow';
 export { askToConfirm } from './Confirm';
 export { Icon, type Glyph } from './Icon';
 export { Input, SearchBox } from './Input';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { api } from '@/api/client';
 import { changeOrder, useOrderSlip } from '@/api/orders';
 import { FormScreen, TypedField, useSchemaForm } from '@/components/form';
+import { OrderDestination } from '@/components/orders/OrderDestination';
 import { orderTitle } from '@/components/orders/orderTitle';
 import { QueryView, Screen, showToast, Text } from '@/components/ui';
 import { goBack } from '@/lib/navigation';
@@ -102,6 +103,7 @@ export function TrackingForm({
         hint={t('orders.vendor.trackingHint')}
         optional
       />
+      {shipping && <OrderDestination order={order} />}
     </FormScreen>
   );
 }
