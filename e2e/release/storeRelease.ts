@@ -4,16 +4,17 @@
  */
 import { expect } from '@playwright/test';
 import {
-  checkedCaller,
   migrationDigests,
-  newBuyer,
   packDatabase,
   releaseFiles,
   runCommand,
   scratchFolder,
+  signInByCode,
+  siteAt,
   startCommand,
   startMailbox,
   startPushService,
+  verifiedBuyer,
 } from '@tajhiz/api/testing';
 import assert from 'node:assert/strict';
 import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
@@ -42,31 +43,15 @@ async function run(...args: string[]) {
   assert.equal(status, 0, stderr);
 }
 
-async function codeSentTo(email: string) {
-  const code = () =>
-    mailbox.received
-      .flatMap((mail) => (mail.to === email && /^\d{6}$/m.exec(mail.text)) || [])
-      .at(-1);
-  await expect.poll(code, { timeout: 60_000 }).toBeDefined();
-  return code();
-}
-
 async function enrol(url: string) {
-  const site = { guest: checkedCaller(url), caller: (token) => checkedCaller(url, token) };
-  const verified = async (name, profile = {}) => {
-    const user = await newBuyer(site, { email: `${name}@example.test`, verified: false, profile });
-    await user.api.sendConfirmationCode();
-    await user.api.verifyEmail({ body: { code: await codeSentTo(user.email) } });
-    return user;
-  };
-  const email = 'admin@example.test';
-  await site.guest.sendSignInCode({ body: { email } });
-  const { token } = await site.guest.signIn({ body: { email, code: await codeSentTo(email) } });
+  const site = siteAt(url);
+  const verified = (name, profile) =>
+    verifiedBuyer(site, mailbox, { email: `${name}@example.test`, profile });
   return {
-    admin: { email, token, api: site.caller(token) },
+    admin: await signInByCode(site, mailbox, 'admin@example.test'),
     buyer: await verified('buyer', { ice: '001525634000057' }),
-    seller: await verified('seller', { fullName: 'Nadia Berrada', businessName: 'Saïss' }),
-    leaver: await verified('leaver', { fullName: 'ياسين العلوي', businessName: 'Riad Nour' }),
+    seller: await verified('seller', { fullName: 'Service commercial', businessName: 'Saïss' }),
+    leaver: await verified('leaver', { fullName: 'إدارة الرياض', businessName: 'Riad Nour' }),
   };
 }
 

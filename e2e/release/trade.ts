@@ -62,7 +62,7 @@ export async function trade({ buyer, seller, leaver }, shop) {
       line: 'درب الميتر 4',
       city: 'ain-leuh',
       directions: 'Porte verte',
-      contactName: 'Salma',
+      contactName: 'Chef de cuisine',
       contactPhone: '0535123456',
       premises: { supply: 'single_phase', amperes: 16, gas: 'butane', doorMm: 800 },
     },

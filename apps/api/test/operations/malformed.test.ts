@@ -1,11 +1,13 @@
 /** Seeded malformed input, shaped from each route's own schema so that much of it passes validation. */
-import { fillPath } from '@tajhiz/contract';
+import { fillPath, SOCKET_CLOSE, SOCKET_PATH } from '@tajhiz/contract';
 import { serverRoutes } from '@tajhiz/contract/office';
 import fc from 'fast-check';
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { expect, it } from 'vitest';
 import { z } from 'zod';
 import { openSession } from '../../src/accounts/sessions';
-import { demoUser } from '../support';
+import { demoUser, listenAs, openSocket } from '../support';
 import { serverForFile } from '../support/serverForFile';
 
 const server = await serverForFile('demo');
@@ -16,6 +18,7 @@ await server.sql(
   `update users set is_admin = true, vendor_id = (select vendor_id from orders order by number limit 1) where id = $1`,
   [buyer.id],
 );
+const freshToken = () => db.asSignIn((tx) => openSession(tx, buyer.id, null, clock.now()));
 const realIds = await server.sql(
   ['products', 'offers', 'vendors', 'categories', 'listings', 'orders', 'addresses']
     .map((table) => `(select id from ${table} order by id limit 1)`)
@@ -74,7 +77,7 @@ function inputsFor(part) {
 }
 
 it.each(Object.entries(serverRoutes))('%s never answers 500', async (_, route) => {
-  const token = await db.asSignIn((tx) => openSession(tx, buyer.id, null, clock.now()));
+  const token = await freshToken();
   const body = route.body
     ? fc.oneof({ arbitrary: inputsFor(route.body), weight: 4 }, junk)
     : inputsFor();
@@ -101,4 +104,92 @@ it.each(Object.entries(serverRoutes))('%s never answers 500', async (_, route) =
     await reply.arrayBuffer();
     expect(reply.status, `${address} ${JSON.stringify(sent)}`.slice(0, 600)).toBeLessThan(500);
   }
+});
+
+const PAGES = ['/privacy', '/delete-account', '/app/x', '/office/x', '/openapi.json', SOCKET_PATH];
+const everyRoute = [
+  ...Object.values(serverRoutes),
+  ...PAGES.map((path) => ({ method: 'GET', path })),
+  { method: 'POST', path: '/delete-account' },
+];
+
+/** Node's own client, because fetch refuses to send much of this. */
+async function statusOf(method, path, headers, body = '') {
+  const call = request(server.url, {
+    method,
+    path,
+    agent: false,
+    headers: { 'content-length': Buffer.byteLength(body), ...headers },
+  });
+  const [reply] = await once(call.end(body), 'response');
+  call.destroy();
+  return reply.statusCode;
+}
+
+it('refuses oversized and unreadable requests on every route and page', async () => {
+  for (const { method, path, body, maxBodyBytes } of everyRoute) {
+    const authorization = `Bearer ${await freshToken()}`;
+    const filled = (value) => path.replace(/:\w+/g, value);
+    const send = (address, headers = {}, sent = '') =>
+      statusOf(
+        method,
+        address,
+        { authorization, 'content-type': 'application/json', ...headers },
+        sent,
+      );
+    const plain = filled(realIds[0].id);
+    const statuses = [
+      await send(`${filled('x'.repeat(2000))}?q=${'x'.repeat(6000)}`),
+      await send(`${filled('%E0%A4%00')}?q=%ff&lang[]=%00&${'page=1&'.repeat(500)}`),
+      await send(plain, { authorization: `Bearer \u00ff${'x'.repeat(6000)}` }),
+    ];
+    if (method !== 'GET') {
+      statuses.push(
+        await send(plain, {}, '{"email":'),
+        await send(plain, {}, '['.repeat(30_000) + ']'.repeat(30_000)),
+        await send(plain, { 'content-type': 'application/x-www-form-urlencoded' }, 'email=%00%ff'),
+      );
+    }
+    expect(Math.max(...statuses), `${method} ${path}`).toBeLessThan(500);
+    expect(await send(plain, { cookie: 'x'.repeat(20_000) })).toBe(431);
+    // The length alone is refused, before any of the body is read.
+    const length = (maxBodyBytes ?? 256 * 1024) + 1;
+    if (body) expect(await send(plain, { 'content-length': length }), path).toBe(413);
+  }
+});
+
+it('closes a socket that is sent malformed or oversized frames, and keeps the others', async () => {
+  const token = await freshToken();
+  const witness = await listenAs(server, { token });
+  const frame = fc.oneof(
+    text,
+    junk.map((value) => JSON.stringify(value)),
+    junk.map((value) => JSON.stringify({ token: value })),
+    fc.uint8Array({ maxLength: 2000, size: 'max' }),
+    fc.constantFrom('['.repeat(1000), 'x'.repeat(1_000_000)),
+  );
+  const attempts = fc.record({
+    frame,
+    binary: fc.boolean(),
+    framed: fc.boolean(),
+    greets: fc.boolean(),
+  });
+  const codes = new Set();
+  for (const { frame, binary, framed, greets } of fc.sample(attempts, {
+    seed: 212,
+    numRuns: 150,
+  })) {
+    const line = await (greets
+      ? listenAs(server, { token: await freshToken() })
+      : openSocket(server));
+    if (framed) line.socket.send(frame, { binary });
+    else line.socket._socket.end(frame);
+    codes.add(await line.closed);
+  }
+  const { badFrame, sessionGone } = SOCKET_CLOSE;
+  const [brokenFrame, cut, brokenText, tooBig] = [1002, 1006, 1007, 1009];
+  expect([...codes].sort()).toEqual([brokenFrame, cut, brokenText, tooBig, badFrame, sessionGone]);
+  witness.socket.ping();
+  await once(witness.socket, 'pong');
+  expect(server.logLines.filter((line) => line.startsWith('{"level":50'))).toEqual([]);
 });

@@ -7,6 +7,7 @@ export * from './office';
 export * from './ordering';
 export * from './people';
 export * from './pushService';
+export * from './sites';
 export * from './storedReleases';
 export * from './testDatabase';
 export * from './testServer';
