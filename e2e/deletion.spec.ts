@@ -102,7 +102,7 @@ test('while deletion is pending the catalog stays open, and the rest says why it
   await expect(explained).toBeVisible();
 
   await page.goto(`${server.url}/app/products/${product.id}`);
-  await page.getByTestId('heart').first().click();
+  await button('account.favorites.add', { name: product.name }).click();
   await expect(explained).toBeVisible();
   await page.goto(`${server.url}/app/listings/${listing.id}`);
   await button('hospitality.sendRequest').click();

@@ -16,7 +16,13 @@
           name: Fours à convection
           nameAr: أفران بالهواء الساخن
           iconKey: cooking
-        - { slug: fours-a-pizza, name: Fours à pizza, nameAr: أفران البيتزا, iconKey: cooking }
+        - {
+            slug: fours-a-pizza,
+            name: Fours à pizza,
+            nameAr: أفران البيتزا,
+            iconKey: cooking,
+            family: pizza_oven,
+          }
         - { slug: fours-a-sole, name: Fours à sole, nameAr: أفران المخابز, iconKey: cooking }
         - slug: micro-ondes
           name: Micro-ondes
@@ -114,11 +120,18 @@
     - { slug: chaises, name: Chaises et tabourets, nameAr: الكراسي, iconKey: furniture }
     - { slug: tables, name: Tables, nameAr: الطاولات, iconKey: furniture }
     - { slug: banquettes, name: Banquettes, nameAr: الأرائك, iconKey: furniture }
-    - { slug: exterieur, name: Ombrage et chauffage, nameAr: التظليل والتدفئة, iconKey: furniture }
+    - {
+        slug: exterieur,
+        name: Ombrage et chauffage,
+        nameAr: التظليل والتدفئة,
+        iconKey: furniture,
+        family: fixture,
+      }
     - slug: mobilier-inox
       name: Inox et rangement
       nameAr: الإينوكس والتخزين
       iconKey: furniture
+      family: fixture
 - slug: vaisselle
   name: Vaisselle
   nameAr: الأواني
@@ -152,7 +165,7 @@
       name: Plonges et lave-mains
       nameAr: الأحواض والمغاسل
       iconKey: hygiene
-      family: furniture
+      family: fixture
     - slug: produits-entretien
       name: Produits d’entretien
       nameAr: مواد التنظيف
@@ -170,7 +183,7 @@
   name: Jetables
   nameAr: المستهلكات
   iconKey: consumables
-  family: hygiene
+  family: disposable
   children:
     - slug: gobelets-pailles
       name: Gobelets et pailles

@@ -39,6 +39,8 @@ export type NeedKey = (typeof NEED_KEYS)[number];
 /** Whole numbers, where 0 means that nothing is needed and null that the sheet does not say. */
 export type Needs = Record<NeedKey, number | null>;
 
+const NO_VERDICT = Object.fromEntries(NEED_KEYS.map((key) => [key, null])) as Needs;
+
 const GAS_NEED = {
   none: 'gasAtAll',
   butane: 'gasNotButane',
@@ -82,6 +84,8 @@ function concernsOf(facts: Facts, family: FamilyId | null): { power: boolean; do
 
 export function needsOf(facts: Facts, family: FamilyId | null): Needs {
   const { power, door } = concernsOf(facts, family);
+  // Soap and spare parts get no verdict, so a list of what fits leaves them out.
+  if (!power && !door) return NO_VERDICT;
   const energies = energiesOf(facts);
   const need = (energy: string, amount: number | null): number | null => {
     if (!power) return 0;
@@ -137,6 +141,7 @@ const SUBJECTS: Partial<Record<NeedKey, FitCheck['subject']>> = {
 
 /** Null when the premises and the product have nothing to say to each other. */
 export function judgeFit(facts: Facts, family: FamilyId | null, premises: Premises): Fit | null {
+  if (!dependsOnPremises(facts, family)) return null;
   const needs = needsOf(facts, family);
   const checks = limitsOf(premises).flatMap(([key, limit]): FitCheck[] => {
     const subject = SUBJECTS[key] ?? 'gas';

@@ -6,6 +6,7 @@ import {
   fitStamp,
   GASES,
   judgeFit,
+  dependsOnPremises,
   limitsOf,
   needsOf,
   NO_PREMISES,
@@ -85,7 +86,7 @@ it('gives a card, a product and the stored needs the same answer', () => {
   fc.assert(
     fc.property(
       facts,
-      some('oven', 'furniture', 'hygiene', null),
+      some('oven', 'furniture', 'hygiene', 'spare_part', null),
       premises,
       (stated, family, site) => {
         const fit = judgeFit(stated, family, site);
@@ -93,7 +94,9 @@ it('gives a card, a product and the stored needs the same answer', () => {
         const keptBySql = limitsOf(site).every(
           ([key, limit]) => needs[key] !== null && needs[key] <= limit,
         );
-        expect(keptBySql).toBe(fit === null || fit.verdict === 'fits');
+        const hasNothingAgainst =
+          fit === null ? dependsOnPremises(stated, family) : fit.verdict === 'fits';
+        expect(keptBySql).toBe(hasNothingAgainst || limitsOf(site).length === 0);
         expect(judgeFit(cardFacts(stated, family), family, site)).toEqual(fit);
       },
     ),

@@ -153,3 +153,21 @@ describe('finding', () => {
     );
   });
 });
+
+it.each([
+  [
+    'pizza_oven',
+    [
+      ['Nombre de pizzas', '4 pizzas Ø 33 cm'],
+      ['Température', '50 à 450 °C'],
+    ],
+    /Niveaux|bacs/,
+  ],
+  ['disposable', [['Conditionnement', 'Carton de 30 x 100']], /Contenu/],
+  ['fixture', [['Matériau', 'Inox']], /Empilable/],
+])('asks a %s only for what applies to it', (family, rows, foreign) => {
+  const pairs = rows.map(([key, value]) => ({ key, value }));
+  const [{ lines }] = specs.layOutSheet(pairs, family, 'fr').sections;
+  expect(lines.filter((line) => line.value !== null)).toHaveLength(rows.length);
+  expect(lines.map((line) => line.label).join()).not.toMatch(foreign);
+});

@@ -97,7 +97,7 @@ export const COLD_ATTRIBUTES = {
       ar: 'غاز دارة التبريد. يحتاج التقني إلى معرفته عند إعادة الشحن.',
     },
     names:
-      'réfrigérant, gaz réfrigérant, fluide, fluide réfrigérant, gaz frigorigène, gaz frigorifique, fréon',
+      'réfrigérant, gaz réfrigérant, fluide, fluide réfrigérant, gaz frigorigène, gaz frigorifique, fréon, agent réfrigérant, agent frigorifique, liquide réfrigérant, liquide refroidissement',
     under: 'gaz',
     choices: ['290', '600a', '134a', '404A', '452A', '448A', '449A', '455A', '410A', '744'].map(
       (name) => code(`R${name}`, `R-${name}`),

@@ -37,6 +37,16 @@ export const COOKING_ATTRIBUTES = {
       ),
     ],
   },
+  pizzas: {
+    type: 'count',
+    nouns: 'pizza, بيتزا',
+    counted: ['pizza', 'pizzas', 'البيتزا'],
+    within: [1, 40],
+    group: 'performance',
+    label: { fr: 'Pizzas par fournée', ar: 'عدد البيتزا في الدفعة' },
+    names: 'capacité pizzas',
+    under: CAPACITY,
+  },
   steam: {
     type: 'choice',
     group: 'features',

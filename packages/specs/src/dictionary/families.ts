@@ -52,6 +52,11 @@ const FAMILIES = {
     ['levels', 'trayFormat'],
     ['temperature', 'steam', 'selfCleaning', 'coreProbe'],
   ),
+  pizza_oven: powered(
+    { fr: 'Four à pizza', ar: 'فرن البيتزا' },
+    ['pizzas', 'temperature'],
+    ['innerSize'],
+  ),
   range: powered({ fr: 'Fourneau', ar: 'موقد' }, ['burners'], ['base']),
   fryer: powered(
     { fr: 'Friteuse', ar: 'مقلاة' },
@@ -96,6 +101,13 @@ const FAMILIES = {
     rest: [...SIZE, 'seatHeightMm', 'loadKg'],
     card: ['placement', 'frame', 'material', 'stackable'],
   },
+  fixture: {
+    label: { fr: 'Table inox, plonge ou parasol', ar: 'طاولة إينوكس أو حوض أو مظلة' },
+    needs: 'door',
+    key: ['placement', ['frame', 'material']],
+    rest: ['tanks', ...SIZE, 'diameterMm', 'loadKg'],
+    card: ['widthMm', 'diameterMm', 'frame', 'material', 'placement'],
+  },
   tableware: {
     label: { fr: 'Vaisselle', ar: 'أواني المائدة' },
     key: [['diameterMm', 'volumeL', 'lengthMm'], 'material', 'piecesPerPack'],
@@ -108,6 +120,12 @@ const FAMILIES = {
     key: ['use', ['contentsL', 'contentsKg', 'volumeL'], 'piecesPerPack'],
     rest: ['dosage', 'foodSafe', 'material'],
     card: ['contentsL', 'contentsKg', 'volumeL', 'piecesPerPack', 'use'],
+  },
+  disposable: {
+    label: { fr: 'Jetable vendu à la pièce', ar: 'مستهلكات تباع بالقطعة' },
+    key: ['use', 'piecesPerPack'],
+    rest: ['volumeL', 'foodSafe', 'material'],
+    card: ['volumeL', 'piecesPerPack', 'use'],
   },
   spare_part: {
     label: { fr: 'Pièce détachée', ar: 'قطعة غيار' },

@@ -6,7 +6,7 @@ const POWER = `puissance, puissance raccordement, puissance installée, puissanc
 const SUPPLY = `alimentation, alimentation électrique, raccordement, raccordement électrique, tension,
   tension alimentation, tension électrique, tension secteur, tension service, tension utilisation, tension entrée, tension réseau, connexion réseau électrique, tension fonctionnement,
   tension raccordement, électricité, secteur, réseau, réseau électrique, courant, courant électrique, énergie,
-  source énergie, source alimentation, données électriques, caractéristiques électriques, power supply,
+  source énergie, source alimentation, données électriques, valeurs raccordement, caractéristiques électriques, power supply,
   تيار, تيار كهربائي, طاقة, مصدر الطاقة`;
 const ELECTRICAL = `${SUPPLY}, ${POWER}, puissance électrique, fréquence, phase, intensité`;
 

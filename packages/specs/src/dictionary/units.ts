@@ -24,6 +24,7 @@ export const UNITS = {
   ml: unit('volume', 1, 'ml', 'millilitre, cc, مل, مليلتر'),
   cl: unit('volume', 10, 'cl', 'centilitre, سل'),
   L: unit('volume', 1000, 'L', 'lt, lts, ltr, lit, litre, liter, dm3, ل, لتر, لترا, لترات, ليتر'),
+  m3: unit('volume', 1_000_000, 'm³', 'm3, mètre cube'),
   W: unit('power', 1, 'W', 'watt, واط, وات'),
   kW: unit(
     'power',
@@ -43,6 +44,8 @@ export const UNITS = {
   ),
   // Known only so that a lone degree sign is not taken from it.
   F: unit('fahrenheit', 1, '°F', 'degré f, degré fahrenheit'),
+  // Known only so that it is not taken for a second figure in watts.
+  hp: unit('horsepower', 1, 'CV', 'hp, chevaux'),
   dB: unit('noise', 1, 'dB', 'dba, db(a), décibel, ديسيبل'),
 } satisfies Record<string, Unit>;
 export type UnitId = keyof typeof UNITS;

@@ -55,11 +55,23 @@ export const REMARKS = `environ, env, approx, approximativement, ca, total, nomi
 export const HEDGES = `option, optionnel, optionnelle, sans, non, pas, sauf, hors, ni, selon, demande, par, chaque,
   chacun, chacune, possible, commutable, convertible, transformable, disponible, version, kit, aspect, effet,
   imitation, façon, disjoncteur, fusible, protection, éclairage, lampe, adaptateur, transformateur, allumage,
+  démarrage, pointe, recommandé, conseillé, prévoir,
   اختياري, بدون, دون, غير, ليس, لكل, حسب`;
 
 /** Even after a comma, one of these changes what the figure before it measures. */
 export const QUALIFIERS =
-  'brut, net, utile, emballage, intérieur, gaz, électrique, frigorifique, ambiante, carton';
+  'brut, net, utile, emballage, intérieur, gaz, électrique, frigorifique, ambiante, carton, plié, replié, ouvert, largeur, longueur, profondeur, hauteur';
+
+/** Trays that come with an oven are fewer than it holds. */
+export const SUPPLIED = 'fourni, inclus, incluse, livré, offert, équipement, dotation';
+
+/** A label that is only a unit, such as "Watts", stands for what the unit measures. */
+export const MEASURED_BY: Record<string, string> = {
+  power: 'puissance',
+  voltage: 'tension',
+  current: 'intensité',
+  frequency: 'fréquence',
+};
 
 /** What suppliers put in a cell that they have nothing for. */
 export const BLANKS =
@@ -77,4 +89,6 @@ export const PACKS =
 /** What holds a liquid or a powder. */
 export const VESSELS =
   'bidon, flacon, bouteille, seau, sac, pot, fût, spray, pulvérisateur, jerrican, tube, قنينة, قارورة, عبوة, كيس, سطل';
+/** After a number, one of these shows that it does not count pieces. */
+export const NOT_PIECES = 'douzaine, dizaine, centaine, cent, mille, millier, k, jour, mois, an';
 export const PIECES = 'pièce, pc, pcs, pce, unité, u, قطعة, قطع, وحدة, وحدات, حبة';

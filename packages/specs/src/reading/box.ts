@@ -34,6 +34,8 @@ interface Box {
   end: number;
 }
 
+/** Nothing is this many times deeper than it is wide. */
+const SLIMMEST = 20;
 const isOuter = wordTest('ext, extérieur, hors');
 const sizeKeys = once(() => new Set(keysOf(SIZE_LABELS)));
 
@@ -87,7 +89,10 @@ function endsCleanly(tokens: readonly Token[], end: number): boolean {
   if (end === tokens.length) return true;
   const rest = tokens.slice(end);
   const before = tokens[end - 1];
-  const hasOwnFigures = rest.some((token) => token.kind === 'number');
+  const hasOwnFigures = rest.some(
+    (token, at) =>
+      token.kind === 'number' && (rest[at + 1]?.kind !== 'word' || findUnit(rest, at + 1)),
+  );
   if (before?.text === '(') return hasOwnFigures;
   const apart = isStop(before) || before?.text === '-';
   return apart && (hasOwnFigures || !rest.some((token) => isQualifier(token) || isHedge(token)));
@@ -116,6 +121,9 @@ export function readBox({ label, tokens }: Row): Claim[] {
   });
   // One unbelievable side means that the unit is wrong, and so are the others.
   if (read.some(({ value }) => value === null)) return [];
+  // In "1,20 x 70 x 85 cm" the first is in metres.
+  const sideOf = (id: string): number => read.find(({ fact }) => fact === id)?.value ?? NaN;
+  if (sideOf('widthMm') * SLIMMEST < sideOf('depthMm')) return [];
   const covers = read.length === sides.length ? span(0, box.end) : [];
   return read.map(({ fact, value }) => ({
     fact,

@@ -1,7 +1,7 @@
 /** Gives each figure of a value the words that speak of it. */
 import type { Figure } from './figures';
 import { span, type Token } from './tokens';
-import { isBreak, isHedge, isQualifier, isSmall } from './vocabulary';
+import { findUnit, isBreak, isHedge, isQualifier, isSmall } from './vocabulary';
 
 export interface Context {
   figure: Figure;
@@ -43,6 +43,14 @@ function itemsOf(
   return items;
 }
 
+/** The "/m²" of "80 g/m²" and the "(x2)" of "3 kW (x2)" change what the figure before them is. */
+function rescales({ runs: [opening = []], figures }: Item, tokens: readonly Token[]): boolean {
+  const [first = -1] = opening;
+  if (figures.some((figure) => figure.quantity !== null)) return false;
+  if (tokens[first]?.text === 'x') return opening.length === 1;
+  return tokens[first - 1]?.text === '/' && findUnit(tokens, first) !== null;
+}
+
 export function contextsOf(
   tokens: readonly Token[],
   figures: readonly Figure[],
@@ -50,8 +58,13 @@ export function contextsOf(
 ): Context[] {
   const contexts: Context[] = [];
   let lead: number[] = [];
-  for (const { runs, figures: own, bracketed } of itemsOf(tokens, figures, taken)) {
+  for (const item of itemsOf(tokens, figures, taken)) {
+    const { runs, figures: own, bracketed } = item;
     const [opening = []] = runs;
+    if (contexts.length > 0 && rescales(item, tokens)) {
+      contexts.at(-1)?.before.push(...opening);
+      continue;
+    }
     if (own.length === 0) {
       const qualifies =
         bracketed ||

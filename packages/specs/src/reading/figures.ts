@@ -68,7 +68,20 @@ function termsIn({ label, tokens }: Row, taken: ReadonlySet<number>): Term[] {
       const unitId = unit?.meanings[0] ?? null;
       const quantity = unitId ? UNITS[unitId].quantity : (noun?.meanings[0] ?? null);
       const to = (unit ?? noun)?.to ?? at + 1;
-      terms.push({ at, to, meanings: meaningsOf(token), unit: unitId, quantity, period: null });
+      // "3, 5 kW" is either a decimal or a list.
+      const isSplit =
+        last?.quantity === null &&
+        last.to === at - 1 &&
+        tokens[at - 1]?.raw === ',' &&
+        token.text.length <= 2;
+      terms.push({
+        at,
+        to,
+        meanings: isSplit ? [] : meaningsOf(token),
+        unit: unitId,
+        quantity,
+        period: null,
+      });
       at = to - 1;
     }
   }

@@ -1,11 +1,12 @@
 /** The trade's shorthand for trays and for wiring, which no general rule covers. */
 import { attributeOf } from '../dictionary/attributes';
 import type { ChoiceAttribute, CountAttribute } from '../dictionary/types';
+import { SUPPLIED } from '../dictionary/words';
 import { mentionsOf, type Mention } from './choices';
-import { believable, type Claim } from './claims';
-import { ideasIn, namingsOf } from './label';
+import { believable, type Claim, type Row } from './claims';
+import { ideasIn, keysOf, namingsOf } from './label';
 import { meaningsOf, span, tokenize, type Token } from './tokens';
-import { findUnit, isSmall, wordTest } from './vocabulary';
+import { findUnit, isSmall, once, wordTest } from './vocabulary';
 
 export const isTrayWord = wordTest(
   'niveau, niv, étage, plaque, grille, bac, plateau, platine, glissière, format, euronorme, pâtissière, مستوى, مستويات, صينية, صواني, رفوف, مقاس',
@@ -52,6 +53,18 @@ export function readTraysInLabel(key: string, [count, ...more]: readonly Token[]
   const [levels] = readLevels([count], { ...tray, from: 1, to: 1 });
   if (!levels || !namingsOf(ideas).some(({ attribute }) => attribute === tray.attribute)) return [];
   return [levels, { fact: tray.attribute.id, value: tray.choices[0].value, covers: [] }];
+}
+
+const isSupplied = wordTest(SUPPLIED);
+const suppliedLabels = once(() => keysOf(SUPPLIED));
+const isLooseTray = wordTest('grille, plaque, plateau, bac');
+
+/** "3 grilles GN 1/1 fournies" counts what is in the box, and neither levels nor tanks. */
+export function countsAccessories({ label, tokens }: Row): boolean {
+  const inLabel = label.parts.flat().some((idea) => suppliedLabels().includes(idea));
+  const isCounted = (token: Token, at: number): boolean =>
+    token.kind === 'number' && isLooseTray(tokens[at + 1]);
+  return tokens.some(isCounted) && (inLabel || tokens.some(isSupplied));
 }
 
 const isNeutral = wordTest('n, nac, neutre');

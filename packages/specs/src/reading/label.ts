@@ -4,7 +4,8 @@
  */
 import { ATTRIBUTES } from '../dictionary/attributes';
 import type { Attribute, Spellings } from '../dictionary/types';
-import type { Period, UnitId } from '../dictionary/units';
+import { UNITS, type Period, type UnitId } from '../dictionary/units';
+import { MEASURED_BY } from '../dictionary/words';
 import { findAxisOrder, type Axis } from './axes';
 import { tokenize, type Token } from './tokens';
 import { findPeriod, findUnit, ideaOf, isBreak, isIdle, isSmall, once } from './vocabulary';
@@ -106,8 +107,17 @@ function partsOf(words: readonly Token[]): string[][] | null {
   return parts.every((part) => part !== undefined) ? parts : null;
 }
 
+/** A lone letter is left alone: "W" may be a width, and "A" a mark on a drawing. */
+function withSubject(text: string): string {
+  const tokens = tokenize(text);
+  const unit = text.length > 1 ? findUnit(tokens, 0) : null;
+  const [id] = unit?.to === tokens.length ? unit.meanings : [];
+  const subject = id && MEASURED_BY[UNITS[id].quantity];
+  return subject ? `${subject} (${text})` : text;
+}
+
 export function readLabel(text: string): Label {
-  const { words, ...label } = takeApart(text);
+  const { words, ...label } = takeApart(withSubject(text));
   const whole = ideasIn(words);
   const parts = namingsOf(whole).length > 0 ? null : partsOf(words);
   return { ...label, parts: parts?.length ? parts : [whole] };

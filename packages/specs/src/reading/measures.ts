@@ -131,7 +131,11 @@ export function readMeasures(row: Row, taken: ReadonlySet<number>): MeasureReadi
     const subject = subjects.every((other) => other.attribute === subjects[0]?.attribute)
       ? subjects[0]
       : undefined;
-    const facts = subject && valuesOf(subject.attribute, figure, tokens, subject.ideas);
+    // "< 500 W" is a limit, which only a range can hold.
+    const isLimit =
+      subject?.attribute.type !== 'range' &&
+      context.before.some((at) => (tokens[at]?.text ?? '') in BOUND_SIGNS);
+    const facts = subject && !isLimit && valuesOf(subject.attribute, figure, tokens, subject.ideas);
     if (!subject || !facts) {
       doubted.add(figure.quantity);
       // A second figure that may be the same thing puts the first in doubt. A breakdown does not.

@@ -2,7 +2,7 @@
 import { attributeOf } from '../dictionary/attributes';
 import type { MeasuredAttribute } from '../dictionary/types';
 import { UNITS } from '../dictionary/units';
-import { PACKS, PIECES, VESSELS } from '../dictionary/words';
+import { NOT_PIECES, PACKS, PIECES, VESSELS } from '../dictionary/words';
 import { believable, type Claim, type Row } from './claims';
 import { meaningsOf, span, type Token } from './tokens';
 import { findUnit, isHedge, isOr, isSmall, isStop, wordTest } from './vocabulary';
@@ -11,6 +11,8 @@ const isPack = wordTest(PACKS);
 const isVessel = wordTest(VESSELS);
 const isPiece = wordTest(PIECES);
 const isSelling = wordTest('vendu, vente, par, conditionné, يباع');
+const isNoPiece = wordTest(NOT_PIECES);
+const isUpTo = wordTest('à, et, إلى');
 const CONTENTS = { volume: 'contentsL', mass: 'contentsKg' } as const;
 
 export function isContainer(token: Token | undefined): boolean {
@@ -114,6 +116,9 @@ export function readPack({ label, tokens }: Row): Claim[] {
   const innermost = nounOf(counting.at(-1) as Factor);
   if (outer.some((noun) => noun && !isPack(noun)) || (isPack(innermost) && claims.length === 0))
     return [];
+  if (isNoPiece(innermost)) return [];
+  // "Carton de 6 à 12" is a range, and no product.
+  if (counting.slice(0, -1).some(({ nouns }) => nouns.length === 1 && isUpTo(nouns[0]))) return [];
   const value = countOf(counting, statement);
   // The split of "20 x 50" is worth keeping beside the total.
   return value === null

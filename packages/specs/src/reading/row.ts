@@ -6,6 +6,7 @@ import { namesSize, readBox } from './box';
 import { mentionsOf, readChoices, readFlag } from './choices';
 import { coveredBy, type Claim, type Row } from './claims';
 import {
+  countsAccessories,
   findPhaseCount,
   namesBothSupplies,
   isTrayWord,
@@ -115,11 +116,16 @@ function readTyped(row: Row): Claim[] {
   );
   const twoSupplies =
     voltages.size > 1 || measured.doubted.has('voltage') || namesBothSupplies(row.tokens);
-  // "Prise 16 A" rates the plug, and is not what the appliance draws.
+  // "Prise 16 A" rates the plug, and is not what the appliance draws. "230 V prise 3P" counts its pins.
   const ratesPlug = claims.some(({ fact }) => fact === 'plug');
+  const countsPins = ratesPlug && voltages.has(230);
+  const isCount = (fact: string): boolean => fact === 'levels' || fact === 'tanks';
   return claims.filter(
-    ({ fact }) =>
-      !(twoSupplies && DEPEND_ON_VOLTAGE.has(fact)) && !(ratesPlug && fact === 'currentA'),
+    ({ fact, value }) =>
+      !(twoSupplies && DEPEND_ON_VOLTAGE.has(fact)) &&
+      !(ratesPlug && fact === 'currentA') &&
+      !(countsPins && fact === 'phases' && value === 3) &&
+      !(isCount(fact) && countsAccessories(row)),
   );
 }
 

@@ -16,7 +16,9 @@ const DIGIT = '[0-9٠-٩۰-۹]';
 const LETTER = '(?:[\\u0300-\\u036f]|[\\u0670-\\u06d3]|[A-Za-zÀ-ÖØ-öø-ɏ\\u0621-\\u065f])';
 // After "1/", as in "GN 1/1 530×325", a space does not group thousands.
 const GROUPED = `(?<!(?:^|[^0-9])[12]/)${DIGIT}{1,3}(?:[ \\u00a0\\u202f\\u2009٬']${DIGIT}{3})+(?!${DIGIT})`;
-const NUMBER = `(?:${GROUPED}|${DIGIT}+)(?:[.,٫]${DIGIT}+)*`;
+// ".75 kW" has lost its zero, where "L.750" has not.
+const FRACTION = `(?<=^|[\\s(+-])[.,]${DIGIT}+`;
+const NUMBER = `(?:${GROUPED}|${DIGIT}+|${FRACTION})(?:[.,٫]${DIGIT}+)*`;
 const PIECE = new RegExp(`(${NUMBER})|(${LETTER}+['’]?)|\\.{2,}|\\S|\\n`, 'g');
 
 const SIGNS: Record<string, string> = {
@@ -79,7 +81,7 @@ export function meaningsOf({ text }: Token): number[] {
     const digits = Number(text.replace(/\D/g, ''));
     return [digits / 1000, digits];
   }
-  if (/^\d+([.,]\d+)?$/.test(text)) return [Number(text.replace(',', '.'))];
+  if (/^(\d+([.,]\d+)?|\.\d+)$/.test(text)) return [Number(text.replace(',', '.'))];
   if (/^\d{1,3}(\.\d{3})+,\d{1,2}$|^\d{1,3}(,\d{3})+\.\d{1,2}$/.test(text)) {
     return [Number(text.replace(/[.,](?=\d{3})/g, '').replace(',', '.'))];
   }

@@ -11,7 +11,9 @@ import { believable } from './claims';
 import { joinerOf, signBefore, type Figure, type Term } from './figures';
 import { keysOf } from './label';
 import type { Token } from './tokens';
-import { isOr } from './vocabulary';
+import { isOr, wordTest } from './vocabulary';
+
+const isBelowZero = wordTest('négatif, négative, سالب, سالبة');
 
 /** "2 × 8 L" and "8 + 8 L": so many of one size. */
 export function asMultiple(
@@ -113,6 +115,10 @@ export function valuesOf(
 ): Facts | null {
   if (attribute.type !== 'range') return numberOf(attribute, figure, tokens);
   const range = rangeOf(attribute, figure, tokens, ideas);
+  // "Négatif 18/22 °C" says in a word what its figures leave out.
+  const isCalledNegative =
+    tokens.some(isBelowZero) || keysOf('négative').some((idea) => ideas.includes(idea));
+  if (isCalledNegative && Object.values(range ?? {}).some((end) => Number(end) > 0)) return null;
   const { under, max: [from, to] = [0, 0] } = attribute.mistakable ?? {};
   const max = Number(range?.[attribute.ends.max]);
   return max >= from && max <= to && keysOf(under).some((idea) => ideas.includes(idea))
