@@ -45,15 +45,20 @@ async function forEachLeaver(
   }
 }
 
+/** A backup knows of no later cancellation, so everyone who is leaving is told, with time to answer. */
 async function reprieveAfterRestore(services: Services, now: Date): Promise<void> {
   if (!(await readInstallationFact(services.db.guest, RESTORED_FACT))) return;
   await services.db.asJobs(async (tx) => {
     await sql`select from installation where key = ${RESTORED_FACT} for update`.execute(tx);
     if (!(await readInstallationFact(tx, RESTORED_FACT))) return;
-    for (const user of await lockLeavers(tx, sql`erase_at <= ${now}`)) {
+    for (const user of await lockLeavers(tx, sql`erase_at is not null`)) {
       const promised = shiftDate(user.deletionRequestedAt, PROMISED_WITHIN_MS);
       if (promised <= now) continue;
       const eraseAt = new Date(Math.min(now.getTime() + REPRIEVE_MS, promised.getTime()));
+      if (eraseAt <= user.eraseAt) {
+        await tellErasureDate(services, tx, user, 'reinstated', user.eraseAt);
+        continue;
+      }
       await tx
         .updateTable('users')
         .set({ eraseAt, erasureRemindedAt: now })

@@ -11,6 +11,7 @@ const FRENCH = {
   requested: 'Votre demande de suppression est enregistrée',
   repeated: 'Votre demande de suppression est déjà enregistrée',
   reminder: 'Votre compte sera bientôt supprimé',
+  reinstated: 'La suppression de votre compte est toujours prévue',
   reprieved: 'La suppression de votre compte a une nouvelle date',
   restored:
     'Nous avons restauré une sauvegarde. Si vous aviez annulé la suppression, annulez-la de nouveau.',
@@ -45,6 +46,7 @@ const ARABIC: typeof FRENCH = {
   requested: 'تم تسجيل طلب حذف حسابك',
   repeated: 'طلب حذف حسابك مسجّل من قبل',
   reminder: 'سيُحذف حسابك قريبًا',
+  reinstated: 'حذف حسابك ما زال مقررًا',
   reprieved: 'تاريخ جديد لحذف حسابك',
   restored: 'استعدنا نسخة احتياطية. إن كنت قد ألغيت الحذف، فألغه من جديد.',
   date: (day) => `سيُمحى حسابك وبياناتك الشخصية يوم ${day}.`,
@@ -72,7 +74,7 @@ const ARABIC: typeof FRENCH = {
 
 const WORDS = { fr: FRENCH, ar: ARABIC };
 
-export type DateOccasion = 'requested' | 'repeated' | 'reminder' | 'reprieved';
+export type DateOccasion = 'requested' | 'repeated' | 'reminder' | 'reinstated' | 'reprieved';
 
 function envelope({ id, email, language }: Addressee): Pick<Letter, 'to' | 'language' | 'userId'> {
   return { to: email, language, userId: id };
@@ -89,7 +91,7 @@ export function dateLetter(
     ...envelope(user),
     subject: words[occasion],
     paragraphs: [
-      ...(occasion === 'reprieved' ? [words.restored] : []),
+      ...(occasion === 'reinstated' || occasion === 'reprieved' ? [words.restored] : []),
       words.date(spellDate(eraseAt, user.language, 'day')),
       ...(orderNumbers.length > 0 ? [words.ownOrders(orderNumbers.join(', '))] : []),
       words.howToCancel,

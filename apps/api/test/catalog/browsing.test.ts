@@ -1,5 +1,5 @@
 import { PICTURE_WIDTHS, PRODUCT_SORTS } from '@tajhiz/contract';
-import { judgeFit, NO_PREMISES, readFacts } from '@tajhiz/specs';
+import { dependsOnPremises, judgeFit, NO_PREMISES, readFacts } from '@tajhiz/specs';
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
@@ -60,11 +60,18 @@ describe('lists', () => {
     ]) {
       const fitting = all.filter(
         ({ facts, family }) =>
+          dependsOnPremises(facts, family) &&
           (judgeFit(facts, family, { ...NO_PREMISES, ...premises })?.verdict ?? 'fits') === 'fits',
       );
       expect(fitting.length).toBeGreaterThan(5);
       expect(await everyPage({ category, ...premises })).toEqual(fitting);
     }
+  });
+
+  it('counts no spare part as fitting', async () => {
+    const category = idOf('Pièces');
+    expect(await everyPage({ category })).not.toEqual([]);
+    expect(await everyPage({ category, doorMm: 800 })).toEqual([]);
   });
 });
 

@@ -251,18 +251,30 @@ test('a failure undoes that erasure alone, is reported late, and the next run en
   expect((await subjectsTo(buyer)).filter((one) => one.endsWith('est supprimé'))).toHaveLength(1);
 });
 
+const MARK_RESTORED = `insert into installation values ('restored', 'yes') on conflict (key) do update set value = 'yes'`;
+
 test('after a restore, an overdue erasure waits 48 hours, but never past day 30', async () => {
   const [early, late] = [await newBuyer(server), await newBuyer(server)];
   await leave(early);
   server.clock.advance(5 * DAY_MS);
   await leave(late);
-  await server.sql(`insert into installation values ('restored', 'yes')`);
+  await server.sql(MARK_RESTORED);
   await after(24 * DAY_MS);
   expect((await subjectsTo(early)).at(-1)).toContain('nouvelle date');
   await after(25 * HOUR_MS);
   expect([(await rowsOf(early)).length, (await rowsOf(late)).length]).toEqual([0, 1]);
   await after(24 * HOUR_MS);
   expect(await rowsOf(late)).toEqual([]);
+});
+
+test('after a restore, whoever may have cancelled since is told that the request stands', async () => {
+  const buyer = await newBuyer(server);
+  const { eraseAt } = await leave(buyer);
+  await after(18 * DAY_MS);
+  await server.sql(MARK_RESTORED);
+  await after(HOUR_MS);
+  expect((await server.mailTo(buyer.email)).at(-1).text).toContain('annulez-la de nouveau');
+  expect(await rowsOf(buyer)).toMatchObject([{ eraseAt: new Date(eraseAt) }]);
 });
 
 test("the demo's mail files go, at former addresses too", async () => {
