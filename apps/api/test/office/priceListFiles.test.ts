@@ -76,9 +76,29 @@ describe('files as people save them', () => {
     expect(skipped).toEqual([{ row: 5, text: 'FROID' }]);
   });
 
+  it.each([
+    ['windows-1256', 'فرن كهربائي'],
+    ['windows-1252', 'Couteau d’office – 9 cm'],
+    ['utf-16be', 'Théière'],
+  ])('recognises %s in a single row', async (encoding, name) => {
+    const file = iconv.encode(`Ref;Nom;Prix TTC\nA;${name};5`, encoding);
+    expect(await values(file)).toMatchObject([{ name }]);
+  });
+
+  it.each(['utf-8', 'windows-1252'])(
+    'reads a first accent far down a file in %s',
+    async (encoding) => {
+      const plain = Array.from({ length: 3000 }, (_, n) => `A${n};${'Four '.repeat(20)};5\n`).join(
+        '',
+      );
+      const rows = await values(iconv.encode(`Ref;Nom;Prix TTC\n${plain}B;Théière;5`, encoding));
+      expect(rows.at(-1).name).toBe('Théière');
+    },
+  );
+
   it('takes the encoding that it is told', async () => {
-    const file = iconv.encode('Ref;Nom;Prix TTC\nA;فرن;5', 'windows-1256');
-    expect(await values(file, { encoding: 'windows-1256' })).toMatchObject([{ name: 'فرن' }]);
+    const file = iconv.encode('Ref;Nom;Prix TTC\nA;Théière;5', 'macintosh');
+    expect(await values(file, { encoding: 'macintosh' })).toMatchObject([{ name: 'Théière' }]);
   });
 
   it('refuses a row that a decimal comma has shifted', async () => {

@@ -31,6 +31,7 @@ export const ENCODING_NAMES: Record<NonNullable<PriceListLayout['encoding']>, st
   'utf-8': 'UTF-8',
   'windows-1252': 'Windows, français',
   'windows-1256': 'Windows, arabe',
+  'utf-16': 'Unicode (UTF-16)',
   'utf-16le': 'Unicode (UTF-16 LE)',
   'utf-16be': 'Unicode (UTF-16 BE)',
   macintosh: 'Macintosh',

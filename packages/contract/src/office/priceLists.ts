@@ -38,6 +38,7 @@ export const PRICE_LIST_ENCODINGS = [
   'utf-8',
   'windows-1252',
   'windows-1256',
+  'utf-16',
   'utf-16le',
   'utf-16be',
   'macintosh',
