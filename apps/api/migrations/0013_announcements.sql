@@ -19,7 +19,8 @@ grant execute on function announce to tajhiz_member, tajhiz_jobs;
 update pgboss.job set data = jsonb_build_object('notices', jsonb_build_array(data))
 where name = 'notice';
 
--- Finds who holds each of these tokens. The plan is kept, so it must suit a table that has grown.
+-- Finds who holds each of these tokens. The plan is kept, so one made while the tables are small must
+-- still look each row up by its key.
 drop function session_holder;
 create function session_holders(hashes bytea[], unused_since timestamptz, noted_since timestamptz)
 returns table (
@@ -31,8 +32,16 @@ begin
   return query
   select (asked.place - 1)::int, s.id, u.id, u.vendor_id, u.is_admin, u.language,
     u.erase_at is not null, s.last_used_at >= noted_since
-  from unnest(hashes) with ordinality asked (hash, place)
-  join device_sessions s on s.token_hash = asked.hash
-  join users u on u.id = s.user_id
+  from unnest(hashes) with ordinality asked (hash, place),
+    lateral (select * from device_sessions d where d.token_hash = asked.hash limit 1) s,
+    lateral (select * from users where users.id = s.user_id limit 1) u
   where s.last_used_at > unused_since;
+end $$;
+
+-- Lets a transaction test a limit and commit in one round trip. It fails as a check of that name would.
+create function fail_when(broken boolean, name text) returns void language plpgsql as $$
+begin
+  if broken then
+    raise check_violation using constraint = name, message = name;
+  end if;
 end $$;

@@ -36,7 +36,7 @@ const COMMIT: Statement = { name: 'commit', text: 'commit' };
 const ROLLBACK: Statement = { text: 'rollback', script: true };
 
 function assume({ role, userId = '' }: Standing): Statement {
-  const text = `select from set_config('role', $1, true) r, set_config('tajhiz.user_id', $2, true) u`;
+  const text = `select set_config('role', $1, true), set_config('tajhiz.user_id', $2, true)`;
   return { name: 'assume', text, values: [role, userId] };
 }
 

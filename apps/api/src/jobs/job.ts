@@ -1,6 +1,9 @@
 import type { Tx } from '../db/transaction';
 import type { Services } from '../services';
 
+/** A server runs this many jobs of a kind together. */
+export const JOBS_AT_ONCE = 20;
+
 /** Work that is queued in a transaction, runs after its commit, and is retried when it throws. */
 export interface JobKind<Data extends object> {
   name: string;

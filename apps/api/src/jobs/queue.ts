@@ -9,9 +9,8 @@ import type { Logger } from 'pino';
 import type { Database } from '../db/database';
 import type { Tx } from '../db/transaction';
 import type { Services } from '../services';
-import type { JobKind, JobQueue } from './job';
+import { JOBS_AT_ONCE, type JobKind, type JobQueue } from './job';
 
-const BATCH_SIZE = 20;
 // The waits double from 5 seconds, so the tries span about a day.
 const RETRY_POLICY = { retryLimit: 14, retryDelay: 5, retryBackoff: true, expireInSeconds: 120 };
 
@@ -65,7 +64,7 @@ export function openJobQueue(db: Database, log: Logger): WorkableQueue {
 
     async workBatch(kind, services) {
       const jobs = await boss.fetch<object>(kind.name, {
-        batchSize: BATCH_SIZE,
+        batchSize: JOBS_AT_ONCE,
         includeMetadata: true,
       });
       const ended: string[] = [];

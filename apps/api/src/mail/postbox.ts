@@ -4,6 +4,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createTransport, type SendMailOptions } from 'nodemailer';
+import { JOBS_AT_ONCE } from '../jobs/job';
 import { perServer, type Services } from '../services';
 import { senderOf, type Settings } from '../settings';
 import { letterAsHtml, letterAsText, type Letter } from './letter';
@@ -14,6 +15,12 @@ const SMTP_TIMEOUT_MS = 20 * SECOND_MS;
 const smtpTransport = perServer(({ settings }) =>
   createTransport({
     url: settings.SMTP_URL,
+    // A run of letters shares its connections. None waits for one, and the job queue does the retries.
+    pool: true,
+    maxConnections: JOBS_AT_ONCE,
+    maxRequeues: 0,
+    // An open connection keeps a stopping server alive.
+    idleTimeout: SECOND_MS,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,

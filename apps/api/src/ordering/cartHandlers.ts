@@ -1,5 +1,6 @@
 import type { cartRoutes } from '@tajhiz/contract';
 import { MAX_CART_LINES, priceCart } from '@tajhiz/rules';
+import { violates } from '../db/sqlErrors';
 import type { HandlersFor } from '../http/handler';
 import { Refusal } from '../http/refusal';
 import { applyCartEdits, readCartLines } from './cartLines';
@@ -11,19 +12,20 @@ export const cartHandlers: HandlersFor<typeof cartRoutes> = {
     return priceCart(lines, query.city ?? null);
   },
 
-  editCart({ actor: { userId }, body }, { db, clock }) {
+  async editCart({ actor: { userId }, body }, { db, clock }) {
     // Read before any wait for a connection, which would make the edits look later than they are.
     const now = clock.now();
-    return db.asUser(userId, async (tx) => {
-      const [, lines] = await Promise.all([
-        applyCartEdits(tx, userId, body, now),
-        readCartLines(tx, userId),
-      ]);
-      if (lines.length > MAX_CART_LINES) {
-        throw new Refusal('cart_full', { message: `A cart holds ${MAX_CART_LINES} lines at most` });
-      }
+    try {
+      const [, lines] = await db.asUser(userId, (tx) =>
+        tx.commitBehind(
+          Promise.all([applyCartEdits(tx, userId, body, now), readCartLines(tx, userId)]),
+        ),
+      );
       return priceCart(lines, null);
-    });
+    } catch (error) {
+      if (!violates(error, 'cart_full')) throw error;
+      throw new Refusal('cart_full', { message: `A cart holds ${MAX_CART_LINES} lines at most` });
+    }
   },
 
   async listCartOffers({ query }, { db }) {

@@ -1,5 +1,11 @@
 import type { CartEdits } from '@tajhiz/contract';
-import { editTimeOnServer, latestEdits, type CartOffer, type OfferedLine } from '@tajhiz/rules';
+import {
+  editTimeOnServer,
+  latestEdits,
+  MAX_CART_LINES,
+  type CartOffer,
+  type OfferedLine,
+} from '@tajhiz/rules';
 import { sql } from 'kysely';
 import { compiledOnce } from '../db/compiledOnce';
 import type { Sql, Tx } from '../db/transaction';
@@ -67,11 +73,12 @@ const storeEdits = compiledOnce<Owner & { edits: string }, { offerId: string }>(
       select *, (select true from offers where offers.id = offer_id) as known
       from json_populate_recordset(null::cart_lines, ${edits})
     ),
+    unknown as (select offer_id from edit where known is null and quantity > 0),
     kept as (
       insert into cart_lines as stored
         (user_id, offer_id, quantity, price_at_add, stock_at_add, updated_at, device_id, device_time)
       select buyer.id, offer_id, quantity, price_at_add, stock_at_add, updated_at, device_id, device_time
-      from buyer, edit where known
+      from buyer, edit where known and not exists (select from unknown)
       on conflict (user_id, offer_id) do update
       set quantity = excluded.quantity, price_at_add = excluded.price_at_add,
         stock_at_add = excluded.stock_at_add, updated_at = excluded.updated_at,
@@ -81,13 +88,20 @@ const storeEdits = compiledOnce<Owner & { edits: string }, { offerId: string }>(
           else excluded.updated_at >= stored.updated_at end
         and excluded.updated_at >= coalesce(stored.ordered_at, '-infinity')
     )
-    select offer_id from edit where known is null and quantity > 0`,
+    select offer_id from unknown`,
+);
+
+const limitLines = compiledOnce<Owner>(
+  ({ userId }) => sql`
+    select fail_when(count(*) > ${MAX_CART_LINES}, 'cart_full')
+    from cart_lines where user_id = ${userId} and quantity > 0`,
 );
 
 /**
  * Keeps, for each line, the later of the stored edit and the one sent. Between two devices that is
  * judged on the server's clock. A slow request makes its edits look later than they are, so between
  * two edits of one device that device's clock judges. Nothing older than a checkout undoes it.
+ * It is one round trip, and the database keeps nothing of refused edits, so COMMIT may travel with it.
  */
 export async function applyCartEdits(
   tx: Tx,
@@ -104,7 +118,10 @@ export async function applyCartEdits(
     device_id: deviceId,
     device_time: Date.parse(edit.updatedAt),
   }));
-  const unknown = await storeEdits(tx, { userId, edits: JSON.stringify(edits) });
+  const [unknown] = await Promise.all([
+    storeEdits(tx, { userId, edits: JSON.stringify(edits) }),
+    limitLines(tx, { userId }),
+  ]);
   if (unknown.length > 0) {
     throw new Refusal('unknown_offer', {
       lines: unknown.map(({ offerId }) => ({
