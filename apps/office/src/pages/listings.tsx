@@ -113,8 +113,8 @@ export function ListingEditor(): ReactElement {
           }
         >
           <FieldCard title="Annonce">
-            <LineEntry name="title" label="Titre" />
-            <LineEntry name="titleAr" label="Titre en arabe" dir="rtl" />
+            <LineEntry wide name="title" label="Titre" />
+            <LineEntry wide name="titleAr" label="Titre en arabe" dir="rtl" />
             <ChoiceEntry name="section" label="Rubrique" options={SECTION_NAMES} />
             <PickedEntry name="vendorId" kind="vendor" label="Prestataire" />
             <PickedEntry name="city" kind="city" label="Ville" />

@@ -61,7 +61,7 @@ export function CartLineRow({ offerId }: { offerId: string }): ReactNode {
         )}
       </Row>
       {offer.available && (
-        <Row wrap>
+        <Row wrap gap="xs">
           <QuantityStepper
             value={line.quantity}
             max={Math.min(offer.stock, MAX_QUANTITY)}

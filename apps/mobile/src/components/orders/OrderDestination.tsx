@@ -5,6 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { useCityName } from '@/api/cities';
 import { Card, Column, LeaderRow, LtrText, SectionHeading, Text } from '@/components/ui';
 
+/** It goes under its label, where it has the whole width. */
+function FreeText({ label, text }: { label: string; text: string | null }): ReactNode {
+  if (text === null) return null;
+  return (
+    <Column gap="none">
+      <Text voice="caption" ink="faint">
+        {label}
+      </Text>
+      <Text>{text}</Text>
+    </Column>
+  );
+}
+
 /** Who receives the order, and where. Of an erased buyer only the city is left. */
 export function OrderDestination({
   order,
@@ -29,13 +42,7 @@ export function OrderDestination({
           </Text>
         ))}
       </Column>
-      {order.buyerName !== null && (
-        <LeaderRow label={t('orders.orderedBy')}>
-          <Text voice="label" align="end">
-            {order.buyerName}
-          </Text>
-        </LeaderRow>
-      )}
+      <FreeText label={t('orders.orderedBy')} text={order.buyerName} />
       {order.phone !== null && (
         <LeaderRow label={t('orders.phone')}>
           <LtrText>{formatPhone(order.phone)}</LtrText>
@@ -46,14 +53,7 @@ export function OrderDestination({
           <LtrText>{order.ice}</LtrText>
         </LeaderRow>
       )}
-      {order.note !== null && (
-        <Column gap="none">
-          <Text voice="caption" ink="faint">
-            {t('orders.note')}
-          </Text>
-          <Text>{order.note}</Text>
-        </Column>
-      )}
+      <FreeText label={t('orders.note')} text={order.note} />
       {children}
     </Card>
   );

@@ -30,8 +30,8 @@ function GoodsLine({ line }: { line: OrderSlipLine }): ReactNode {
         <Picture imageKey={line.imageKey} size={56} />
         <Column fill gap="xs">
           <Text voice="label">{nameIn(language, line.productName, line.productNameAr)}</Text>
-          <Row wrap gap="none" style={styles.figures}>
-            <LtrText voice="code" ink="faint">
+          <Row wrap gap="none">
+            <LtrText voice="code" ink="faint" style={styles.factors}>
               {`${line.quantity} × ${formatFigure(line.unitPriceMad)}`}
             </LtrText>
             <View style={styles.lineTotal}>
@@ -88,6 +88,6 @@ export function OrderGoods({ order }: { order: OrderSlip }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  figures: { columnGap: SPACE.md },
+  factors: { marginEnd: SPACE.md },
   lineTotal: { marginStart: 'auto' },
 });

@@ -42,7 +42,7 @@ export function ChipRow({ children }: { children: ReactNode }): ReactNode {
           label={t('common.showAll')}
           aria-expanded={unfolded}
           onPress={() => setUnfolded(!unfolded)}
-          style={styles.unfold}
+          style={[styles.unfold, !unfolded && styles.edge]}
         />
       )}
     </View>
@@ -54,5 +54,6 @@ const useStyles = themedStyles((palette) => ({
   scroller: { flex: 1, maxHeight: (MOST_LINES + 0.5) * (TOUCH_SIZE + SPACE.sm) },
   chips: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingHorizontal: SPACE.lg },
   wrapped: { flexWrap: 'wrap', paddingEnd: SPACE.xs },
-  unfold: { width: TOUCH_SIZE + SPACE.xs, borderStartWidth: 1, borderColor: palette.line },
+  unfold: { width: TOUCH_SIZE + SPACE.xs },
+  edge: { borderStartWidth: 1, borderColor: palette.line },
 }));

@@ -83,8 +83,8 @@ export function ProductEditor(): ReactElement {
             }
           >
             <FieldCard title="Produit">
-              <LineEntry name="name" label="Désignation" />
-              <LineEntry name="nameAr" label="Désignation en arabe" dir="rtl" />
+              <LineEntry wide name="name" label="Désignation" />
+              <LineEntry wide name="nameAr" label="Désignation en arabe" dir="rtl" />
               <PickedEntry name="categoryId" kind="category" label="Catégorie" />
               <LineEntry name="brand" label="Marque" />
               <LineEntry
