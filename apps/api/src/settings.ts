@@ -33,6 +33,7 @@ const settingsSchema = z.object({
     )
     .optional(),
   DATABASE_POOL: wholeNumber(2, 200).default(10),
+  PROCESSES: wholeNumber(1, 64).default(1),
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example').optional(),
   MAIL_FROM: z.email('must be an email address').optional(),
   OPERATOR_NAME: z.string().optional(),

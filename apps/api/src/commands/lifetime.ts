@@ -3,6 +3,7 @@ import { openEngine } from '../db/openEngine';
 import { openServices, type OpenServices } from '../openServices';
 import type { Settings } from '../settings';
 import { startServer } from '../startServer';
+import { stopRequested } from './stopRequested';
 
 /** Gives a command the services, and closes the database however the command ends. */
 export async function withServices(
@@ -23,8 +24,7 @@ export async function serveUntilStopped(
   onReady: (url: string) => void | Promise<void>,
 ): Promise<void> {
   const server = await startServer(services);
-  // The listeners stay, because npm forwards Ctrl-C a second time while requests are finishing.
-  const stopping = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  const stopping = stopRequested();
   try {
     await onReady(server.url);
     await stopping;

@@ -1,15 +1,11 @@
-import { isDemoDatabase } from '../demo/fillDemo';
-import { OperatorError } from '../operatorError';
+import cluster from 'node:cluster';
 import { readSettings } from '../settings';
-import { serveUntilStopped, withServices } from './lifetime';
 
-export function runServe(): Promise<void> {
-  return withServices(readSettings(process.env, ['PUBLIC_URL', 'SMTP_URL']), async (services) => {
-    if (await isDemoDatabase(services)) {
-      throw new OperatorError(
-        'The demo filled this database. Point DATA_DIR or DATABASE_URL at another.',
-      );
-    }
-    await serveUntilStopped(services, (url) => services.log.info({ url }, 'ready'));
-  });
+/** Each part loads on demand, so that a supervisor holds none of the server's code. */
+export async function runServe(): Promise<void> {
+  const settings = readSettings(process.env, ['PUBLIC_URL', 'SMTP_URL']);
+  if (settings.PROCESSES > 1 && cluster.isPrimary) {
+    return (await import('./processes')).superviseServers(settings);
+  }
+  return (await import('./serveOne')).serveOne(settings);
 }

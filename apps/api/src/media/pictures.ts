@@ -10,8 +10,10 @@ export const DRAWING = 'image/svg+xml';
 
 const resizedPictures = perServer(
   ({ settings, log }) =>
-    new DiskCache(join(settings.DATA_DIR, 'pictures'), CACHE_BYTES, (err) =>
-      log.warn({ err }, 'The picture cache cannot be written'),
+    new DiskCache(
+      join(settings.DATA_DIR, 'pictures'),
+      Math.floor(CACHE_BYTES / settings.PROCESSES),
+      (err) => log.warn({ err }, 'The picture cache cannot be written'),
     ),
 );
 

@@ -16,6 +16,16 @@ it('serve names the settings that it lacks', async () => {
   expect(stderr).toMatch(/PUBLIC_URL is required\n.*SMTP_URL is required/);
 });
 
+it('serve refuses several processes on the embedded database', async () => {
+  const addresses = { PUBLIC_URL: 'https://shop.example', SMTP_URL: 'smtp://mail.example' };
+  const { status, stderr } = await runCommand(['serve'], {
+    DATA_DIR,
+    ...addresses,
+    PROCESSES: '2',
+  });
+  expect([status, stderr]).toEqual([1, expect.stringContaining('needs DATABASE_URL')]);
+});
+
 describe.runIf(postgresUrl)('on PostgreSQL', async () => {
   const demo = postgresUrl && (await serverForFile('demo'));
   const settingsFor = (DATABASE_URL) => ({
@@ -39,6 +49,47 @@ describe.runIf(postgresUrl)('on PostgreSQL', async () => {
     expect(await runCommand(['restore', file], copy)).toMatchObject({ status: 0 });
     const { status, stderr } = await runCommand(['serve'], copy);
     expect([status, stderr]).toEqual([1, expect.stringContaining('The demo filled this database')]);
+  });
+
+  it('serve shares connections between its processes, replaces one that dies, and stops them all', async () => {
+    const server = await startCommand('serve', {
+      ...settingsFor(await newDatabase()),
+      PROCESSES: '2',
+    });
+    onTestFinished(() => server.end());
+    const answering = async () => {
+      server.printed.stdout = '';
+      for (let sent = 0; sent < 4; sent += 1) {
+        const [reply] = await once(
+          request(`${server.url}/ready`, { agent: false }).end(),
+          'response',
+        );
+        expect(reply.resume().statusCode).toBe(200);
+      }
+      const logged = () =>
+        server.printed.stdout.split('\n').filter((line) => line.includes('"/ready"'));
+      await expect.poll(logged).toHaveLength(4);
+      return [...new Set(logged().map((line) => JSON.parse(line).pid))];
+    };
+    const bothAnswering = async () => {
+      await expect.poll(answering, { timeout: 60_000, interval: 250 }).toHaveLength(2);
+      return answering();
+    };
+    const [dying, lasting] = await bothAnswering();
+
+    process.kill(dying, 'SIGKILL');
+    await expect.poll(() => server.printed.stdout).toContain('a server process ended');
+    const alive = await bothAnswering();
+    expect(alive).toContain(lasting);
+
+    expect(await server.end()).toMatchObject({ status: 0, stderr: '' });
+    for (const pid of alive) expect(() => process.kill(pid, 0)).toThrow('ESRCH');
+  });
+
+  it('serve says once that its processes need more connections than PostgreSQL allows', async () => {
+    const settings = { ...settingsFor(await newDatabase()), PROCESSES: '64', DATABASE_POOL: '200' };
+    const { status, stderr } = await runCommand(['serve'], settings);
+    expect([status, stderr.match(/need 12864 connections/g)?.length]).toEqual([1, 1]);
   });
 
   it('two servers start together on a new database, and one finishes its request when stopped', async () => {

@@ -47,6 +47,7 @@ export async function startCommand(
   });
   return {
     url,
+    printed,
     end(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);
       return ended;
