@@ -24,5 +24,7 @@ ignoredBuiltDependencies:
 overrides:
   # The persister pins an older copy, whose types clash with react-query's.
   '@tanstack/query-core': 5.109.1
+  # Version 3 needs Node 22. The one function that the plugin calls is the same in version 2.
+  '@fastify/static>content-disposition': ^2.0.1
 
 updateNotifier: false

@@ -13,6 +13,11 @@ await build({
   outdir: shippedFile('dist'),
   bundle: true,
   splitting: true,
+  // Node keeps the source in memory. Names stay, and lines stay short, for stack traces.
+  minifyWhitespace: true,
+  minifySyntax: true,
+  lineLimit: 200,
+  legalComments: 'external',
   format: 'esm',
   platform: 'node',
   target: 'node20',

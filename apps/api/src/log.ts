@@ -1,7 +1,9 @@
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { destination, pino, type DestinationStream, type Logger } from 'pino';
 import type { Settings } from './settings';
 
 const DATA_EXCEPTION = /^22[0-9A-Z]{3}$/;
+/** A pipe keeps a write of up to 4 KiB whole, so the lines of several processes never mix. */
+const MAX_WRITE_LENGTH = 4000;
 
 /**
  * An error without what it may quote. PostgreSQL puts rows in `detail` and values in the messages of
@@ -26,14 +28,32 @@ export function describeError(error: unknown): {
   };
 }
 
+/** Standard output, written once for each turn of the event loop and not once for each request. */
+function gatheredOutput(): DestinationStream {
+  const output = destination({ sync: true });
+  let lines = '';
+  function flush(): void {
+    if (lines) output.write(lines);
+    lines = '';
+  }
+  process.once('exit', flush);
+  return {
+    write(line) {
+      if (lines.length + line.length > MAX_WRITE_LENGTH) flush();
+      if (!lines) setImmediate(flush);
+      lines += line;
+    },
+  };
+}
+
 /** JSON lines that never hold personal data: no user id, address, query string or body. */
-export function createLog(settings: Settings, destination?: DestinationStream): Logger {
+export function createLog(settings: Settings, logTo = gatheredOutput()): Logger {
   return pino(
     {
       level: settings.LOG_LEVEL,
       base: { pid: process.pid },
       serializers: { err: describeError, req: () => undefined, res: () => undefined },
     },
-    destination,
+    logTo,
   );
 }

@@ -42,6 +42,35 @@ describe('HTTP', () => {
     expect([response.status, (await response.json()).code]).toEqual([status, code]);
   });
 
+  it.each(['/health', '/me', '/nowhere', '/privacy'])(
+    'protects the answer to %s, for any origin',
+    async (path) => {
+      const { headers } = await fetch(server.url + path);
+      expect(Object.fromEntries(headers)).toMatchObject({
+        'access-control-allow-origin': '*',
+        'content-security-policy': expect.stringContaining("default-src 'self'"),
+        'strict-transport-security': expect.stringContaining('max-age='),
+        'x-content-type-options': 'nosniff',
+        'x-frame-options': 'SAMEORIGIN',
+      });
+    },
+  );
+
+  it('lets a page of another origin send a token with a PUT', async () => {
+    const { status, headers } = await fetch(`${server.url}/cart`, {
+      method: 'OPTIONS',
+      headers: {
+        origin: 'http://localhost:8081',
+        'access-control-request-method': 'PUT',
+        'access-control-request-headers': 'authorization',
+      },
+    });
+    const allowed = ['origin', 'methods', 'headers'].map((what) =>
+      headers.get(`access-control-allow-${what}`),
+    );
+    expect([status, ...allowed]).toEqual([204, '*', 'GET, POST, PUT, DELETE', 'authorization']);
+  });
+
   it('logs a request by its id and route, without its query or address', async () => {
     const response = await fetch(`${server.url}/cities?q=secret`);
     const id = response.headers.get('x-request-id');

@@ -1,14 +1,10 @@
 import compress from '@fastify/compress';
-import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
-import swagger from '@fastify/swagger';
-import { BRAND, MINUTE_MS } from '@tajhiz/rules';
+import { MINUTE_MS } from '@tajhiz/rules';
 import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import { randomUUID } from 'node:crypto';
-import type { z } from 'zod';
-import { version } from '../../../../package.json';
+import { z } from 'zod';
 import { mountSocket } from '../notices/socket';
 import { mountPublicPages } from '../privacy/publicPages';
 import type { Services } from '../services';
@@ -17,37 +13,27 @@ import { serveFrontEnds } from './frontEnds';
 import { mountRoutes } from './mountRoutes';
 import { ReadyJson } from './readyJson';
 import { Refusal } from './refusal';
+import { addStandingHeaders } from './standingHeaders';
 
 const MAX_BODY_BYTES = 256 * 1024;
+/** Up to a page of cards, a stream and a trip to another thread cost more than compressing does. */
+const COMPRESSED_AT_ONCE_BYTES = 32 * 1024;
 
-async function protect(app: FastifyInstance, { settings }: Services): Promise<void> {
-  await app.register(helmet, {
-    // Pictures are public, and the app's development server shows them from another origin.
-    crossOriginResourcePolicy: { policy: 'cross-origin' },
-    contentSecurityPolicy: {
-      directives: {
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        fontSrc: ["'self'"],
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        upgradeInsecureRequests: null,
-      },
-    },
-  });
-  // Any origin may call: there are no cookies, so a page has only the token that it was given.
-  await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'], maxAge: 7200 });
-  await app.register(rateLimit, { max: settings.RATE_LIMIT, timeWindow: MINUTE_MS });
+function serveDescription(app: FastifyInstance): void {
+  let description: Promise<object> | undefined;
+  app.get(
+    '/openapi.json',
+    () => (description ??= import('./openApi').then((api) => api.describeApi())),
+  );
 }
 
-async function describeApi(app: FastifyInstance): Promise<void> {
-  await app.register(swagger, {
-    openapi: {
-      openapi: '3.1.0',
-      info: { title: `${BRAND.fr} API`, version },
-      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
-    },
-    transform: jsonSchemaTransform,
-  });
-  app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
+/** Parsing drops whatever the contract does not name, so a wide SELECT cannot leak a column. */
+function serializerOf({ schema }: { schema: z.ZodType }): (answer: unknown) => string {
+  let compiled: z.ZodType | undefined;
+  return (answer) =>
+    answer instanceof ReadyJson
+      ? answer.text
+      : JSON.stringify((compiled ??= z.compile(schema)).parse(answer));
 }
 
 function readBodies(app: FastifyInstance): void {
@@ -68,6 +54,8 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
   const app = fastify({
     loggerInstance: services.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
+    // A logger made for each request costs more than its one line, so lines name their request.
+    childLoggerFactory: (log) => log,
     genReqId: () => randomUUID(),
     trustProxy: services.settings.TRUST_PROXY,
     bodyLimit: MAX_BODY_BYTES,
@@ -75,22 +63,14 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     frameworkErrors: replyWithError,
   });
   app.setValidatorCompiler(validatorCompiler);
-  // Parsing drops whatever the contract does not name, so a wide SELECT cannot leak a column.
-  app.setSerializerCompiler<z.ZodType>(
-    ({ schema }) =>
-      (answer) =>
-        answer instanceof ReadyJson ? answer.text : JSON.stringify(schema.parse(answer)),
-  );
+  app.setSerializerCompiler(serializerOf);
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(() => {
     throw new Refusal('not_found');
   });
-  app.addHook('onRequest', (request, reply, done) => {
-    reply.header('x-request-id', request.id);
-    done();
-  });
-  app.addHook('onResponse', ({ log, method, routeOptions }, reply, done) => {
+  app.addHook('onResponse', ({ id, log, method, routeOptions }, reply, done) => {
     log.info({
+      reqId: id,
       method,
       route: routeOptions.url,
       status: reply.statusCode,
@@ -99,9 +79,14 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     done();
   });
   readBodies(app);
-  await protect(app, services);
-  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
-  await describeApi(app);
+  await addStandingHeaders(app);
+  await app.register(rateLimit, { max: services.settings.RATE_LIMIT, timeWindow: MINUTE_MS });
+  await app.register(compress, {
+    encodings: ['br', 'gzip'],
+    globalDecompression: false,
+    syncThreshold: COMPRESSED_AT_ONCE_BYTES,
+  });
+  serveDescription(app);
   await mountSocket(app, services);
   mountRoutes(app, services);
   await mountPublicPages(app, services);

@@ -5,7 +5,7 @@ import { Refusal } from './refusal';
 
 const MAX_FIELD_ERRORS = 50;
 
-export function asRefusal(error: FastifyError | Refusal): Refusal {
+function asRefusal(error: FastifyError | Refusal): Refusal {
   if (error instanceof Refusal) return error;
   if (hasZodFastifySchemaValidationErrors(error)) {
     const fields = error.validation
@@ -24,12 +24,18 @@ export function asRefusal(error: FastifyError | Refusal): Refusal {
   return new Refusal(isDatabaseAway(error) ? 'unavailable' : 'server_fault');
 }
 
+/** What to answer, once a fault of the server's own is logged. */
+export function refusalFor(error: FastifyError | Refusal, { id, log }: FastifyRequest): Refusal {
+  const refusal = asRefusal(error);
+  if (refusal.status >= 500) log.error({ reqId: id, err: error }, 'a request failed');
+  return refusal;
+}
+
 export function replyWithError(
   error: FastifyError | Refusal,
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const refusal = asRefusal(error);
-  if (refusal.status >= 500) request.log.error({ err: error }, 'a request failed');
+  const refusal = refusalFor(error, request);
   void reply.status(refusal.status).send(refusal.reply);
 }

@@ -13,7 +13,7 @@ const HASHED_FOLDER = /[\\/]dist[\\/](_expo|assets)[\\/]/;
 
 /** Serves the web builds that exist. Each routes in the browser, so any page is its index.html. */
 export async function serveFrontEnds(app: FastifyInstance): Promise<void> {
-  app.get('/', { schema: { hide: true } }, (_, reply) => reply.redirect('/app'));
+  app.get('/', (_, reply) => reply.redirect('/app'));
   for (const [prefix, root] of Object.entries(FRONT_ENDS).filter(([, folder]) =>
     existsSync(folder),
   )) {

@@ -2,7 +2,6 @@ import { isFileReply, refusalReply, type RouteSpec } from '@tajhiz/contract';
 import { serverRoutes, type ServerRoutes } from '@tajhiz/contract/office';
 import { create as contentDisposition } from 'content-disposition';
 import type { FastifyInstance, FastifyReply, FastifySchema } from 'fastify';
-import { z } from 'zod';
 import type { Actor } from '../accounts/sessions';
 import type { Services } from '../services';
 import { admit } from './admit';
@@ -20,21 +19,14 @@ const COSTLY_SHARE = 1 / 25;
 
 type AnyHandler = (request: object, services: Services) => Promise<unknown>;
 
-function schemaOf(name: string, route: RouteSpec): FastifySchema {
+export function schemaOf(route: RouteSpec): FastifySchema & { response: object } {
   const { params, query, headers, body, reply } = route;
-  const answer = isFileReply(reply)
-    ? { content: { [reply.mediaType]: { schema: z.string().meta({ format: 'binary' }) } } }
-    : reply;
   return {
-    operationId: name,
-    summary: route.summary,
-    tags: [route.access],
-    security: route.access === 'public' ? [] : [{ bearer: [] }],
     ...(params && { params }),
     ...(query && { querystring: query }),
     ...(headers && { headers }),
     ...(body && { body }),
-    response: { 200: answer, default: refusalReply },
+    response: { ...(!isFileReply(reply) && { 200: reply }), default: refusalReply },
   };
 }
 
@@ -56,7 +48,7 @@ export function mountRoutes(app: FastifyInstance, services: Services): void {
     app.route({
       method: route.method,
       url: route.path,
-      schema: schemaOf(name, route),
+      schema: schemaOf(route),
       bodyLimit: route.maxBodyBytes,
       config: route.costly && { rateLimit: costlyLimit },
       // After the rate limit, so that a flood of made-up tokens never reaches the database.

@@ -3,7 +3,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { createTransport, type SendMailOptions } from 'nodemailer';
+import type { SendMailOptions } from 'nodemailer';
 import { JOBS_AT_ONCE } from '../jobs/job';
 import { perServer, type Services } from '../services';
 import { senderOf, type Settings } from '../settings';
@@ -12,8 +12,8 @@ import { letterAsHtml, letterAsText, type Letter } from './letter';
 // Well under a job's time limit, so that a stalled send is not started again while it still runs.
 const SMTP_TIMEOUT_MS = 20 * SECOND_MS;
 
-const smtpTransport = perServer(({ settings }) =>
-  createTransport({
+const smtpTransport = perServer(async ({ settings }) =>
+  (await import('nodemailer')).createTransport({
     url: settings.SMTP_URL,
     // A run of letters shares its connections. None waits for one, and the job queue does the retries.
     pool: true,
@@ -41,6 +41,7 @@ async function keepInFolder(
   letter: Letter,
   message: SendMailOptions,
 ): Promise<void> {
+  const { createTransport } = await import('nodemailer');
   const composed = await createTransport({ streamTransport: true, buffer: true }).sendMail(message);
   const name = `${clock.now().getTime()}-${randomUUID().slice(0, 8)}-${tagOf(letter.userId)}-${tagOf(letter.to)}.eml`;
   await mkdir(mailFolder(settings), { recursive: true, mode: 0o700 });
@@ -56,7 +57,8 @@ export async function postLetter(services: Services, letter: Letter): Promise<vo
     text: letterAsText(letter),
     html: letterAsHtml(letter),
   };
-  if (services.settings.SMTP_URL) return void (await smtpTransport(services).sendMail(message));
+  if (services.settings.SMTP_URL)
+    return void (await (await smtpTransport(services)).sendMail(message));
   if (!letter.leaveNoCopy) await keepInFolder(services, letter, message);
   console.log(`\nMail to ${letter.to}: ${letter.subject}\n${letterAsText(letter)}\n`);
 }

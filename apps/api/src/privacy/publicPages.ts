@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { claimAccount } from '../accounts/credentials';
 import { sendPublicCode, withMailboxProof } from '../accounts/proof';
 import { beginDeletion } from '../erasure/pendingDeletion';
-import { asRefusal } from '../http/errorReplies';
+import { refusalFor } from '../http/errorReplies';
 import { costlyLimitOf } from '../http/mountRoutes';
 import { fieldRefusal, Refusal } from '../http/refusal';
 import type { Services } from '../services';
@@ -17,7 +17,6 @@ import { DELETION_PATH, fontPath, NOTICE_PATH, PAGE_FONTS } from './layout';
 import { deletionPage, deletionReceivedPage, noticePage } from './pages';
 
 const MAX_FORM_BYTES = 2048;
-const HIDDEN = { schema: { hide: true } };
 
 const pageQuery = z.object({ lang: z.enum(LANGUAGES).catch(DEFAULT_LANGUAGE) });
 const typedForm = z.object({ email: z.string(), code: z.string().optional() }).catch({ email: '' });
@@ -63,8 +62,7 @@ function showProblem(
   request: FastifyRequest,
   reply: FastifyReply,
 ): FastifyReply {
-  const refusal = asRefusal(error);
-  if (refusal.status >= 500) request.log.error({ err: error }, 'a request failed');
+  const refusal = refusalFor(error, request);
   const problem = problemOf(refusal);
   const { email, code } = typedForm.parse(request.body);
   const asks = code === undefined || problem === 'email' ? 'email' : 'code';
@@ -73,11 +71,11 @@ function showProblem(
 }
 
 export async function mountPublicPages(app: FastifyInstance, services: Services): Promise<void> {
-  app.get(NOTICE_PATH, HIDDEN, (request, reply) =>
+  app.get(NOTICE_PATH, (request, reply) =>
     sendPage(reply, noticePage(services.settings, languageOf(request))),
   );
   for (const face of TYPEFACES.filter((one) => one in PAGE_FONTS)) {
-    app.get(fontPath(face), HIDDEN, (_, reply) =>
+    app.get(fontPath(face), (_, reply) =>
       reply
         .type('font/ttf')
         .header('cache-control', 'public, max-age=2592000')
@@ -92,12 +90,12 @@ export async function mountPublicPages(app: FastifyInstance, services: Services)
       (_, text, done) => done(null, Object.fromEntries(new URLSearchParams(text))),
     );
     scope.setErrorHandler(showProblem);
-    scope.get(DELETION_PATH, HIDDEN, (request, reply) =>
+    scope.get(DELETION_PATH, (request, reply) =>
       sendPage(reply, deletionPage(languageOf(request), { asks: 'email', email: '' })),
     );
     scope.post(
       DELETION_PATH,
-      { ...HIDDEN, config: { rateLimit: costlyLimitOf(services) } },
+      { config: { rateLimit: costlyLimitOf(services) } },
       async (request, reply) => sendPage(reply, await answerForm(services, request)),
     );
   });

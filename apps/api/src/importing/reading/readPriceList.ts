@@ -8,7 +8,6 @@ import {
 } from '@tajhiz/contract/office';
 import { foldText } from '@tajhiz/rules';
 import { Refusal } from '../../http/refusal';
-import { openFile } from '../files/openFile';
 import { isFilled, pastLimit, type Cell, type Sheet } from '../files/sheet';
 import { slicesOf } from '../../slices';
 import { headerScore, rolesOf } from './columns';
@@ -93,6 +92,8 @@ export async function readPriceList(
   choices: ImportChoices,
   cities: City[],
 ): Promise<PriceList> {
+  // Loaded on first use, for the size of its tables of encodings.
+  const { openFile } = await import('../files/openFile');
   const opened = await openFile(file, choices.encoding);
   const sheets = opened.sheets.filter(({ rows }) => rows.some((cells) => cells.some(isFilled)));
   const sheet = pickSheet(sheets, choices.sheet);
