@@ -28,6 +28,11 @@ export function usersAmong(tx: Tx, ids: (string | null)[]): Users {
   return tx.selectFrom('users').where(sql<boolean>`id = any(${ids}::uuid[])`);
 }
 
+/** An erasure then either comes first, or finds the jobs that this transaction queues for its user. */
+export function holdOffErasure(tx: Tx, ids: (string | null)[]): Promise<unknown> {
+  return usersAmong(tx, ids).select('id').where('eraseAt', 'is not', null).forKeyShare().execute();
+}
+
 export function readRecipients(users: Users): Promise<(Recipient & { vendorId: string | null })[]> {
   return users
     .select([

@@ -8,7 +8,13 @@ import type { Letter } from '../mail/letter';
 import { queueMail } from '../mail/queueMail';
 import { readOrders } from '../ordering/readOrders';
 import type { Services } from '../services';
-import { readRecipients, usersAmong, vendorStaff, type Recipient } from './audience';
+import {
+  holdOffErasure,
+  readRecipients,
+  usersAmong,
+  vendorStaff,
+  type Recipient,
+} from './audience';
 import { channelsFor, kindOf, type QueuedNotice } from './occasions';
 import { pushJob, type QueuedPush } from './push';
 import { mailWording, pushWording, type NoticeTopic } from './wording';
@@ -66,7 +72,8 @@ function fanOut(jobs: readonly NoticeBundle[], services: Services): Promise<void
     const topics = await readTopics(tx, notices);
     const buyerIds = [...topics.values()].map(({ userId }) => userId);
     const vendorIds = [...topics.values()].map(({ vendorId }) => vendorId);
-    const [buyers, staff] = await Promise.all([
+    const [, buyers, staff] = await Promise.all([
+      holdOffErasure(tx, buyerIds),
       readRecipients(usersAmong(tx, buyerIds)),
       readRecipients(vendorStaff(tx, vendorIds)),
     ]);

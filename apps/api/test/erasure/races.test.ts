@@ -4,6 +4,7 @@ import { rmSync } from 'node:fs';
 import pg from 'pg';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { erasureJob } from '../../src/erasure/erasureJob';
+import { noticeJob } from '../../src/notices/fanOut';
 import { checkoutCall, fillCart, openTrade, outcomeOf, postgresUrl, shelfOf } from '../support';
 import { scratchFolder, startCommand } from '../support/command';
 import { serverForFile } from '../support/serverForFile';
@@ -44,6 +45,7 @@ describe.runIf(postgresUrl)('on two servers', () => {
     const trade = await openTrade(server);
     await trade.order();
     await leave(trade.buyer);
+    await drainBoth();
     const api = await signIn(trade.buyer);
     server.clock.advance(21 * DAY_MS);
     return { ...trade, cancel: () => outcomeOf(api.cancelDeletion()) };
@@ -84,6 +86,26 @@ describe.runIf(postgresUrl)('on two servers', () => {
     await drainBoth();
     expect(await lastMails(buyer)).toHaveLength(1);
     expect(await shelfOf(server, offer)).toEqual({ onHand: 500, reserved: 0 });
+  });
+
+  test('a notice that is addressed during an erasure reaches no erased buyer', async () => {
+    const { buyer, order } = await openTrade(server);
+    const { id: orderId, number, status } = await order('confirmed');
+    await leave(buyer);
+    await drainBoth();
+    server.clock.advance(21 * DAY_MS);
+    const change = { type: 'order.updated', orderId, number, status };
+    const notices = [{ change, by: 'vendor', occasion: status }];
+    const earlier = await subjectsTo(buyer);
+
+    const release = await holdLock('lock erasure_records');
+    const erasing = erase();
+    await untilWaiting(1);
+    const addressing = noticeJob.run({ notices }, server.services);
+    await untilWaiting(2);
+    await Promise.all([release(), erasing, addressing]);
+    await drainBoth();
+    expect(await subjectsTo(buyer)).toEqual([...earlier, 'Votre compte est supprimé']);
   });
 
   test('a checkout just before the request is named in the receipt, and erased with the rest', async () => {
