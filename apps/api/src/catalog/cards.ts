@@ -3,9 +3,9 @@ import type { ProductSummary } from '@tajhiz/contract';
 import { toMad } from '@tajhiz/rules';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import type { Sql } from '../db/transaction';
 import type { Hit } from '../search/findProducts';
-import type { HeldProduct } from '../search/memory/productIndex';
-import { perServer, type Services } from '../services';
+import type { ProductIndex } from '../search/memory/productIndex';
 
 const MOST_HELD_CARDS = 15_000;
 
@@ -21,34 +21,33 @@ export function productCardJson(productId: Expression<unknown>): RawBuilder<Prod
     where e.product_id = ${productId})`;
 }
 
-/** An entry that changes becomes a new HeldProduct, so nothing here can be out of date. */
-const heldCards = perServer(() => new LRUCache<HeldProduct, string>({ max: MOST_HELD_CARDS }));
+/** By `doc`, which is new whenever an entry changes, so nothing here can be out of date. */
+const heldCards = new WeakMap<ProductIndex, LRUCache<number, string>>();
 
-async function storedCardsOf(services: Services, products: HeldProduct[]): Promise<string[]> {
-  const held = heldCards(services);
-  const cards = products.map((product) => held.get(product));
-  const missing = products.filter((_, at) => !cards[at]).map(({ entry }) => entry);
+async function storedCardsOf(db: Sql, products: ProductIndex, hits: Hit[]): Promise<string[]> {
+  const held = heldCards.get(products) ?? new LRUCache({ max: MOST_HELD_CARDS });
+  heldCards.set(products, held);
+  const cards = hits.map(({ doc }) => held.get(doc));
+  const missing = hits.filter((_, at) => !cards[at]).map(({ entry }) => entry);
   if (missing.length === 0) return cards as string[];
   const { rows } = await sql<{ number: number; open: string }>`
     select number, left(card, -1) as open from product_entries
-    where number = any (${missing}::int[])`.execute(services.db.guest);
+    where number = any (${missing}::int[])`.execute(db);
   const read = new Map(rows.map(({ number, open }) => [number, open]));
-  return products.map((product, at) => {
-    const card = cards[at] ?? (read.get(product.entry) as string);
-    held.set(product, card);
+  return hits.map(({ doc, entry }, at) => {
+    const card = cards[at] ?? (read.get(entry) as string);
+    held.set(doc, card);
     return card;
   });
 }
 
 /** The cards of a list, as the text of a JSON array. */
-export async function cardsJson(services: Services, hits: Hit[]): Promise<string> {
+export async function cardsJson(db: Sql, products: ProductIndex, hits: Hit[]): Promise<string> {
+  const { offerCount, inStock } = products;
   const endings = hits.map(
-    ({ price, product: { offers, inStock } }) =>
-      `,"lowestPriceMad":"${toMad(price)}","offerCount":${offers.length},"inStock":${inStock}}`,
+    ({ doc, price }) =>
+      `,"lowestPriceMad":"${toMad(price)}","offerCount":${offerCount.get(doc)},"inStock":${inStock.has(doc)}}`,
   );
-  const stored = await storedCardsOf(
-    services,
-    hits.map(({ product }) => product),
-  );
+  const stored = await storedCardsOf(db, products, hits);
   return `[${stored.map((card, at) => card + endings[at]).join()}]`;
 }

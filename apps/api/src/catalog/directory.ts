@@ -1,9 +1,9 @@
 import type { CatalogCategory, CatalogSeller } from '@tajhiz/contract';
 import { FAMILY_IDS } from '@tajhiz/specs';
 import { sql } from 'kysely';
-import { docsOnSale } from '../search/filters';
+import { matchesOfCategory } from '../search/filters';
 import { currentIndex } from '../search/memory/currentIndex';
-import { Matcher, type DocSet } from '../search/memory/matcher';
+import { matching, type DocSet } from '../search/memory/matcher';
 import type { ProductIndex } from '../search/memory/productIndex';
 import type { Services } from '../services';
 
@@ -15,22 +15,23 @@ interface Shelf {
   entry: number;
 }
 
-export function shelvesOf(products: ProductIndex, docs: DocSet): Map<string, Shelf> {
-  const shelves = new Map<string, Shelf>();
+export function shelvesOf(products: ProductIndex, docs: DocSet): Shelf[] {
+  const shelves = products.categories.values.map((id) => ({ id, count: 0, price: 0, entry: 0 }));
   docs.forEach((doc) => {
-    const { categoryId: id, lowestPrice: price, entry } = products.itemOf(doc);
-    const shelf = shelves.get(id);
-    const isDearest = !shelf || (price - shelf.price || entry - shelf.entry) > 0;
-    if (isDearest) shelves.set(id, { id, count: (shelf?.count ?? 0) + 1, price, entry });
-    else shelf.count++;
+    const shelf = shelves[products.category.get(doc)] as Shelf;
+    const price = products.lowestPrice.get(doc);
+    shelf.count++;
+    if ((price - shelf.price || products.keyOf(doc) - shelf.entry) < 0) return;
+    shelf.price = price;
+    shelf.entry = products.keyOf(doc);
   });
-  return shelves;
+  return shelves.filter(({ count }) => count > 0);
 }
 
 /** A category is pictured by its dearest product, which is seldom an accessory. */
 export async function readCategoryTree(services: Services): Promise<CatalogCategory[]> {
   const { products } = await currentIndex(services);
-  const shelves = JSON.stringify([...shelvesOf(products, products.onSale).values()]);
+  const shelves = JSON.stringify(shelvesOf(products, products.onSale));
   const { rows } = await sql<CatalogCategory>`
     with lineage as (table category_lineage), below as (
       select shelf_id as id, sum(count) as products,
@@ -52,12 +53,17 @@ export async function readCategoryTree(services: Services): Promise<CatalogCateg
 
 export async function readSellers(services: Services, category?: string): Promise<CatalogSeller[]> {
   const { products } = await currentIndex(services);
-  const ids = new Set<string>();
-  docsOnSale(products, new Matcher(products), category, []).forEach((doc) => {
-    for (const { vendorId } of products.itemOf(doc).offers) ids.add(vendorId);
-  });
+  const { firstOffer, offerCount, offers, onSale, vendors } = products;
+  const selling = new Uint8Array(vendors.values.length);
+  matching(products, (matcher) =>
+    matcher.narrow(onSale, matchesOfCategory(category)).forEach((doc) => {
+      const first = firstOffer.get(doc);
+      for (let at = 0; at < offerCount.get(doc); at++) selling[offers.vendor.get(first + at)] = 1;
+    }),
+  );
+  const ids = vendors.values.filter((_, vendor) => selling[vendor]);
   const { rows } = await sql<CatalogSeller>`
-    select id, name, rating::float8 from vendors where id = any (${[...ids]}::uuid[])
+    select id, name, rating::float8 from vendors where id = any (${ids}::uuid[])
     order by lower(name)`.execute(services.db.guest);
   return rows;
 }

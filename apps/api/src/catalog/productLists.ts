@@ -1,9 +1,9 @@
 import { PAGE_SIZE, type ProductListQuery, type ProductPage } from '@tajhiz/contract';
 import { ReadyJson } from '../http/readyJson';
-import { docsOnSale, priceUnder, specMatchesOf } from '../search/filters';
+import { matchesOfCategory, priceUnder, specMatchesOf } from '../search/filters';
 import { findProducts, SORT_KEYS, type SortKey } from '../search/findProducts';
 import { currentIndex } from '../search/memory/currentIndex';
-import { Matcher } from '../search/memory/matcher';
+import { matching, type Matcher } from '../search/memory/matcher';
 import { productRankOn } from '../search/rank';
 import { settleQuery, type SettledQuery } from '../search/settleQuery';
 import { suggestCategories } from '../search/suggestions';
@@ -35,17 +35,23 @@ function sortKeyOf({ sort }: ProductListQuery, matcher: Matcher, search?: Settle
 export async function listProducts(services: Services, list: ProductListQuery): Promise<ReadyJson> {
   const index = await currentIndex(services);
   const { products } = index;
-  const matcher = new Matcher(products);
-  const search = settleQuery(index, matcher, list);
-  const matches = [...(search ? [search.reading.match] : []), ...specMatchesOf(list).values()];
-  const { hits, total } = findProducts(products, {
-    docs: docsOnSale(products, matcher, list.category, matches),
-    priceOf: priceUnder(list),
-    keyOf: sortKeyOf(list, matcher, search),
-    offset: (list.page - 1) * PAGE_SIZE,
-    limit: PAGE_SIZE,
+  const { search, hits, total } = matching(products, (matcher) => {
+    const search = settleQuery(index, matcher, list);
+    const docs = matcher.narrow(products.onSale, [
+      ...(search ? [search.reading.match] : []),
+      ...matchesOfCategory(list.category),
+      ...specMatchesOf(list).values(),
+    ]);
+    const { hits, total } = findProducts(products, {
+      docs,
+      priceOf: priceUnder(products, list),
+      keyOf: sortKeyOf(list, matcher, search),
+      offset: (list.page - 1) * PAGE_SIZE,
+      limit: PAGE_SIZE,
+    });
+    return { search, hits, total };
   });
-  const items = await cardsJson(services, hits);
+  const items = await cardsJson(services.db.guest, products, hits);
   const suggestions =
     search && total === 0 ? await suggestCategories(services, search.query.concepts) : [];
   const rest: Omit<ProductPage, 'items'> = { total, ...notesOn(search), suggestions };

@@ -4,10 +4,10 @@ import { CompiledQuery } from 'kysely';
 import type { Sql } from '../db/transaction';
 import { ReadyJson } from '../http/readyJson';
 import { found } from '../http/refusal';
-import { docsOnSale, FILTERED_OUT } from '../search/filters';
+import { FILTERED_OUT } from '../search/filters';
 import { findProducts, SORT_KEYS, type Hit } from '../search/findProducts';
 import { indexAt, LATEST_EDITION } from '../search/memory/currentIndex';
-import { Matcher } from '../search/memory/matcher';
+import { matching } from '../search/memory/matcher';
 import type { ProductIndex } from '../search/memory/productIndex';
 import { anyOf, lexeme, mark } from '../search/text/match';
 import type { Services } from '../services';
@@ -58,13 +58,16 @@ function othersMarked(products: ProductIndex, entry: number, marks: string[]): H
   const present = marks.filter((text) => products.postings.of(text).length > 0);
   if (present.length === 0) return [];
   const match = anyOf(present.map((text) => lexeme(text)));
-  return findProducts(products, {
-    docs: docsOnSale(products, new Matcher(products), undefined, [match]),
-    priceOf: (product) => (product.entry === entry ? FILTERED_OUT : product.lowestPrice),
-    keyOf: SORT_KEYS.price,
-    offset: 0,
-    limit: MOST_RELATED,
-  }).hits;
+  return matching(products, (matcher) =>
+    findProducts(products, {
+      docs: matcher.narrow(products.onSale, [match]),
+      priceOf: (doc) =>
+        products.keyOf(doc) === entry ? FILTERED_OUT : products.lowestPrice.get(doc),
+      keyOf: SORT_KEYS.price,
+      offset: 0,
+      limit: MOST_RELATED,
+    }),
+  ).hits;
 }
 
 export async function readProductSheet(services: Services, id: string): Promise<ReadyJson> {
@@ -74,7 +77,7 @@ export async function readProductSheet(services: Services, id: string): Promise<
   const { edition, entry, brand, model, facts, members } = found(rows[0]);
   const { products } = await indexAt(services, edition);
   const related = (marks: string[]): Promise<string> =>
-    cardsJson(services, othersMarked(products, entry, marks));
+    cardsJson(services.db.guest, products, othersMarked(products, entry, marks));
   const [parts, machines] = await Promise.all([
     related(machineKeys(brand, model).map(mark.fitsModel)),
     related(partKeys(JSON.parse(facts) as Facts).map(mark.model)),

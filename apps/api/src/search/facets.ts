@@ -2,9 +2,9 @@ import type { ProductFacets, ProductFilters } from '@tajhiz/contract';
 import { facetIdsOf, FAMILY_IDS, groupFacetTokens, type FamilyId } from '@tajhiz/specs';
 import type { Sql } from '../db/transaction';
 import type { Services } from '../services';
-import { docsOnSale, FILTERED_OUT, priceUnder, specMatchesOf } from './filters';
+import { FILTERED_OUT, matchesOfCategory, priceUnder, specMatchesOf } from './filters';
 import { currentIndex } from './memory/currentIndex';
-import { Matcher, type DocSet } from './memory/matcher';
+import { matching, type DocSet, type Matcher } from './memory/matcher';
 import type { ProductIndex } from './memory/productIndex';
 import { settleQuery } from './settleQuery';
 import { anyOf, lexeme, mark, prefix } from './text/match';
@@ -24,7 +24,7 @@ async function familyOfCategory(db: Sql, id: string): Promise<FamilyId | undefin
 /** Ovens decide the filters for "four", however many gaskets mention one. */
 function commonestFamily(matcher: Matcher, docs: DocSet, ladder?: Ladder): FamilyId | null {
   const kind = anyOf(ladder ? [ladder.model, ladder.kind, ladder.guessedKind] : []);
-  const ofTheKind = docs.new_intersection(matcher.docsOf(kind));
+  const ofTheKind = matcher.narrow(docs, [kind]);
   const voters = ofTheKind.isEmpty() ? docs : ofTheKind;
   const counts = FAMILIES.map((family) =>
     voters.intersection_size(matcher.docsOf(lexeme(mark.family(family)))),
@@ -44,9 +44,9 @@ function tally(products: ProductIndex, matcher: Matcher, tallied: Tally): Produc
   const chosen = groupFacetTokens(filters.spec ?? []);
   const wanted = [...specMatchesOf(filters)];
   const underAllBut = (own?: string): DocSet =>
-    wanted.reduce(
-      (left, [id, match]) => (id === own ? left : left.new_intersection(matcher.docsOf(match))),
+    matcher.narrow(
       docs,
+      wanted.filter(([id]) => id !== own).map(([, match]) => match),
     );
   const facets = [...new Set([...facetIdsOf(family), ...Object.keys(chosen)])].map((id) => {
     const counted = underAllBut(id);
@@ -80,13 +80,15 @@ export async function countFacets(
     q === undefined && category ? await familyOfCategory(services.db.guest, category) : undefined;
   const index = await currentIndex(services);
   const { products } = index;
-  const matcher = new Matcher(products);
-  const reading = settleQuery(index, matcher, filters)?.reading;
-  const docs = docsOnSale(products, matcher, category, reading ? [reading.match] : []);
-  const priceOf = priceUnder(filters);
-  for (const doc of docs.array()) {
-    if (priceOf(products.itemOf(doc)) === FILTERED_OUT) docs.remove(doc);
-  }
-  const family = categoryFamily ?? commonestFamily(matcher, docs, reading?.ladder);
-  return tally(products, matcher, { docs, family, filters });
+  return matching(products, (matcher) => {
+    const reading = settleQuery(index, matcher, filters)?.reading;
+    const wanted = [...(reading ? [reading.match] : []), ...matchesOfCategory(category)];
+    const docs = matcher.narrow(products.onSale, wanted);
+    const priceOf = priceUnder(products, filters);
+    docs.forEach((doc) => {
+      if (priceOf(doc) === FILTERED_OUT) docs.remove(doc);
+    });
+    const family = categoryFamily ?? commonestFamily(matcher, docs, reading?.ladder);
+    return tally(products, matcher, { docs, family, filters });
+  });
 }

@@ -1,7 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Services } from '../services';
 import { currentIndex } from './memory/currentIndex';
-import { Matcher } from './memory/matcher';
+import { matching } from './memory/matcher';
 import { rungOn } from './rank';
 import { conceptsOf } from './text/concepts';
 import { allOf } from './text/match';
@@ -19,11 +19,13 @@ export async function searchListings(services: Services, text: string): Promise<
   const lexicon = listings.lexiconWith(vocabulary);
   const words = readQueryWords(text, lexicon);
   const concepts = conceptsOf(words, lexicon);
-  const matcher = new Matcher(listings);
-  const matched = matcher.docsOf(allOf(matchesOfConcepts(concepts)));
-  const docs = matched.new_intersection(listings.live).array();
-  const ids = docs.map((doc) => listings.itemOf(doc));
-  const ranks = docs.map(rungOn(ladderOf(text, concepts), matcher));
+  const { ids, ranks } = matching(listings, (matcher) => {
+    const docs = matcher.narrow(listings.live, [allOf(matchesOfConcepts(concepts))]).array();
+    return {
+      ids: docs.map((doc) => listings.keyOf(doc)),
+      ranks: docs.map(rungOn(ladderOf(text, concepts), matcher)),
+    };
+  });
   return {
     hits: sql`(select * from unnest(${ids}::uuid[], ${ranks}::int[]) as hit (listing_id, rank))`,
     correction: respell(text, words),

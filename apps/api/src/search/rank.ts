@@ -51,13 +51,16 @@ function dearestFirst(price: number): number {
   return 950 - Math.round(40 * Math.log(price));
 }
 
-/** Ranks are whole numbers, and of two equal ones the product with more offers comes first. */
+const MOST_OFFERS_COUNTED = 63;
+
+/** Of two products of the same rank, the one with more offers comes first. */
 export function productRankOn(ladder: Ladder, matcher: Matcher): SortKey {
   const rungOf = rungOn(ladder, matcher);
-  return ({ standing, inStock, lowestPrice, offers }, _, doc) => {
+  return (doc, _, { standing, inStock, lowestPrice, offerCount }) => {
     const rung = rungOf(doc);
-    const amongMentions = rung === RUNGS.mention ? dearestFirst(lowestPrice) : 0;
-    const rank = rung + amongMentions + standing + (inStock ? 0 : SOLD_OUT_STANDING);
-    return rank + 1 / (offers.length + 1);
+    const amongMentions = rung === RUNGS.mention ? dearestFirst(lowestPrice.get(doc)) : 0;
+    const rank =
+      rung + amongMentions + standing.get(doc) + (inStock.has(doc) ? 0 : SOLD_OUT_STANDING);
+    return rank * (MOST_OFFERS_COUNTED + 1) - Math.min(offerCount.get(doc), MOST_OFFERS_COUNTED);
   };
 }

@@ -1,9 +1,8 @@
 import type { ProductPage } from '@tajhiz/contract';
 import { readCategoryTree, shelvesOf } from '../catalog/directory';
 import type { Services } from '../services';
-import { docsOnSale } from './filters';
 import { currentIndex } from './memory/currentIndex';
-import { Matcher } from './memory/matcher';
+import { matching } from './memory/matcher';
 import type { Concept } from './text/concepts';
 import { anyOf } from './text/match';
 import { matchOfConcept } from './text/textQuery';
@@ -18,12 +17,14 @@ export async function suggestCategories(
   const kinds = concepts.filter((concept) => concept.isKind);
   const match = anyOf((kinds.length > 0 ? kinds : concepts).map(matchOfConcept));
   const { products } = await currentIndex(services);
-  const found = shelvesOf(
-    products,
-    docsOnSale(products, new Matcher(products), undefined, [match]),
+  const found = matching(products, (matcher) =>
+    shelvesOf(products, matcher.narrow(products.onSale, [match])),
   );
   return (await readCategoryTree(services))
-    .map((category) => ({ ...category, hits: found.get(category.id)?.count ?? 0 }))
+    .map((category) => ({
+      ...category,
+      hits: found.find(({ id }) => id === category.id)?.count ?? 0,
+    }))
     .filter(({ productCount, hits, parentId }) => productCount > 0 && (hits > 0 || !parentId))
     .sort((a, b) => b.hits - a.hits || b.productCount - a.productCount)
     .slice(0, MOST_SUGGESTIONS)

@@ -2,7 +2,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { findProducts } from '../../src/search/findProducts';
-import { Matcher } from '../../src/search/memory/matcher';
+import { matching } from '../../src/search/memory/matcher';
 import { ProductIndex } from '../../src/search/memory/productIndex';
 import { TextIndex } from '../../src/search/memory/textIndex';
 import { allOf, anyOf, lexeme, phraseOf, PLACE, prefix } from '../../src/search/text/match';
@@ -51,12 +51,11 @@ it('finds exactly the documents that match, as they were last written', () => {
   fc.assert(
     fc.property(writes, fc.array(match, { maxLength: 5 }), (written, matches) => {
       const index = new TextIndex();
-      for (const [key, document] of written) index.put(key, key, document);
-      const matcher = new Matcher(index);
+      for (const [key, document] of written) index.put(key, document);
       for (const match of matches) {
-        const docs = matcher.docsOf(match).new_intersection(index.live).array();
+        const docs = matching(index, (matcher) => matcher.narrow(index.live, [match]).array());
         const expected = [...new Map(written)].filter(([, document]) => holds(match, document));
-        expect(docs.map((doc) => index.itemOf(doc)).sort()).toEqual(
+        expect(docs.map((doc) => index.keyOf(doc)).sort()).toEqual(
           expected.map(([key]) => key).sort(),
         );
       }
@@ -87,14 +86,14 @@ it('gives the page that sorting everything would, whatever order the products we
       }
       const { hits, total } = findProducts(products, {
         docs: products.onSale,
-        priceOf: ({ lowestPrice }) => lowestPrice,
+        priceOf: (doc) => products.lowestPrice.get(doc),
         keyOf: (_, price) => price,
         offset,
         limit,
       });
       const sorted = priced.toSorted((a, b) => a[1] - b[1] || b[0] - a[0]);
       expect(total).toBe(priced.length);
-      expect(hits.map(({ product, price }) => [product.entry, price])).toEqual(
+      expect(hits.map(({ entry, price }) => [entry, price])).toEqual(
         sorted.slice(offset, offset + limit),
       );
     }),

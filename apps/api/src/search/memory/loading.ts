@@ -15,7 +15,7 @@ export interface CatalogIndex {
   /** It holds every change up to this one, and perhaps some later ones. */
   edition: number;
   products: ProductIndex;
-  listings: TextIndex<string, string>;
+  listings: TextIndex<string>;
   vocabulary: VocabularyEntry[];
 }
 
@@ -59,7 +59,7 @@ async function loadListings(db: Sql, { listings }: CatalogIndex, ids: string[]):
       select listing_id as id, document from listing_entries
       where listing_id = any (${batch}::uuid[])`.execute(db);
     for (const { id, document } of rows) {
-      listings.put(id, id, JSON.parse(document) as SearchDocument);
+      listings.put(id, JSON.parse(document) as SearchDocument);
     }
   });
 }

@@ -30,22 +30,67 @@ function addDocs(docs: DocSet, postings: Uint32Array, within: Place): void {
   }
 }
 
-/** Finds the documents of matches for one request, and works out a repeated part only once. */
-export class Matcher {
+const MOST_SPARE_SETS = 64;
+/** Allocating a set takes longer than filling it, so each search borrows those of the one before. */
+const spareSets: DocSet[] = [];
+
+/** Lends `work` a matcher. Its sets are good only until `work` returns, so `work` cannot await. */
+export function matching<Result>(index: Searched, work: (matcher: Matcher) => Result): Result {
+  const lent: DocSet[] = [];
+  const length = (index.docCount >>> 5) + 1;
+  const emptySet = (): DocSet => {
+    const spare = spareSets.pop();
+    const docs =
+      spare?.words.length === length ? spare : TypedFastBitSet.fromWords(new Uint32Array(length));
+    docs.words.fill(0);
+    lent.push(docs);
+    return docs;
+  };
+  const result = work(new Matcher(index, emptySet));
+  spareSets.push(...lent.slice(0, MOST_SPARE_SETS - spareSets.length));
+  return result;
+}
+
+export type { Matcher };
+
+/** Finds the documents of matches, and works out a repeated part only once. */
+class Matcher {
   private readonly known = new Map<string, DocSet>();
 
-  constructor(private readonly index: Searched) {}
+  constructor(
+    private readonly index: Searched,
+    private readonly emptySet: () => DocSet,
+  ) {}
 
   /** Replaced documents are among them. The set is shared, so it must not be changed. */
   docsOf(match: Match): DocSet {
-    const docs = this.known.get(match.key) ?? this.find(match);
+    const known = this.known.get(match.key);
+    if (known) return known;
+    const docs = this.find(match);
     this.known.set(match.key, docs);
     return docs;
   }
 
+  /** The documents of `among` that meet every match, in a set that the caller may change. */
+  narrow(among: DocSet, matches: Match[]): DocSet {
+    return this.keepMatching(this.everyDoc().intersection(among), matches);
+  }
+
+  private everyDoc(): DocSet {
+    const docs = this.emptySet();
+    docs.addRange(0, this.index.docCount);
+    return docs;
+  }
+
+  private keepMatching(docs: DocSet, matches: Match[]): DocSet {
+    for (const match of matches) if (!docs.isEmpty()) docs.intersection(this.docsOf(match));
+    return docs;
+  }
+
   private find(match: Match): DocSet {
-    const { postings, docCount } = this.index;
-    const docs = TypedFastBitSet.fromWords(new Uint32Array((docCount >>> 5) + 1));
+    if (match.kind === 'all') return this.keepMatching(this.everyDoc(), match.parts);
+    const { postings } = this.index;
+    const docs = this.emptySet();
     switch (match.kind) {
       case 'lexeme':
         addDocs(docs, postings.of(match.text), match.within);
@@ -60,10 +105,6 @@ export class Matcher {
         break;
       case 'any':
         for (const part of match.parts) docs.union(this.docsOf(part));
-        break;
-      case 'all':
-        docs.addRange(0, docCount);
-        match.parts.some((part) => docs.intersection(this.docsOf(part)).isEmpty());
     }
     return docs;
   }

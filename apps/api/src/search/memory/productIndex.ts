@@ -1,6 +1,10 @@
 import { TypedFastBitSet } from 'typedfastbitset';
 import type { SearchDocument } from '../text/document';
+import { Column, Numbering } from './column';
 import { TextIndex } from './textIndex';
+
+/** What it needs of the premises, in the order of NEED_KEYS. */
+type Needs = (number | null)[];
 
 /** What `product_entries.indexed` holds. */
 export interface IndexedTraits {
@@ -8,66 +12,73 @@ export interface IndexedTraits {
   listedAt: number;
   /** Among equal matches, the lower comes first. */
   standing: number;
-  /** What it needs of the premises, in the order of NEED_KEYS. */
-  needs: (number | null)[];
+  needs: Needs;
   document: SearchDocument;
 }
 
 export type OfferTerms = [centimes: number, vendorId: string, stocked: boolean];
 
-interface HeldOffer {
-  price: number;
-  vendorId: string;
-  stocked: boolean;
-}
+/**
+ * Every product, with all that lists filter and sort by, in columns by `doc`. Its key is
+ * `product_entries.number`, which settles ties the same way on every server.
+ */
+export class ProductIndex extends TextIndex<number> {
+  readonly categories = new Numbering<string>();
+  readonly vendors = new Numbering<string>();
+  readonly needLists = new Numbering<Needs>();
 
-export interface HeldProduct extends Omit<IndexedTraits, 'document'> {
-  /** `product_entries.number`. It settles ties, the same way on every server. */
-  entry: number;
-  /** Those on sale, lowest price first. */
-  offers: HeldOffer[];
-  lowestPrice: number;
-  inStock: boolean;
-}
-
-/** Every product, with all that lists filter and sort by. */
-export class ProductIndex extends TextIndex<number, HeldProduct> {
+  readonly category = new Column();
+  readonly listedAt = new Column();
+  readonly standing = new Column();
+  readonly needs = new Column();
+  readonly lowestPrice = new Column();
   readonly onSale = new TypedFastBitSet();
-  private readonly shared = new Map<string, unknown>();
+  readonly inStock = new TypedFastBitSet();
 
-  /** Many products have the same category, vendors and needs, and one copy of each will do. */
-  private share<Value extends string | unknown[]>(value: Value): Value {
-    const key = String(value);
-    if (!this.shared.has(key)) this.shared.set(key, value);
-    return this.shared.get(key) as Value;
-  }
+  /** A product's offers on sale are `offerCount` rows from `firstOffer`, lowest price first. */
+  readonly firstOffer = new Column();
+  readonly offerCount = new Column();
+  readonly offers = { price: new Column(), vendor: new Column(), stocked: new TypedFastBitSet() };
+  private readonly offerRoom = new Column();
+  private offerRows = 0;
 
   /** It is not on sale until `setOffers` says so. */
   putProduct(entry: number, traits: IndexedTraits): void {
     this.setOffers(entry, []);
-    const product = {
-      entry,
-      categoryId: this.share(traits.categoryId),
-      listedAt: traits.listedAt,
-      standing: traits.standing,
-      needs: this.share(traits.needs),
-      offers: [],
-      lowestPrice: 0,
-      inStock: false,
-    };
-    this.put(entry, product, traits.document);
+    const doc = this.put(entry, traits.document);
+    this.category.set(doc, this.categories.numberOf(traits.categoryId));
+    this.listedAt.set(doc, traits.listedAt);
+    this.standing.set(doc, traits.standing);
+    this.needs.set(doc, this.needLists.numberOf(traits.needs));
   }
 
   setOffers(entry: number, terms: OfferTerms[]): void {
     const doc = this.docOf(entry);
     if (doc === undefined) return;
-    const product = this.itemOf(doc);
-    product.offers = terms
-      .map(([price, vendorId, stocked]) => ({ price, vendorId: this.share(vendorId), stocked }))
-      .sort((a, b) => a.price - b.price);
-    product.lowestPrice = product.offers[0]?.price ?? 0;
-    product.inStock = product.offers.some(({ stocked }) => stocked);
-    if (terms.length > 0) this.onSale.add(doc);
-    else this.onSale.remove(doc);
+    if (terms.length > this.offerRoom.get(doc)) {
+      this.firstOffer.set(doc, this.offerRows);
+      this.offerRoom.set(doc, terms.length);
+      this.offerRows += terms.length;
+    }
+    const sorted = terms.toSorted(([a], [b]) => a - b);
+    sorted.forEach(([price, vendorId, stocked], at) => {
+      const row = this.firstOffer.get(doc) + at;
+      this.offers.price.set(row, price);
+      this.offers.vendor.set(row, this.vendors.numberOf(vendorId));
+      setBit(this.offers.stocked, row, stocked);
+    });
+    this.offerCount.set(doc, terms.length);
+    this.lowestPrice.set(doc, sorted[0]?.[0] ?? 0);
+    setBit(this.onSale, doc, terms.length > 0);
+    setBit(
+      this.inStock,
+      doc,
+      terms.some(([, , stocked]) => stocked),
+    );
   }
+}
+
+function setBit(bits: TypedFastBitSet, at: number, isSet: boolean): void {
+  if (isSet) bits.add(at);
+  else bits.remove(at);
 }

@@ -13,10 +13,10 @@ const REPLACED_ALLOWED = 1000;
  * Documents by their words. A document is known by its number, `doc`. One that changes gets a new
  * number and its old one stops being live, so postings are only ever appended.
  */
-export class TextIndex<Key, Item> {
+export class TextIndex<Key> {
   readonly postings = new PostingLists();
   readonly live = new TypedFastBitSet();
-  private readonly items: Item[] = [];
+  private readonly keys: Key[] = [];
   private readonly docs = new Map<Key, number>();
   /** By spelling, for words of letters, which are what a typo may be corrected to. */
   private readonly stems = new Map<string, string>();
@@ -24,25 +24,25 @@ export class TextIndex<Key, Item> {
   private lexicon: Lexicon | undefined;
 
   get docCount(): number {
-    return this.items.length;
+    return this.keys.length;
   }
 
   get isWorthReloading(): boolean {
-    return this.items.length > 2 * this.docs.size + REPLACED_ALLOWED;
+    return this.keys.length > 2 * this.docs.size + REPLACED_ALLOWED;
   }
 
   docOf(key: Key): number | undefined {
     return this.docs.get(key);
   }
 
-  itemOf(doc: number): Item {
-    return this.items[doc] as Item;
+  keyOf(doc: number): Key {
+    return this.keys[doc] as Key;
   }
 
-  put(key: Key, item: Item, { names, details, marks }: SearchDocument): void {
+  put(key: Key, { names, details, marks }: SearchDocument): number {
     const former = this.docs.get(key);
     if (former !== undefined) this.live.remove(former);
-    const doc = this.items.push(item) - 1;
+    const doc = this.keys.push(key) - 1;
     this.docs.set(key, doc);
     this.live.add(doc);
     this.words = undefined;
@@ -57,6 +57,7 @@ export class TextIndex<Key, Item> {
       position++;
     }
     for (const term of details) place(term, PLACE.detail);
+    return doc;
   }
 
   private stemOf(spelling: string): string {

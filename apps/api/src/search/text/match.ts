@@ -30,7 +30,8 @@ export interface LexemeMatch {
 export type Match =
   | LexemeMatch
   | { kind: 'phrase'; key: string; parts: LexemeMatch[] }
-  | { kind: 'any' | 'all'; key: string; parts: Match[] };
+  | { kind: 'any'; key: string; parts: Match[] }
+  | { kind: 'all'; key: string; parts: Match[] };
 
 export const NOTHING: Match = { kind: 'any', key: '', parts: [] };
 
