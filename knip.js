@@ -10,9 +10,8 @@ export default {
     'apps/api': { entry: ['src/pdf/pdfThread.js'] },
     // The peers' own projects are installed and run outside the workspace.
     bench: { ignore: ['peers/{medusa,vendure}/**'] },
-    // Expo's presets load these.
+    // Expo's preset loads it.
     'apps/mobile': {
-      ignoreDependencies: ['babel-plugin-react-compiler'],
       ignoreUnresolved: ['babel-jest'],
     },
   },

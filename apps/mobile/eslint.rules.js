@@ -25,7 +25,8 @@ const FORBIDDEN_SYNTAX = {
     'Set keyboardShouldPersistTaps="handled", or the first tap is lost.',
   [`${element('FlashList|RowList|PagedList')} > JSXAttribute[name.name=/^(horizontal|numColumns)$/]`]:
     'These break in a right-to-left browser: use plain views.',
-  'JSXAttribute[name.name=/^(entering|exiting)$/]': 'Only presses, sheets and skeletons move.',
+  'JSXAttribute[name.name=/^(entering|exiting|layout)$/]':
+    'Only presses, sheets and skeletons move.',
   [`JSXAttribute[name.name=${SPOKEN}] > Literal[value=/[A-Za-z]{2}/]`]: 'Translate this text.',
   'MemberExpression[object.name="Intl"], MemberExpression[property.name=/^toLocale(Date|Time)?String$/]':
     'Hermes lacks much of Intl: format with @tajhiz/rules.',

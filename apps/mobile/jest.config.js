@@ -2,6 +2,7 @@ const preset = require('jest-expo/android/jest-preset');
 
 const project = {
   preset: 'jest-expo/android',
+  resolver: '<rootDir>/test/support/resolver.js',
   transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
   // pnpm's paths defeat the preset's list of packages that ship untranspiled, so it is kept here.
   transformIgnorePatterns: [

@@ -11,6 +11,12 @@ const FRONT_ENDS = {
 /** Both bundlers put only files with a hash in their name in these folders. */
 const HASHED_FOLDER = /[\\/]dist[\\/](_expo|assets)[\\/]/;
 
+function cacheRuleFor(path: string): string {
+  if (HASHED_FOLDER.test(path)) return 'public, max-age=31536000, immutable';
+  // A browser asks for the icon again each time the address changes.
+  return path.endsWith('.ico') ? 'public, max-age=86400' : 'no-cache';
+}
+
 /** Serves the web builds that exist. Each routes in the browser, so any page is its index.html. */
 export async function serveFrontEnds(app: FastifyInstance): Promise<void> {
   app.get('/', (_, reply) => reply.redirect('/app'));
@@ -23,12 +29,9 @@ export async function serveFrontEnds(app: FastifyInstance): Promise<void> {
           root,
           // Metro keeps the paths of pnpm's `.pnpm` folder in the names of fonts.
           dotfiles: 'allow',
+          preCompressed: true,
           cacheControl: false,
-          setHeaders: (reply, path) =>
-            reply.header(
-              'cache-control',
-              HASHED_FOLDER.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
-            ),
+          setHeaders: (reply, path) => reply.header('cache-control', cacheRuleFor(path)),
         });
         scope.setNotFoundHandler((request, reply) => {
           const isPage =

@@ -14,7 +14,7 @@ import { watchConnection } from '@/lib/connection';
 import { i18n } from '@/lib/i18n';
 import { usePreferences, useRightToLeft } from '@/stores/preferences';
 import { SchemeContext } from '@/theme';
-import { useTypefacesReady } from '@/theme/typography';
+import { useTypefacesReady } from '@/theme/typefaces';
 
 const FILL = { flex: 1 };
 

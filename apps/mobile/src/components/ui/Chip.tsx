@@ -34,9 +34,10 @@ export function Chip({
   const styles = useStyles();
   const active = selected || removable;
   const ink = active ? 'accent' : 'main';
+  const state = rest.role ? 'aria-checked' : SELECTED_STATE;
   return (
     <Touchable
-      {...{ [rest.role ? 'aria-checked' : SELECTED_STATE]: selected }}
+      {...{ [state]: selected }}
       aria-label={removable ? t('common.removeNamed', { name: label }) : undefined}
       style={[styles.chip, active && styles.selected, style]}
       {...rest}
