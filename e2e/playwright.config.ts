@@ -1,8 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
-
-/** With neither the setting nor a Chromium on the PATH, Playwright uses the one that it installs. */
-const chromium = process.env.CHROMIUM ?? which.sync('chromium', { nothrow: true }) ?? undefined;
+import { LAUNCH_OPTIONS, PHONE } from './support/phone';
 
 export default defineConfig({
   // The server runs inside each worker. Playwright's compiler cannot load its JSON or JSX, so it
@@ -17,11 +14,8 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: chromium },
-    viewport: { width: 390, height: 844 },
-    isMobile: true,
-    hasTouch: true,
-    locale: 'fr-MA',
+    ...PHONE,
+    launchOptions: LAUNCH_OPTIONS,
     contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',

@@ -1,32 +1,21 @@
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import { DEMO_PASSWORD, startTestServer, type TestServer } from '@tajhiz/api/testing';
+import { saveOnPhone, type SavedState } from './phone';
 
-interface PhoneState {
-  language?: 'fr' | 'ar';
-  appearance?: 'light' | 'dark';
-  /** The id of the city to deliver to. */
-  city?: string;
+interface PhoneState extends Omit<SavedState, 'session'> {
   /** A demo account, or the answer to a sign-up or sign-in. A guest without it. */
-  as?: 'buyer' | 'vendor' | { token: string; user: { id: string } };
+  as?: 'buyer' | 'vendor' | SavedState['session'];
 }
 
 type Opener = (path?: string, state?: PhoneState) => Promise<Page>;
 
 async function openOn(page: Page, server: TestServer, path = '/', state: PhoneState = {}) {
-  const { language = 'fr', appearance = 'light', city = null, as } = state;
+  const { as } = state;
   const session =
     typeof as === 'string'
       ? await server.guest.signIn({ body: { email: `${as}@demo.test`, password: DEMO_PASSWORD } })
       : as;
-  const saved = {
-    preferences: JSON.stringify({ version: 1, state: { language, appearance, deliverTo: city } }),
-    ...(session && { 'session-token': session.token, 'session-user': session.user.id }),
-  };
-  // Written once, from another page of the origin, so that a reload keeps what the app saves later.
-  await page.goto(`${server.url}/health`);
-  await page.evaluate((entries) => {
-    for (const [key, value] of entries) localStorage.setItem(`tajhiz\\${key}`, value);
-  }, Object.entries(saved));
+  await saveOnPhone(page, server.url, { ...state, session });
   await page.goto(`${server.url}/app${path}`);
   return page;
 }
