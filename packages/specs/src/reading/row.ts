@@ -14,7 +14,7 @@ import {
   readTraysInLabel,
   readWiring,
 } from './idioms';
-import { namedBy, readLabel, type Label } from './label';
+import { namedBy, readLabel } from './label';
 import { readMeasures, type MeasureReading } from './measures';
 import { isContainer, readPack } from './pack';
 import { span, tokenize, type Token } from './tokens';
