@@ -2,14 +2,14 @@ import type { profileReply, profileRoutes } from '@tajhiz/contract';
 import { sql } from 'kysely';
 import type { z } from 'zod';
 import { violates } from '../db/sqlErrors';
-import type { Tx } from '../db/transaction';
+import type { Sql, Tx } from '../db/transaction';
 import type { HandlersFor } from '../http/handler';
 import { fieldRefusal, Refusal } from '../http/refusal';
 
 export type ProfileRow = z.input<typeof profileReply>;
 
 /** `tx` runs as that user. */
-export async function readProfile(tx: Tx, userId: string): Promise<ProfileRow> {
+export async function readProfile(tx: Sql, userId: string): Promise<ProfileRow> {
   const { rows } = await sql<ProfileRow>`
     select u.id, u.auth_id, u.email, u.full_name, u.business_name, u.business_type, u.city, u.phone,
       u.ice, u.language, u.vendor_id, u.is_admin, u.deletion_requested_at, u.erase_at, u.created_at,
@@ -35,8 +35,7 @@ export function refuseUnknownCity(error: unknown): never {
 }
 
 export const profileHandlers: HandlersFor<typeof profileRoutes> = {
-  readProfile: ({ actor: { userId } }, { db }) =>
-    db.asUser(userId, (tx) => readProfile(tx, userId)),
+  readProfile: ({ actor: { userId } }, { db }) => readProfile(db.member(userId), userId),
 
   saveProfile: ({ actor: { userId }, body }, { db }) =>
     db.asUser(userId, async (tx) => {

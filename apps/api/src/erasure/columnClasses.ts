@@ -52,7 +52,7 @@ export const COLUMN_CLASSES: ColumnClasses = {
     kept: ['active', 'family', 'iconKey', 'id', 'name', 'nameAr', 'parentId', 'sortOrder'],
   },
   checkouts: { erased: ['createdAt', 'groupId', 'key', 'userId'] },
-  cities: { kept: ['id', 'name', 'nameAr', 'sortOrder', 'spellings'] },
+  cities: { kept: ['id', 'name', 'nameAr', 'plainName', 'sortOrder', 'spellings'] },
   deviceSessions: {
     erased: ['createdAt', 'deviceName', 'id', 'lastUsedAt', 'tokenHash', 'userId'],
   },
@@ -71,6 +71,7 @@ export const COLUMN_CLASSES: ColumnClasses = {
       'descriptionAr',
       'id',
       'imageKeys',
+      'plainTitle',
       'priceMad',
       'priceUnit',
       'section',
@@ -167,6 +168,7 @@ export const COLUMN_CLASSES: ColumnClasses = {
     ],
   },
   pushTokens: { erased: ['sessionId', 'token', 'userId'] },
+  recordCounts: { kept: ['kind', 'records', 'state', 'vendorId'] },
   // Replies go with the buyer's request. One written for a vendor stays, without its author.
   requestReplies: {
     erased: ['at', 'fromVendor', 'id', 'message', 'requestId'],
@@ -229,6 +231,7 @@ export const COLUMN_CLASSES: ColumnClasses = {
       'id',
       'kind',
       'name',
+      'plainName',
       'rating',
       'rib',
       'unattended',

@@ -1,6 +1,7 @@
 import { PAGE_SIZE, type RequestSummary, type RequestThread } from '@tajhiz/contract';
 import { sql, type RawBuilder } from 'kysely';
-import type { Tx } from '../db/transaction';
+import { inIndexOrder } from '../db/indexOrder';
+import type { Sql, Tx } from '../db/transaction';
 import { found } from '../http/refusal';
 import { belongsTo, type OrderSide } from '../ordering/orderSide';
 
@@ -36,11 +37,12 @@ export async function listRequests(
     order by at desc limit 1) as last_received`;
   const chosen = sql`
     order by updated_at desc, id limit ${sql.lit(PAGE_SIZE)} offset ${(page - 1) * PAGE_SIZE}`;
-  return (await selectRequests<RequestSummary>(side, lastReceived, chosen).execute(tx)).rows;
+  const query = selectRequests<RequestSummary>(side, lastReceived, chosen);
+  return (await tx.commitBehind(inIndexOrder(tx, () => query.execute(tx)))).rows;
 }
 
 /** A request that is not this side's is a 404. */
-export async function readThread(tx: Tx, side: OrderSide, id: string): Promise<RequestThread> {
+export async function readThread(tx: Sql, side: OrderSide, id: string): Promise<RequestThread> {
   const replies = sql`(
     select coalesce(json_agg(json_build_object(
       'id', id, 'requestId', request_id, 'byUserId', by_user_id, 'fromVendor', from_vendor,
@@ -53,7 +55,7 @@ export async function readThread(tx: Tx, side: OrderSide, id: string): Promise<R
 }
 
 export async function countUnread(
-  tx: Tx,
+  tx: Sql,
   { userId, vendorId }: { userId: string; vendorId: string | null },
 ): Promise<{ buyer: number; vendor: number }> {
   const { rows } = await sql<{ buyer: number; vendor: number }>`

@@ -28,8 +28,9 @@ function thread(
   id: string,
   change?: Change,
 ): Promise<RequestThread> {
+  if (!change) return readThread(services.db.member(side.userId), side, id);
   return services.db.asUser(side.userId, async (tx) => {
-    await change?.(services, tx, side, id);
+    await change(services, tx, side, id);
     return readThread(tx, side, id);
   });
 }
@@ -44,8 +45,7 @@ export const requestHandlers: HandlersFor<typeof requestRoutes> = {
       const id = await sendRequest(services, tx, actor.userId, body, headers['idempotency-key']);
       return readThread(tx, buyerSide(actor), id);
     }),
-  countUnreadRequests: ({ actor }, { db }) =>
-    db.asUser(actor.userId, (tx) => countUnread(tx, actor)),
+  countUnreadRequests: ({ actor }, { db }) => countUnread(db.member(actor.userId), actor),
 
   listOwnRequests: ({ actor, query }, services) => list(services, buyerSide(actor), query.page),
   readOwnRequest: ({ actor, params }, services) => thread(services, buyerSide(actor), params.id),

@@ -7,6 +7,7 @@ import { noticeJob } from '../notices/fanOut';
 import { pushJob, receiptJob } from '../notices/push';
 import { relayJob } from '../notices/relay';
 import { socketSweep } from '../notices/socket';
+import { recordCountFolding } from '../office/recordCounts';
 import type { JobKind, Outbox, RecurringJob } from './job';
 
 export const jobKinds: JobKind<object>[] = [mailJob, noticeJob, pushJob, receiptJob];
@@ -18,5 +19,6 @@ export const recurringJobs: RecurringJob[] = [
   credentialSweep,
   embeddedUpkeep,
   erasureJob,
+  recordCountFolding,
   socketSweep,
 ];

@@ -24,11 +24,12 @@ function listingRows(
 export const listingHandlers: HandlersFor<typeof officeListingRoutes> = {
   searchListings: ({ query }, { db }) =>
     pageOfQuery(
+      db.guest,
       listingRows(db.guest)
         .where('listings.active', '=', query.state === 'active')
         .where(
           holdsWords(
-            sql`plain_text(concat_ws(' ', title, title_ar, vendors.name, cities.name))`,
+            sql`concat_ws(' ', plain_title, vendors.plain_name, cities.plain_name)`,
             query.q,
           ),
         )

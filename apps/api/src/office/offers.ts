@@ -4,8 +4,8 @@ import type { DB } from '../db/rows.generated';
 import type { Sql } from '../db/transaction';
 import type { HandlersFor } from '../http/handler';
 import { found } from '../http/refusal';
+import { findOffers } from './offerSearch';
 import { checkCities, saving } from './saving';
-import { holdsWords, pageOfQuery } from './search';
 
 type OfferRow = Selectable<DB['offers']> & { productName: string; vendorName: string };
 
@@ -20,17 +20,16 @@ function offerRows(db: Sql): SelectQueryBuilder<DB, 'offers' | 'products' | 'ven
 
 /** A trigger follows each change of an offer, so these need no `refreshCatalog`. */
 export const offerHandlers: HandlersFor<typeof officeOfferRoutes> = {
-  searchOffers: ({ query: { q, page, state, vendor, product } }, { db }) => {
-    let offers = offerRows(db.guest)
-      .where('offers.active', '=', state === 'active')
-      .where(holdsWords(sql`concat_ws(' ', plain_name, lower(sku))`, q));
-    if (vendor) offers = offers.where('vendorId', '=', vendor);
-    if (product) offers = offers.where('productId', '=', product);
-    return pageOfQuery(
-      offers.orderBy('updatedAt', 'desc').orderBy('sku').orderBy('offers.id'),
-      page,
-    );
-  },
+  searchOffers: ({ query }, { db }) =>
+    db.asOffice(async (tx) => {
+      const page = await findOffers(tx, query);
+      const ids = page.items.map(({ id }) => id);
+      const items = await offerRows(tx)
+        .where(sql<boolean>`offers.id = any (${ids}::uuid[])`)
+        .orderBy(sql`array_position(${ids}::uuid[], offers.id)`)
+        .execute();
+      return { ...page, items };
+    }),
 
   openOffer: async ({ params }, { db }) =>
     found(await offerRows(db.guest).where('offers.id', '=', params.id).executeTakeFirst()),

@@ -3,21 +3,11 @@ import { shiftDate } from '@tajhiz/rules';
 import { sql, type NotNull } from 'kysely';
 import { LATE_AFTER_MS } from '../erasure/timeline';
 import type { HandlersFor } from '../http/handler';
+import { searchAllOrders } from './orders';
 import { holdsWords, pageOfQuery } from './search';
 
 export const oversightHandlers: HandlersFor<typeof oversightRoutes> = {
-  searchOrders: ({ query: { q, page, status } }, { db }) =>
-    db.asOffice((tx) => {
-      const orders = tx
-        .selectFrom('orders')
-        .innerJoin('cities', 'cities.id', 'orders.city')
-        .selectAll('orders')
-        .select('cities.name as cityName')
-        .where(holdsWords(sql`plain_text(concat_ws(' ', number, vendor_name, business_name))`, q))
-        .orderBy('createdAt', 'desc')
-        .orderBy('orders.id');
-      return pageOfQuery(status ? orders.where('status', '=', status) : orders, page);
-    }),
+  searchOrders: ({ query }, { db }) => db.asOffice((tx) => searchAllOrders(tx, query)),
 
   searchErasures: ({ query: { q, page, state } }, { db, clock }) =>
     db.asOffice((tx) => {
@@ -30,7 +20,7 @@ export const oversightHandlers: HandlersFor<typeof oversightRoutes> = {
         .where(holdsWords(sql`email`, q))
         .orderBy('eraseAt')
         .orderBy('id');
-      return pageOfQuery(state === 'late' ? leaving.where(isLate) : leaving, page);
+      return pageOfQuery(tx, state === 'late' ? leaving.where(isLate) : leaving, page);
     }),
 
   searchErasureRecords: ({ query: { q, page } }, { db }) =>
@@ -46,6 +36,6 @@ export const oversightHandlers: HandlersFor<typeof oversightRoutes> = {
         .where(holdsWords(sql`to_char(requested_on, 'DD/MM/YYYY')`, q))
         .orderBy('requestedOn', 'desc')
         .orderBy('id');
-      return pageOfQuery(records, page);
+      return pageOfQuery(tx, records, page);
     }),
 };

@@ -7,8 +7,9 @@ import type { Sql, Tx } from '../db/transaction';
 import type { HandlersFor } from '../http/handler';
 import { fieldRefusal, found } from '../http/refusal';
 import { storePicture } from './pictures';
+import { countOf } from './recordCounts';
 import { checkPictures } from './saving';
-import { holdsWords, pageOfQuery } from './search';
+import { pageOfQuery, productHolds } from './search';
 
 type ProductRow = Selectable<DB['products']> & { categoryName: string; offerCount: number };
 
@@ -36,15 +37,17 @@ async function checkProduct(tx: Tx, product: z.output<typeof productBody>): Prom
 }
 
 export const productHandlers: HandlersFor<typeof officeProductRoutes> = {
-  searchProducts: ({ query }, { db }) =>
-    pageOfQuery(
-      productRows(db.guest)
-        .where('active', '=', query.state === 'active')
-        .where(holdsWords(sql`plain_name`, query.q))
+  searchProducts: ({ query: { q, page, state } }, { db }) =>
+    db.asOffice(async (tx) => {
+      const active = state === 'active';
+      const products = productRows(tx)
+        .where('active', '=', sql.lit(active))
         .orderBy('createdAt', 'desc')
-        .orderBy('id'),
-      query.page,
-    ),
+        .orderBy('id');
+      return q === ''
+        ? pageOfQuery(tx, products, page, countOf({ kind: 'products', state: active }))
+        : pageOfQuery(tx, products.where(await productHolds(tx, q)), page, 'ahead');
+    }),
 
   openProduct: async ({ params }, { db }) =>
     found(await productRows(db.guest).where('id', '=', params.id).executeTakeFirst()),

@@ -4,6 +4,7 @@ import type { DB } from '../db/rows.generated';
 import type { Tx } from '../db/transaction';
 import type { HandlersFor } from '../http/handler';
 import { fieldRefusal, found } from '../http/refusal';
+import { countOf } from './recordCounts';
 import { checkCities, saving } from './saving';
 import { holdsWords, pageOfQuery } from './search';
 
@@ -14,9 +15,7 @@ function vendorRows(tx: Tx): SelectQueryBuilder<DB, 'vendors', VendorRow> {
     .selectFrom('vendors')
     .selectAll()
     .select([
-      sql<number>`(select count(*) from offers where vendor_id = vendors.id and active)`.as(
-        'offerCount',
-      ),
+      countOf({ kind: 'offers', state: true, vendorId: sql`vendors.id` }).as('offerCount'),
       sql<number>`(select count(*) from users where vendor_id = vendors.id)`.as('userCount'),
     ]);
 }
@@ -29,10 +28,11 @@ export const vendorHandlers: HandlersFor<typeof officeVendorRoutes> = {
   searchVendors: ({ query }, { db }) =>
     db.asOffice((tx) =>
       pageOfQuery(
+        tx,
         vendorRows(tx)
           .where('active', '=', query.state === 'active')
-          .where(holdsWords(sql`plain_text(name)`, query.q))
-          .orderBy(sql`plain_text(name)`)
+          .where(holdsWords(sql`plain_name`, query.q))
+          .orderBy('plainName')
           .orderBy('id'),
         query.page,
       ),

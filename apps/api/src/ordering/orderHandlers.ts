@@ -12,13 +12,13 @@ export const orderHandlers: HandlersFor<typeof orderRoutes> = {
   listOrdersUnderWay: ({ actor }, { db }) =>
     db.asUser(actor.userId, (tx) => readOrdersUnderWay(tx, asBuyer(actor))),
   readOwnOrder: ({ actor, params }, { db }) =>
-    db.asUser(actor.userId, (tx) => readOrderOf(tx, asBuyer(actor), params.id)),
+    readOrderOf(db.member(actor.userId), asBuyer(actor), params.id),
   cancelOwnOrder: ({ actor, params }, services) =>
     services.db.asUser(actor.userId, (tx) =>
       applyOrderMove(services, tx, asBuyer(actor), params.id, { status: 'cancelled' }),
     ),
   async printOrderSummary({ actor, params, query }, { db, clock }) {
-    const order = await db.asUser(actor.userId, (tx) => readOrderOf(tx, asBuyer(actor), params.id));
+    const order = await readOrderOf(db.member(actor.userId), asBuyer(actor), params.id);
     const language = query.language ?? actor.language;
     const bytes = await printPdf('orderSummary', order, language, clock.now());
     return { name: `${order.number}.pdf`, bytes };
@@ -28,7 +28,7 @@ export const orderHandlers: HandlersFor<typeof orderRoutes> = {
     items: await db.asUser(actor.userId, (tx) => listOrders(tx, asVendor(actor), query)),
   }),
   readVendorOrder: ({ actor, params }, { db }) =>
-    db.asUser(actor.userId, (tx) => readOrderOf(tx, asVendor(actor), params.id)),
+    readOrderOf(db.member(actor.userId), asVendor(actor), params.id),
   moveVendorOrder: ({ actor, params, body }, services) =>
     services.db.asUser(actor.userId, (tx) =>
       applyOrderMove(services, tx, asVendor(actor), params.id, body),

@@ -5,6 +5,6 @@ import { gatherPersonalData } from './personalData';
 export const privacyHandlers: HandlersFor<typeof privacyRoutes> = {
   exportMyData: async ({ actor }, services) => ({
     name: 'mes-donnees.json',
-    bytes: Buffer.from(JSON.stringify(await gatherPersonalData(services, actor.userId), null, 2)),
+    bytes: await gatherPersonalData(services, actor.userId),
   }),
 };

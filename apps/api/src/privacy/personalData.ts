@@ -3,31 +3,13 @@
  * erasure's column classes. A vendor's user can also see other people's orders and requests, so
  * every query names its user rather than leaning on row-level security.
  */
+import { Readable } from 'node:stream';
 import type { Tx } from '../db/transaction';
 import type { Services } from '../services';
+import { disclosed } from './disclosure';
+import { historySections, type Batches } from './historySections';
 
 type Sections = Record<string, object>;
-
-/** What opens a door, or serves only the software. */
-const WITHHELD = new Set(['authId', 'userId', 'byUserId', 'sendKey', 'searchText', 'lastLineId']);
-
-function disclosed(row: object): object {
-  return Object.fromEntries(Object.entries(row).filter(([column]) => !WITHHELD.has(column)));
-}
-
-/** Gives each parent its own rows, in their order. */
-function groupedBy<Row extends object>(
-  rows: Row[],
-  parentOf: (row: Row) => string,
-): Map<string, object[]> {
-  const groups = new Map<string, object[]>();
-  for (const row of rows) {
-    const group = groups.get(parentOf(row)) ?? [];
-    group.push(disclosed(row));
-    groups.set(parentOf(row), group);
-  }
-  return groups;
-}
 
 async function accountSections(tx: Tx, userId: string): Promise<Sections> {
   const profile = await tx
@@ -61,68 +43,9 @@ async function shoppingSections(tx: Tx, userId: string): Promise<Sections> {
     .select('products.name as productName')
     .where('userId', '=', userId)
     .execute();
-  const boughtProducts = await tx
-    .selectFrom('boughtProducts')
-    .innerJoin('products', 'products.id', 'boughtProducts.productId')
-    .selectAll('boughtProducts')
-    .select('products.name as productName')
-    .where('userId', '=', userId)
-    .execute();
   return {
     favorites: favorites.map(disclosed),
     cartLines: cartLines.map(disclosed),
-    boughtProducts: boughtProducts.map(disclosed),
-  };
-}
-
-async function orderSection(tx: Tx, userId: string): Promise<object[]> {
-  const own = tx.selectFrom('orders').where('userId', '=', userId);
-  const orders = await own.selectAll().orderBy('createdAt').orderBy('number').execute();
-  const lines = await tx
-    .selectFrom('orderLines')
-    .selectAll()
-    .where('orderId', 'in', own.select('id'))
-    .orderBy('position')
-    .execute();
-  const events = await tx
-    .selectFrom('orderEvents')
-    .select(['orderId', 'status', 'at'])
-    .where('orderId', 'in', own.select('id'))
-    .orderBy('at')
-    .orderBy('id')
-    .execute();
-  const linesOf = groupedBy(lines, (line) => line.orderId);
-  const eventsOf = groupedBy(events, (event) => event.orderId);
-  return orders.map((order) => ({
-    ...disclosed(order),
-    orderLines: linesOf.get(order.id),
-    orderEvents: eventsOf.get(order.id),
-  }));
-}
-
-async function requestSections(tx: Tx, userId: string): Promise<Sections> {
-  const own = tx.selectFrom('serviceRequests').where('userId', '=', userId);
-  const requests = await own
-    .innerJoin('vendors', 'vendors.id', 'serviceRequests.vendorId')
-    .selectAll('serviceRequests')
-    .select('vendors.name as vendorName')
-    .orderBy('createdAt')
-    .execute();
-  const replies = tx.selectFrom('requestReplies').selectAll().orderBy('at').orderBy('id');
-  const repliesTo = groupedBy(
-    await replies.where('requestId', 'in', own.select('id')).execute(),
-    (reply) => reply.requestId,
-  );
-  const written = await replies
-    .where('byUserId', '=', userId)
-    .where('fromVendor', '=', true)
-    .execute();
-  return {
-    serviceRequests: requests.map((request) => ({
-      ...disclosed(request),
-      requestReplies: repliesTo.get(request.id) ?? [],
-    })),
-    repliesForVendor: written.map(disclosed),
   };
 }
 
@@ -142,37 +65,46 @@ function deviceSection(tx: Tx, userId: string): Promise<object[]> {
     .execute();
 }
 
-/** What the user did for a vendor, or in the back office, even if they no longer can. */
-async function workSections(tx: Tx, userId: string): Promise<Sections> {
-  return {
-    orderMovesForVendor: await tx
-      .selectFrom('orderEvents')
-      .innerJoin('orders', 'orders.id', 'orderEvents.orderId')
-      .select(['number', 'vendorName', 'orderEvents.status', 'at'])
-      .where('byUserId', '=', userId)
-      .where('userId', 'is distinct from', userId)
-      .orderBy('at')
-      .execute(),
-    vendorChanges: await tx
-      .selectFrom('vendorChanges')
-      .innerJoin('vendors', 'vendors.id', 'vendorChanges.vendorId')
-      .select(['vendors.name as vendorName', 'vendorChanges.kind', 'at'])
-      .where((where) => where.or({ userId, authorId: userId }))
-      .orderBy('at')
-      .execute(),
-  };
+/** What was done to the user's link with a vendor, and what they did in the back office. */
+function vendorChangeSection(tx: Tx, userId: string): Promise<object[]> {
+  return tx
+    .selectFrom('vendorChanges')
+    .innerJoin('vendors', 'vendors.id', 'vendorChanges.vendorId')
+    .select(['vendors.name as vendorName', 'vendorChanges.kind', 'at'])
+    .where((where) => where.or({ userId, authorId: userId }))
+    .orderBy('at')
+    .execute();
 }
 
-export async function gatherPersonalData({ db, clock }: Services, userId: string): Promise<object> {
-  return {
+/** The text of one indented JSON object: the short sections, then each long one as it is read. */
+async function* jsonOf(short: Sections, long: Record<string, Batches>): AsyncGenerator<string> {
+  yield JSON.stringify(short, null, 2).slice(0, -'\n}'.length);
+  for (const [name, batches] of Object.entries(long)) {
+    yield `,\n  "${name}": [`;
+    let separator = '';
+    for await (const rows of batches) {
+      if (rows.length === 0) continue;
+      // The outer array puts the rows at the depth that they have in the file.
+      yield separator + JSON.stringify([rows], null, 2).slice('[\n  ['.length, -'\n  ]\n]'.length);
+      separator = ',';
+    }
+    yield separator ? '\n  ]' : ']';
+  }
+  yield '\n}';
+}
+
+export async function gatherPersonalData(
+  { db, clock }: Services,
+  userId: string,
+): Promise<Readable> {
+  const short = {
     exportedAt: clock.now(),
     ...(await db.asUser(userId, async (tx) => ({
       ...(await accountSections(tx, userId)),
       ...(await shoppingSections(tx, userId)),
-      orders: await orderSection(tx, userId),
-      ...(await requestSections(tx, userId)),
     }))),
     deviceSessions: await db.asSignIn((tx) => deviceSection(tx, userId)),
-    ...(await db.asOffice((tx) => workSections(tx, userId))),
+    vendorChanges: await db.asOffice((tx) => vendorChangeSection(tx, userId)),
   };
+  return Readable.from(jsonOf(short, historySections(db, userId)), { objectMode: false });
 }

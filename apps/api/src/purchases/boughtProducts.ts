@@ -1,5 +1,6 @@
 import { PAGE_SIZE, type BoughtProduct, type PurchaseSort } from '@tajhiz/contract';
 import { sql } from 'kysely';
+import { inIndexOrder } from '../db/indexOrder';
 import type { Tx } from '../db/transaction';
 import { OFFER_IS_AVAILABLE } from '../ordering/cartOffers';
 
@@ -13,7 +14,7 @@ export async function listBoughtProducts(
   tx: Tx,
   { sort, page }: { sort: PurchaseSort; page: number },
 ): Promise<BoughtProduct[]> {
-  const { rows } = await sql<BoughtProduct>`
+  const query = sql<BoughtProduct>`
     select products.id, products.name as product_name, products.name_ar as product_name_ar,
       products.image_keys[1] as image_key, order_count, unit_count, last_bought_at,
       line.offer_id, line.quantity, line.unit_price_mad, vendors.name as vendor_name, offers.stock,
@@ -26,6 +27,6 @@ export async function listBoughtProducts(
     join offers on offers.id = line.offer_id
     join products on products.id = offers.product_id
     join vendors on vendors.id = offers.vendor_id
-    order by ${ORDERINGS[sort]}`.execute(tx);
-  return rows;
+    order by ${ORDERINGS[sort]}`;
+  return (await tx.commitBehind(inIndexOrder(tx, () => query.execute(tx)))).rows;
 }

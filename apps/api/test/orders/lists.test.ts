@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { addOffer, addSeller, openTrade } from '../support';
 import { serverForFile } from '../support/serverForFile';
@@ -60,4 +61,37 @@ describe('search', () => {
       expect(await search(q)).toEqual([orders.plates]);
     }
   });
+});
+
+it('finds ended and open orders, recent or old, and nobody else’s', async () => {
+  const { buyer, seller, order } = await openTrade(server, { name: 'Couscoussier alu 1250' });
+  const other = await openTrade(server, { name: 'Couscoussier alu 1250' });
+  await other.order('delivered');
+  const oven = await addOffer(server, { name: 'Four' });
+  await server.sql(`update products set name_ar = 'فرن بالغاز' where id = $1`, [oven.productId]);
+  const gas = (await order('cancelled', [[oven, 1]])).number;
+  const numbers = [];
+  for (const status of ['delivered', 'rejected', 'shipped', ...Array(19).fill('cancelled')]) {
+    numbers.unshift((await order(status)).number);
+  }
+
+  for (const list of [buyer.api.listOwnOrders, seller.api.listVendorOrders]) {
+    const search = async (query) => numbersOf(await list({ query }));
+    for (const q of ['cous', 'couscoussiers 125', 'al']) {
+      expect([await search({ q }), await search({ q, page: 2 })].flat()).toEqual(numbers);
+    }
+    expect(await search({ q: 'alu', status: ['shipped', 'delivered'] })).toEqual([
+      numbers[19],
+      numbers[21],
+    ]);
+    expect(await search({ q: numbers[21] })).toEqual([numbers[21]]);
+    expect(await search({ q: 'couscoussier inox' })).toEqual([]);
+  }
+  for (const q of ['غاز', 'الغاز', 'فرن بالغاز']) {
+    expect(numbersOf(await buyer.api.listOwnOrders({ query: { q } }))).toEqual([gas]);
+  }
+  const { rows } = await sql`select own_ended_orders(${buyer.id}, '{}')`.execute(
+    server.services.db.member(other.buyer.id),
+  );
+  expect(rows).toEqual([]);
 });

@@ -39,6 +39,23 @@ test("gives a vendor's user their own work, and nothing of the buyer", async () 
   expect(text).not.toContain('Est-ce libre');
 });
 
+test('holds the whole of a history that is read in several batches, in order', async () => {
+  const { buyer: regular, order: orderAgain } = await openTrade(server);
+  const { id } = await orderAgain();
+  await server.sql(
+    `insert into service_requests (
+       user_id, vendor_id, order_id, subject, message, contact_method, status, created_at, updated_at)
+     select user_id, vendor_id, id, n, 'Bonjour', 'in_app', 'closed', created_at + n * interval '1 s', created_at
+     from orders, generate_series(1, 501) n where id = $1`,
+    [id],
+  );
+  const { text, data } = await download(regular);
+  expect(data.serviceRequests.map(({ subject }) => Number(subject))).toEqual(
+    Array.from({ length: 501 }, (_, index) => index + 1),
+  );
+  expect(text).toBe(JSON.stringify(data, null, 2));
+});
+
 const LEFT_OUT_TABLES = ['attemptTallies', 'checkouts', 'emailedCodes', 'passwords', 'pushTokens'];
 /** Secrets, internal keys, and the user's own id, which the profile gives once. */
 const LEFT_OUT_COLUMNS =

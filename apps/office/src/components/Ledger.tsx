@@ -16,15 +16,26 @@ export interface LedgerProps<Row> {
   rows: Row[];
   empty: string;
   addressOf?: (row: Row) => string;
-  paging?: { page: number; total: number; turnTo: (page: number) => void };
+  paging?: {
+    page: number;
+    total: number;
+    totalIsPartial?: boolean;
+    turnTo: (page: number) => void;
+  };
 }
 
-function Paging({ page, total, turnTo }: NonNullable<LedgerProps<never>['paging']>): ReactElement {
+function Paging({
+  page,
+  total,
+  totalIsPartial,
+  turnTo,
+}: NonNullable<LedgerProps<never>['paging']>): ReactElement {
   const [first, last] = [(page - 1) * PAGE_SIZE + 1, Math.min(total, page * PAGE_SIZE)];
   return (
     <footer className="row spread">
       <span className="code faint">
-        {first <= last && `${spellCount(first)} à ${spellCount(last)} sur ${spellCount(total)}`}
+        {first <= last &&
+          `${spellCount(first)} à ${spellCount(last)} sur ${totalIsPartial ? 'au moins ' : ''}${spellCount(total)}`}
       </span>
       <span>
         <button

@@ -68,13 +68,14 @@ export function SearchedLedger<Name extends ListName>({
         )}
       </div>
       <Awaited answer={answer}>
-        {({ items, total }) => (
+        {({ items, total, totalIsPartial }) => (
           <Ledger
             {...table}
             rows={items as RowOf<Name>[]}
             empty={params.size > 0 ? 'Aucun résultat. Changez la recherche ou le filtre.' : empty}
             paging={{
               total,
+              totalIsPartial,
               page: Number(params.get('page') ?? 1),
               turnTo: (page) => change('page', String(page)),
             }}

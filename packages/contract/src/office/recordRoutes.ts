@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { idParams } from '../fields';
 import { pageOf } from '../replies';
 import { savedReply } from './fields';
@@ -7,13 +7,30 @@ type AdminRoute<Parts> = { path: string; summary: string; access: 'admin' } & Pa
 type ById = { params: typeof idParams };
 type Saving<Body> = { body: Body; reply: typeof savedReply };
 
+const partialTotal = {
+  totalIsPartial: z.boolean().optional().meta({
+    description: 'A search with many matches stopped counting, at least a row past the page',
+  }),
+};
+
 export function listRoute<Query extends z.ZodType, Item extends z.ZodType>(
   collection: string,
   query: Query,
   item: Item,
-): AdminRoute<{ method: 'GET'; query: Query; reply: ReturnType<typeof pageOf<Item>> }> {
+): AdminRoute<{
+  method: 'GET';
+  query: Query;
+  reply: z.ZodObject<ReturnType<typeof pageOf<Item>>['shape'] & typeof partialTotal>;
+}> {
   const [path, summary] = [`/admin/${collection}`, `Searches the ${collection}`];
-  return { method: 'GET', path, summary, access: 'admin', query, reply: pageOf(item) };
+  return {
+    method: 'GET',
+    path,
+    summary,
+    access: 'admin',
+    query,
+    reply: pageOf(item).extend(partialTotal),
+  };
 }
 
 export function readRoute<Reply extends z.ZodType>(
