@@ -2,6 +2,7 @@ import { CallFailure } from '@tajhiz/contract';
 import { DAY_MS, SECOND_MS } from '@tajhiz/rules';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient, type Query } from '@tanstack/react-query';
+import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import { deviceStorage } from '@/lib/deviceStorage';
 import { useSession } from '@/stores/session';
 import { PRIVATE_ROOT } from './keys';
@@ -43,14 +44,30 @@ export const cache = new QueryClient({
   },
 });
 
+const disk = createAsyncStoragePersister({
+  key: SNAPSHOT_KEY,
+  storage: deviceStorage,
+  throttleTime: 0,
+  serialize: (client) => writeSnapshot(client, Date.now() - KEPT_MS, SNAPSHOT_CHARACTERS),
+});
+
+let unsaved: PersistedClient | null = null;
+
+/** The persister's own throttle saves the first change at once, between a touch and its frame. */
+function saveSoon(client: PersistedClient): void {
+  if (unsaved === null) {
+    setTimeout(() => {
+      if (unsaved) void disk.persistClient(unsaved);
+      unsaved = null;
+    }, SECOND_MS);
+  }
+  unsaved = client;
+}
+
 export const cacheOnDisk = {
   buster: SNAPSHOT_VERSION,
   maxAge: KEPT_MS,
-  persister: createAsyncStoragePersister({
-    key: SNAPSHOT_KEY,
-    storage: deviceStorage,
-    serialize: (client) => writeSnapshot(client, Date.now() - KEPT_MS, SNAPSHOT_CHARACTERS),
-  }),
+  persister: { ...disk, persistClient: saveSoon },
   dehydrateOptions: {
     // By default a failed refresh drops its query from the disk, just when it is needed.
     shouldDehydrateQuery: (query: Query) =>

@@ -12,6 +12,7 @@ import { cache } from './cache';
 import { api } from './client';
 import { keys } from './keys';
 import { BY_PAGE } from './paging';
+import { refreshOnce } from './refresh';
 
 type OrderPages = InfiniteData<ReplyOf<'listOwnOrders'>>;
 
@@ -76,8 +77,8 @@ export function useOrderSlip(party: OrderParty, id: string): UseQueryResult<Orde
 }
 
 export function refreshOrders(user: string | null): void {
-  void cache.invalidateQueries({ queryKey: keys.orders(user) });
-  void cache.invalidateQueries({ queryKey: keys.purchases(user) });
+  refreshOnce(keys.orders(user));
+  refreshOnce(keys.purchases(user));
 }
 
 /**

@@ -11,6 +11,7 @@ import { cache } from './cache';
 import { api } from './client';
 import { keys } from './keys';
 import { BY_PAGE } from './paging';
+import { refreshOnce } from './refresh';
 
 const CALLS = {
   buyer: {
@@ -63,7 +64,7 @@ export function useUnreadRequests(side: TradeSide): number {
 }
 
 export function refreshRequests(user: string | null): void {
-  void cache.invalidateQueries({ queryKey: keys.requests(user) });
+  refreshOnce(keys.requests(user));
 }
 
 /** Shows a call's answer. A failure refreshes too: the other side may have closed the request. */
