@@ -6,11 +6,12 @@ import { usePalette } from '@/theme';
 
 const IN_BROWSER = Platform.OS === 'web';
 const SHOWN = { flex: 1 };
-const HIDDEN = { flex: 1, visibility: 'hidden' } as ViewStyle;
+const HIDDEN = { flex: 1, contentVisibility: 'hidden' } as ViewStyle;
 
 /**
  * In a browser the stack takes a covered screen out of the layout, so its list measures every row
- * at zero and loses its place. Under a transparent screen it stays laid out, and is hidden here.
+ * at zero and loses its place. Under a transparent screen it stays laid out, and is hidden here
+ * in the one way that keeps its layout ready for the way back.
  */
 function HiddenWhenCovered({ children }: { children: ReactNode }): ReactNode {
   return <View style={useIsFocused() ? SHOWN : HIDDEN}>{children}</View>;

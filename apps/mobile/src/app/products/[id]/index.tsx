@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
 import { tappedCard, useProductSheet } from '@/api/catalog';
 import { OffersBar, ProductDetails, ProductHead } from '@/components/catalog/ProductPanels';
 import { FavoriteHeart } from '@/components/favorites/FavoriteHeart';
@@ -13,7 +13,9 @@ export default function ProductRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useProductSheet(id);
   const product = isNotFound(query.error) ? undefined : (query.data ?? tappedCard(id));
-  const loaded = query.data !== undefined;
+  // The first frame holds only what the card showed, so that it answers the touch at once.
+  const opened = useDeferredValue(true, false) || !product;
+  const loaded = opened && query.data !== undefined;
 
   useEffect(() => {
     if (loaded) noteViewed(id);
@@ -22,6 +24,7 @@ export default function ProductRoute(): ReactNode {
   return (
     <Screen
       actions={
+        opened &&
         product && (
           <>
             <CompareToggle product={product} />
@@ -34,9 +37,11 @@ export default function ProductRoute(): ReactNode {
       footer={product && <OffersBar product={product} />}
     >
       {product && <ProductHead product={product} imageKeys={query.data?.imageKeys} />}
-      <QueryView query={query} banner={false} skeleton={<Skeleton rows={3} />}>
-        {(sheet) => <ProductDetails product={sheet} />}
-      </QueryView>
+      {opened && (
+        <QueryView query={query} banner={false} skeleton={<Skeleton rows={3} />}>
+          {(sheet) => <ProductDetails product={sheet} />}
+        </QueryView>
+      )}
     </Screen>
   );
 }
