@@ -6,6 +6,10 @@ import { DiskCache } from './diskCache';
 
 const CACHE_BYTES = 512 * 1024 * 1024;
 
+const QUALITY = 80;
+/** A list shows twenty, and stays under 200 KB: a busy photograph gives up quality until it fits. */
+const THUMBNAIL = { width: 192, bytes: 8000, lowerQualities: [60, 40, 25] };
+
 export const DRAWING = 'image/svg+xml';
 
 const resizedPictures = perServer(
@@ -24,11 +28,17 @@ async function resize({ db }: Services, key: string, width: PictureWidth): Promi
   // Loaded on first use: it is large, and most requests find their picture on disk.
   const { default: sharp } = await import('sharp');
   sharp.cache(false);
-  return sharp(bytes)
-    .autoOrient()
-    .resize({ width, withoutEnlargement: mediaType !== DRAWING })
-    .webp({ quality: 80, effort: 2 })
-    .toBuffer();
+  const encode = (quality: number): Promise<Buffer> =>
+    sharp(bytes)
+      .autoOrient()
+      .resize({ width, withoutEnlargement: mediaType !== DRAWING })
+      .webp({ quality, effort: 2 })
+      .toBuffer();
+  let picture = await encode(QUALITY);
+  for (const quality of width <= THUMBNAIL.width ? THUMBNAIL.lowerQualities : []) {
+    if (picture.length > THUMBNAIL.bytes) picture = await encode(quality);
+  }
+  return picture;
 }
 
 /** Always WebP, so that a drawing's markup never reaches a browser. A key's picture never changes. */

@@ -1,6 +1,6 @@
 import { PICTURE_WIDTHS, PRODUCT_SORTS } from '@tajhiz/contract';
 import { dependsOnPremises, judgeFit, NO_PREMISES, readFacts } from '@tajhiz/specs';
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { serverForFile } from '../support/serverForFile';
@@ -143,6 +143,22 @@ describe('pictures', () => {
     expect(picture).toMatchObject({ format: 'webp', width: 384 });
     const widest = await (await get('combi-oven?w=99999')).arrayBuffer();
     expect((await sharp(widest).metadata()).width).toBe(PICTURE_WIDTHS.at(-1));
+  });
+
+  it('keeps a busy photograph light enough for a list of twenty', async () => {
+    const grain = Buffer.concat(
+      Array.from({ length: 3750 }, (_, index) => createHash('sha256').update(`${index}`).digest()),
+    ).map((byte) => 96 + (byte >> 2));
+    const photo = await sharp(grain, { raw: { width: 200, height: 200, channels: 3 } })
+      .png()
+      .toBuffer();
+    await server.sql(
+      "insert into images (key, bytes, media_type) values ('busy', $1, 'image/png')",
+      [photo],
+    );
+    const usual = await sharp(photo).resize(192).webp({ quality: 80, effort: 2 }).toBuffer();
+    expect(usual.length).toBeGreaterThan(8000);
+    expect((await (await get('busy?w=192')).arrayBuffer()).byteLength).toBeLessThan(8000);
   });
 
   it('refuses an unknown key, a path and a bad width, and lets none be cached', async () => {
