@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import { z } from 'zod';
 import { OperatorError } from './operatorError';
@@ -9,6 +10,14 @@ function wholeNumber(min: number, max: number): z.ZodCoercedNumber {
 
 function address(protocol: RegExp, example: string): z.ZodURL {
   return z.url({ protocol, error: `must be an address such as ${example}` });
+}
+
+/** Fastify would read a count of hops, such as 1, as the address 0.0.0.1. */
+function namesProxies(entry: string): boolean {
+  const [host = '', size = '1'] = entry.trim().split('/');
+  const bits = { 4: 32, 6: 128 }[isIP(host)];
+  if (!bits) return /^(loopback|linklocal|uniquelocal)$/.test(entry.trim());
+  return isIP(size) === 4 || (/^[1-9]\d*$/.test(size) && Number(size) <= bits);
 }
 
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
@@ -41,7 +50,13 @@ const settingsSchema = z.object({
   EXPO_PROJECT_ID: z.guid('must be the UUID of an Expo project').optional(),
   EXPO_ACCESS_TOKEN: z.string().optional(),
   EXPO_PUSH_URL: address(/^https?$/, 'https://exp.host').default('https://exp.host'),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      (list) => list.split(',').every(namesProxies),
+      'must be addresses or ranges, such as 10.0.0.0/8, or loopback',
+    )
+    .optional(),
   RATE_LIMIT: wholeNumber(100, 1_000_000_000).default(3000),
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
   DEMO_PASSWORD: z.string().optional(),

@@ -1,3 +1,5 @@
+import { backupLines } from '../backup/backupLines';
+import { linesFromHolder } from '../backup/handOver';
 import { expireBackups, keptBackupFile } from '../backup/keptBackups';
 import { restoreBackup } from '../backup/restoreBackup';
 import { writeBackup } from '../backup/writeBackup';
@@ -9,8 +11,12 @@ export async function runBackup(chosenFile?: string): Promise<void> {
   const settings = readSettings(process.env);
   const now = systemClock.now();
   const file = chosenFile ?? keptBackupFile(settings, now);
-  const engine = await openEngine(settings);
-  await writeBackup(engine, file, now).finally(() => engine.close());
+  const handedOver = settings.DATABASE_URL ? undefined : await linesFromHolder(settings.DATA_DIR);
+  if (handedOver) await writeBackup(handedOver, file).finally(() => handedOver.destroy());
+  else {
+    const engine = await openEngine(settings);
+    await writeBackup(backupLines(engine, now), file).finally(() => engine.close());
+  }
   await expireBackups(settings, now);
   console.log(file);
 }

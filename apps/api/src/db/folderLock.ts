@@ -38,7 +38,7 @@ export async function lockFolder(folder: string): Promise<() => Promise<void>> {
   } catch (error) {
     if ((error as NodeJS.ErrnoException).code !== 'ELOCKED') throw error;
     throw new OperatorError(
-      'Another process is using the database in DATA_DIR. Stop it, or set DATABASE_URL to share a PostgreSQL.',
+      'Another process is using the database in DATA_DIR, and the embedded database admits only one.\nStop the server and run this again. With DATABASE_URL, a PostgreSQL admits any number.',
     );
   }
   holder.unref();

@@ -1,13 +1,16 @@
 import { DAY_MS } from '@tajhiz/rules';
 import { mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { afterAll, expect, it } from 'vitest';
+import { gunzipSync } from 'node:zlib';
+import { afterAll, expect, it, onTestFinished } from 'vitest';
+import { backupLines } from '../../src/backup/backupLines';
+import { linesFromHolder, offerBackups } from '../../src/backup/handOver';
 import { keptBackupFile } from '../../src/backup/keptBackups';
 import { restoreBackup } from '../../src/backup/restoreBackup';
 import { writeBackup } from '../../src/backup/writeBackup';
 import { openEmbeddedInMemory } from '../../src/db/embedded';
 import { demoUser, newBuyer, placeOrders, startTestServer } from '../support';
-import { scratchFolder } from '../support/command';
+import { runCommand, scratchFolder } from '../support/command';
 import { everyRowOf } from '../support/everyRow';
 import { serverForFile } from '../support/serverForFile';
 
@@ -18,7 +21,7 @@ const file = join(folder, 'backup.gz');
 
 const buyer = await demoUser(source, 'buyer');
 await source.workers.drain();
-await writeBackup(source.engine, file, source.clock.now());
+await writeBackup(backupLines(source.engine, source.clock.now()), file);
 const original = await everyRowOf(source.engine);
 
 it('is readable by its owner alone', () => {
@@ -30,7 +33,9 @@ it('carries every row through the embedded engine into a server that goes on wor
   const embedded = await openEmbeddedInMemory();
   const second = join(folder, 'second.gz');
   await restoreBackup(embedded, file, false);
-  await writeBackup(embedded, second, source.clock.now()).finally(() => embedded.close());
+  await writeBackup(backupLines(embedded, source.clock.now()), second).finally(() =>
+    embedded.close(),
+  );
 
   const target = await startTestServer('empty', {}, (engine) =>
     restoreBackup(engine, second, false),
@@ -82,6 +87,24 @@ it('leaves a database alone unless told to replace it, and when the file is dama
   } finally {
     await target.stop();
   }
+});
+
+it('takes a backup from the process that holds the embedded database, and none that is cut', async () => {
+  const stopOffering = await offerBackups(source.engine, folder);
+  onTestFinished(stopOffering);
+  expect(statSync(join(folder, 'run')).mode & 0o077).toBe(0);
+  const { status, stdout } = await runCommand(['backup'], { DATA_DIR: folder });
+  expect(status).toBe(0);
+  const lines = (path) => gunzipSync(readFileSync(path)).toString().split('"images"\n');
+  const [rows, images] = lines(stdout.trim());
+  expect(rows).toContain(buyer.email);
+  expect(images).toBe(lines(file)[1]);
+
+  const cut = await linesFromHolder(folder);
+  stopOffering();
+  await expect(writeBackup(cut, join(folder, 'short.gz'))).rejects.toThrow('No backup was written');
+  expect(readdirSync(folder).join()).not.toContain('short');
+  await source.guest.checkReadiness();
 });
 
 it('deletes the backups that it keeps after 7 days, and no other file', async () => {

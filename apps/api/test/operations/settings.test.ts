@@ -21,3 +21,11 @@ it('listens on loopback by default, and sends mail from the public host', () => 
   });
   expect(senderOf(settings)).toBe('contact@shop.example');
 });
+
+it('takes proxies by address, range or name, and refuses what would trust nobody or everybody', () => {
+  const read = (TRUST_PROXY) => () => readSettings({ TRUST_PROXY });
+  expect(read('loopback, 10.0.0.0/8,fd00::/8, 192.168.1.4/255.255.255.0, ::1')).not.toThrow();
+  for (const typed of ['true', '1', 'nginx', '0.0.0.0/0', '10.0.0.0/33']) {
+    expect(read(typed)).toThrow('TRUST_PROXY must be');
+  }
+});

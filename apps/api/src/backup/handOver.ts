@@ -1,0 +1,48 @@
+/**
+ * The embedded database admits one process. So that a backup needs no stop, the process that holds
+ * it hands the lines to `tajhiz backup`, over a Unix socket in a folder that only its user can enter.
+ */
+import { SECOND_MS } from '@tajhiz/rules';
+import { once } from 'node:events';
+import { mkdir, rm } from 'node:fs/promises';
+import { createServer, get, type IncomingMessage } from 'node:http';
+import { dirname, join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { systemClock } from '../clock';
+import type { Engine } from '../db/engine';
+import { backupLines } from './backupLines';
+
+/** The system would silently cut a longer path, and so put the socket in another folder. */
+const MAX_PATH_BYTES = 103;
+/** A reader that stalls would keep the database from the server. */
+const STALLED_MS = 20 * SECOND_MS;
+
+function socketIn(dataDir: string): string | undefined {
+  const path = join(dataDir, 'run', 'backup');
+  const possible = process.platform !== 'win32' && Buffer.byteLength(path) <= MAX_PATH_BYTES;
+  return possible ? path : undefined;
+}
+
+/** For the holder of the folder's lock. Returns the way to stop. */
+export async function offerBackups(engine: Engine, dataDir: string): Promise<() => void> {
+  // A failure cuts the reply short, which the reader takes for an error.
+  const server = createServer(
+    (_, reply) => void pipeline(backupLines(engine, systemClock.now()), reply).catch(() => {}),
+  ).setTimeout(STALLED_MS);
+  const path = socketIn(dataDir);
+  if (path) {
+    await rm(dirname(path), { recursive: true, force: true });
+    await mkdir(dirname(path), { mode: 0o700 });
+    // Some mounted folders take no socket. A backup then needs the server stopped, and says so.
+    await once(server.listen(path), 'listening').catch(() => {});
+  }
+  return () => server.close().closeAllConnections();
+}
+
+/** Undefined when no process offers them. */
+export async function linesFromHolder(dataDir: string): Promise<IncomingMessage | undefined> {
+  const socketPath = socketIn(dataDir);
+  if (!socketPath) return undefined;
+  const [reply] = await once(get({ socketPath, agent: false }), 'response').catch(() => []);
+  return reply;
+}
