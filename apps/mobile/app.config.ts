@@ -23,6 +23,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    // Google Play takes only a higher number than the last: 1.2.3 is 10203.
+    versionCode: version.split('.').reduce((code, part) => code * 100 + parseInt(part, 10), 0),
     adaptiveIcon: {
       foregroundImage: icon('adaptive'),
       monochromeImage: icon('adaptive'),

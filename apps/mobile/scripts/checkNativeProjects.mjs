@@ -50,6 +50,7 @@ function checkAndroid(project) {
   assert.match(manifest, /android:scheme="tajhiz"/);
   assert.match(manifest, /default_notification_channel_id" android:value="updates"/);
   assert.doesNotMatch(manifest, /usesCleartextTraffic="true"/);
+  assert.match(read(project, 'android/app/build.gradle'), /versionCode \d{5}/);
   console.log(`Android asks for ${kept.join(', ')}`);
 }
 
