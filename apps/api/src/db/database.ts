@@ -23,6 +23,10 @@ export interface Database {
 // Compiling a query costs more than any of ours takes to run.
 const SESSION_SETUP = `set role tajhiz_guest; set timezone = 'UTC'; set jit = off`;
 
+function memberStanding(userId: string): Standing {
+  return { role: 'tajhiz_member', userId, keyed: true };
+}
+
 export function openDatabase(engine: Engine): Database {
   const demoted = new WeakSet<pg.PoolClient>();
 
@@ -53,13 +57,13 @@ export function openDatabase(engine: Engine): Database {
     member: (userId) =>
       kyselyOver(async (statement) => {
         const client = await acquire();
-        return transact(client, { role: 'tajhiz_member', userId }, (tx) =>
+        return transact(client, memberStanding(userId), (tx) =>
           tx.commitBehind(pipelineOf(client).send(statement)),
         );
       }),
-    asUser: (userId, work) => under({ role: 'tajhiz_member', userId }, work),
+    asUser: (userId, work) => under(memberStanding(userId), work),
     asSignIn: (work) => under({ role: 'tajhiz_signin' }, work),
     asOffice: (work) => under({ role: 'tajhiz_office' }, work),
-    asJobs: (work) => under({ role: 'tajhiz_jobs' }, work),
+    asJobs: (work) => under({ role: 'tajhiz_jobs', keyed: true }, work),
   };
 }

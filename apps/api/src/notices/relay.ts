@@ -29,12 +29,14 @@ interface Taken {
   staffIds: string[];
 }
 
+// The limit is hidden from the planner, which would otherwise plan anew each time.
 // A request is erased with its buyer, and then has nobody to tell.
 const takeOldest = compiledOnce<{ limit: number }, Taken>(
   ({ limit }) => sql`
     with taken as (
       delete from announcements where id = any (array(
-        select id from announcements order by id limit ${limit} for update skip locked))
+        select id from announcements order by id limit (select ${limit}::int)
+        for update skip locked))
       returning id, happenings
     )
     select happening, topic.number, topic.user_id as buyer_id,

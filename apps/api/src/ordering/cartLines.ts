@@ -43,17 +43,15 @@ function linesReader({
       .$if(lock, (query) => query.orderBy('offers.id').forNoKeyUpdate('offers')),
   );
   return async (on, userId) =>
-    (await read(on, { userId })).map(
-      ({ lineId, quantity, priceAtAdd, stockAtAdd, updatedAt, ...offer }) => ({
-        id: lineId,
-        offerId: offer.id,
-        quantity,
-        priceAtAdd,
-        stockAtAdd,
-        updatedAt,
-        offer,
-      }),
-    );
+    (await read(on, { userId })).map((row) => ({
+      id: row.lineId,
+      offerId: row.id,
+      quantity: row.quantity,
+      priceAtAdd: row.priceAtAdd,
+      stockAtAdd: row.stockAtAdd,
+      updatedAt: row.updatedAt,
+      offer: row,
+    }));
 }
 
 /** The user's lines with their offers. */
@@ -91,6 +89,12 @@ const storeEdits = compiledOnce<Owner & { edits: string }, { offerId: string }>(
     select offer_id from unknown`,
 );
 
+// Only a plain index scan marks the entries of past lines as dead. Without one, each read of a cart
+// would visit every line that its owner has changed since the last vacuum.
+const scanPlainly = compiledOnce<object>(
+  () => sql`select set_config('enable_bitmapscan', ${'off'}, true)`,
+);
+
 const limitLines = compiledOnce<Owner>(
   ({ userId }) => sql`
     select fail_when(count(*) > ${MAX_CART_LINES}, 'cart_full')
@@ -120,6 +124,7 @@ export async function applyCartEdits(
   }));
   const [unknown] = await Promise.all([
     storeEdits(tx, { userId, edits: JSON.stringify(edits) }),
+    scanPlainly(tx, {}),
     limitLines(tx, { userId }),
   ]);
   if (unknown.length > 0) {
