@@ -6,8 +6,9 @@ import {
   type CartOffer,
   type OfferedLine,
 } from '@tajhiz/rules';
-import { sql } from 'kysely';
+import { sql, type Expression, type RawBuilder, type Selectable } from 'kysely';
 import { compiledOnce } from '../db/compiledOnce';
+import type { CartLines } from '../db/rows.generated';
 import type { Sql, Tx } from '../db/transaction';
 import { Refusal } from '../http/refusal';
 import { CART_OFFER_COLUMNS } from './cartOffers';
@@ -24,6 +25,14 @@ type Owner = { userId: string };
 type LineRow = StoredLine['offer'] &
   Omit<StoredLine, 'id' | 'offerId' | 'offer'> & { lineId: string };
 
+/**
+ * A user's lines, less the removed ones. OFFSET keeps the join out of this plan, which could otherwise
+ * prefer the index that is sorted by offer and holds every line that the user ever had.
+ */
+export function heldLines(userId: Expression<string>): RawBuilder<Selectable<CartLines>> {
+  return sql`(select * from cart_lines where user_id = ${userId} and quantity > 0 offset 0)`;
+}
+
 function linesReader({
   lock,
 }: {
@@ -31,15 +40,13 @@ function linesReader({
 }): (on: Sql, userId: string) => Promise<StoredLine[]> {
   const read = compiledOnce<Owner, LineRow>(({ userId }, db) =>
     db
-      .selectFrom('cartLines')
+      .selectFrom(heldLines(userId).as('cartLines'))
       .innerJoin('offers', 'offers.id', 'cartLines.offerId')
       .innerJoin('products', 'products.id', 'offers.productId')
       .innerJoin('vendors', 'vendors.id', 'offers.vendorId')
       .select(CART_OFFER_COLUMNS)
       .select(['offers.vatPercent', 'vendors.rib', 'cartLines.id as lineId', 'cartLines.updatedAt'])
       .select(['quantity', 'priceAtAdd', 'stockAtAdd'])
-      .where('userId', '=', userId)
-      .where('quantity', '>', sql.lit(0))
       .$if(lock, (query) => query.orderBy('offers.id').forNoKeyUpdate('offers')),
   );
   return async (on, userId) =>

@@ -5,7 +5,7 @@ import { randomUUID } from 'node:crypto';
 import { compiledOnce } from '../db/compiledOnce';
 import { jsonRows } from '../db/dialect';
 import type { Tx } from '../db/transaction';
-import type { StoredLine } from './cartLines';
+import { heldLines, type StoredLine } from './cartLines';
 import type { Buyer, Site } from './checkoutKeys';
 import { orderSearchText } from './orderSearch';
 import { ORDER_HEADING } from './readOrders';
@@ -67,8 +67,8 @@ const insertOrders = compiledOnce<
       where user_id = ${given.userId} and quantity > 0
     ),
     reserving as (
-      update offers set reserved = reserved + line.quantity from cart_lines line
-      where line.user_id = ${given.userId} and line.quantity > 0 and offers.id = line.offer_id
+      update offers set reserved = reserved + line.quantity from ${heldLines(given.userId)} line
+      where offers.id = line.offer_id
     )
     insert into orders as o (
       id, vendor_id, vendor_name, vendor_rib, subtotal_mad, delivery_fee_mad, total_mad,
