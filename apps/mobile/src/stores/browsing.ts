@@ -1,4 +1,5 @@
 import { foldText } from '@tajhiz/rules';
+import { useDeferredValue } from 'react';
 import { createSavedStore } from './savedStore';
 
 const KEPT = 6;
@@ -14,6 +15,11 @@ export const useBrowsing = createSavedStore<Browsing>({
   version: 1,
   initial: { viewed: [], searches: [] },
 });
+
+/** It changes while a product covers Home, so that product is drawn first. */
+export function useViewedIds(): string[] {
+  return useDeferredValue(useBrowsing((browsing) => browsing.viewed));
+}
 
 function withLatest(list: string[], latest: string): string[] {
   return [latest, ...list.filter((item) => foldText(item) !== foldText(latest))].slice(0, KEPT);

@@ -15,7 +15,7 @@ import { DeliverToChip } from '@/components/cities/DeliverToChip';
 import { SectionShortcuts } from '@/components/hospitality/SectionTiles';
 import { SearchEntry } from '@/components/search/SearchEntry';
 import { IconButton, QueryView, Row, Screen, SectionHeading, Text } from '@/components/ui';
-import { useBrowsing } from '@/stores/browsing';
+import { useViewedIds } from '@/stores/browsing';
 import { useLanguage } from '@/stores/preferences';
 
 /** On a narrow phone, a long city name gives way to it. */
@@ -25,7 +25,7 @@ export default function HomeTab(): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const categories = useCategoryList();
-  const hasHistory = useBrowsing((browsing) => browsing.viewed.length > 0);
+  const hasHistory = useViewedIds().length > 0;
   // With no history the categories are all there is, so they take the room.
   const Tiles = hasHistory ? CategoryIconTiles : CategoryPictureTiles;
   return (

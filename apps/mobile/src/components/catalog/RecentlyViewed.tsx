@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { productSheetQuery } from '@/api/catalog';
 import { SectionHeading } from '@/components/ui';
 import { isNotFound } from '@/lib/failures';
-import { useBrowsing } from '@/stores/browsing';
+import { useViewedIds } from '@/stores/browsing';
 import { ProductCard } from './ProductCard';
 
 const FRESH_MS = 10 * MINUTE_MS;
@@ -13,7 +13,7 @@ const FRESH_MS = 10 * MINUTE_MS;
 /** Drawn from the products' own cached pages, so the prices are today's and each opens offline. */
 export function RecentlyViewed(): ReactNode {
   const { t } = useTranslation();
-  const ids = useBrowsing((browsing) => browsing.viewed);
+  const ids = useViewedIds();
   const products = useQueries({
     queries: ids.map((id) => ({ ...productSheetQuery(id), staleTime: FRESH_MS })),
     combine: (results) =>
