@@ -19,7 +19,7 @@ const FRENCH = {
   howToCancel:
     'Pour garder votre compte, connectez-vous avant cette date et annulez la suppression.',
   ownOrders: (numbers: string) =>
-    `Commandes en cours : ${numbers}. À cette date, vos coordonnées en seront effacées et celles qui ne sont pas confirmées seront annulées. Si vous avez payé par virement, contactez le vendeur avant.`,
+    `Commandes en cours : ${numbers}. À cette date, vos coordonnées en seront effacées et celles qui ne sont pas confirmées seront annulées. Si vous avez payé par virement, voyez le vendeur avant. Pour lui écrire dans l’application, annulez d’abord la suppression.`,
   vendorSubject: 'Les coordonnées d’un acheteur vont être effacées',
   vendorOrders: (numbers: string, day: string) =>
     `Commandes concernées : ${numbers}. Sauf si l’acheteur garde son compte, ses coordonnées en seront effacées le ${day} et celles qui ne sont pas confirmées seront annulées. Terminez la livraison ou le remboursement avant cette date.`,
@@ -52,7 +52,7 @@ const ARABIC: typeof FRENCH = {
   date: (day) => `سيُمحى حسابك وبياناتك الشخصية يوم ${day}.`,
   howToCancel: 'للاحتفاظ بحسابك، سجّل الدخول قبل هذا التاريخ وألغِ الحذف.',
   ownOrders: (numbers) =>
-    `الطلبيات الجارية: ${numbers}. في هذا التاريخ ستُمحى منها بياناتك وتُلغى غير المؤكدة منها. إن دفعت بتحويل بنكي، فاتصل بالبائع قبل ذلك.`,
+    `الطلبيات الجارية: ${numbers}. في هذا التاريخ ستُمحى منها بياناتك وتُلغى غير المؤكدة منها. إن دفعت بتحويل بنكي، فراجع البائع قبل ذلك. لمراسلته في التطبيق، ألغِ الحذف أولًا.`,
   vendorSubject: 'ستُمحى بيانات أحد المشترين',
   vendorOrders: (numbers, day) =>
     `الطلبيات المعنية: ${numbers}. ما لم يحتفظ المشتري بحسابه، ستُمحى منها بياناته يوم ${day} وتُلغى غير المؤكدة منها. أتمم التوصيل أو إرجاع المبلغ قبل هذا التاريخ.`,
