@@ -1,30 +1,23 @@
 /** A card is what `product_entries` holds of it, and then three members that follow its offers. */
 import type { ProductSummary } from '@tajhiz/contract';
 import { toMad } from '@tajhiz/rules';
-import { sql, type Expression, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Sql } from '../db/transaction';
 import type { Hit } from '../search/findProducts';
+import { currentIndex } from '../search/memory/currentIndex';
 import type { ProductIndex } from '../search/memory/productIndex';
+import type { Services } from '../services';
 
 const MOST_HELD_CARDS = 15_000;
 
-/** Those three, over rows of `offers_on_sale o`. */
-export const SALE_TERMS = `min(price_mad)::text as "lowestPriceMad", count(*) as "offerCount",
-  coalesce(bool_or(o.stock > 0), false) as "inStock"`;
-
-/** A product's card, as a column of any query. Its price is null when nothing of it is on sale. */
-export function productCardJson(productId: Expression<unknown>): RawBuilder<ProductSummary> {
-  return sql`(
-    select card::jsonb || to_jsonb(terms) from product_entries e,
-      lateral (select ${sql.raw(SALE_TERMS)} from offers_on_sale o where o.product_id = e.product_id) terms
-    where e.product_id = ${productId})`;
-}
+/** A price of 0 stands for a product that is not on sale. */
+type Shown = Omit<Hit, 'key'>;
 
 /** By `doc`, which is new whenever an entry changes, so nothing here can be out of date. */
 const heldCards = new WeakMap<ProductIndex, LRUCache<number, string>>();
 
-async function storedCardsOf(db: Sql, products: ProductIndex, hits: Hit[]): Promise<string[]> {
+async function storedCardsOf(db: Sql, products: ProductIndex, hits: Shown[]): Promise<string[]> {
   const held = heldCards.get(products) ?? new LRUCache({ max: MOST_HELD_CARDS });
   heldCards.set(products, held);
   const cards = hits.map(({ doc }) => held.get(doc));
@@ -41,13 +34,31 @@ async function storedCardsOf(db: Sql, products: ProductIndex, hits: Hit[]): Prom
   });
 }
 
+async function cardTexts(db: Sql, products: ProductIndex, shown: Shown[]): Promise<string[]> {
+  const { offerCount, inStock } = products;
+  const endings = shown.map(({ doc, price }) => {
+    const lowest = price === 0 ? null : `"${toMad(price)}"`;
+    return `,"lowestPriceMad":${lowest},"offerCount":${offerCount.get(doc)},"inStock":${inStock.has(doc)}}`;
+  });
+  return (await storedCardsOf(db, products, shown)).map((card, at) => card + endings[at]);
+}
+
 /** The cards of a list, as the text of a JSON array. */
 export async function cardsJson(db: Sql, products: ProductIndex, hits: Hit[]): Promise<string> {
-  const { offerCount, inStock } = products;
-  const endings = hits.map(
-    ({ doc, price }) =>
-      `,"lowestPriceMad":"${toMad(price)}","offerCount":${offerCount.get(doc)},"inStock":${inStock.has(doc)}}`,
-  );
-  const stored = await storedCardsOf(db, products, hits);
-  return `[${stored.map((card, at) => card + endings[at]).join()}]`;
+  return `[${(await cardTexts(db, products, hits)).join()}]`;
+}
+
+/** The cards of these `product_entries.number`s, on sale or not, by product id. */
+export async function readCards(
+  services: Services,
+  entries: number[],
+): Promise<Map<string, ProductSummary>> {
+  const { products } = await currentIndex(services);
+  const shown = entries.map((entry) => {
+    const doc = products.docOf(entry) as number;
+    return { doc, entry, price: products.lowestPrice.get(doc) };
+  });
+  const texts = await cardTexts(services.db.guest, products, shown);
+  const cards = texts.map((text) => JSON.parse(text) as ProductSummary);
+  return new Map(cards.map((card) => [card.id, card]));
 }

@@ -11,7 +11,7 @@ import { matching } from '../search/memory/matcher';
 import type { ProductIndex } from '../search/memory/productIndex';
 import { anyOf, lexeme, mark } from '../search/text/match';
 import type { Services } from '../services';
-import { cardsJson, SALE_TERMS } from './cards';
+import { cardsJson } from './cards';
 
 const MOST_RELATED = 30;
 
@@ -20,7 +20,8 @@ function instant(column: string): string {
 }
 
 const SALE = `
-  select ${SALE_TERMS},
+  select min(price_mad)::text as "lowestPriceMad", count(*) as "offerCount",
+    coalesce(bool_or(o.stock > 0), false) as "inStock",
     coalesce(array_to_json(array_agg(offer order by price_mad, delivery_days, o.id)), '[]') as offers
   from offers_on_sale o, lateral (
     select id, product_id as "productId", vendor_id as "vendorId", vendor_name as "vendorName",

@@ -1,49 +1,60 @@
 import { MAX_FAVORITES, type favoriteRoutes, type SavedFavorite } from '@tajhiz/contract';
 import { sql } from 'kysely';
 import { lockOwnRow } from '../accounts/profile';
-import { productCardJson } from '../catalog/cards';
-import type { Tx } from '../db/transaction';
+import { readCards } from '../catalog/cards';
+import type { Sql } from '../db/transaction';
 import { readListingsById } from '../hospitality/listings';
 import type { HandlersFor } from '../http/handler';
 import { found, Refusal } from '../http/refusal';
+import type { Services } from '../services';
 
 type Target = Pick<SavedFavorite, 'targetType' | 'targetId'>;
-type FavoriteRow = Omit<SavedFavorite, 'createdAt'> & { createdAt: Date };
+type Stored = Target & { id: string; createdAt: Date; entry: number | null };
+type Favorite = Omit<SavedFavorite, 'createdAt'> & { createdAt: Date };
 
 /** Leaves out a favorite whose target never existed. Targets are archived, never deleted. */
-async function readFavorites(
-  tx: Tx,
-  owned: { userId: string } & Partial<Target>,
-): Promise<FavoriteRow[]> {
-  const rows = await tx
+function readStored(db: Sql, owned: { userId: string } & Partial<Target>): Promise<Stored[]> {
+  return db
     .selectFrom('favorites')
-    .select(['id', 'targetType', 'targetId', 'createdAt'])
-    .select(
-      productCardJson(sql`case when target_type = 'product' then target_id end`).as('product'),
+    .leftJoin('productEntries', (join) =>
+      join.onRef('productId', '=', 'targetId').on('targetType', '=', 'product'),
     )
+    .select(['id', 'targetType', 'targetId', 'createdAt', 'number as entry'])
     .where((where) => where.and(owned))
+    .where(
+      sql<boolean>`(number is not null or target_type = 'listing'
+        and (select true from listings where listings.id = target_id))`,
+    )
     .orderBy('createdAt', 'desc')
     .orderBy('id')
     .execute();
-  const listingIds = rows.filter((row) => row.targetType === 'listing').map((row) => row.targetId);
-  const listings = listingIds.length > 0 ? await readListingsById(tx, listingIds) : [];
+}
+
+async function withTargets(services: Services, stored: Stored[]): Promise<Favorite[]> {
+  const entries = stored.flatMap(({ entry }) => entry ?? []);
+  const listingIds = stored.filter(({ entry }) => entry === null).map((row) => row.targetId);
+  const [cards, listings] = await Promise.all([
+    readCards(services, entries),
+    listingIds.length > 0 ? readListingsById(services.db.guest, listingIds) : [],
+  ]);
   const listingOf = new Map(listings.map((listing) => [listing.id, listing]));
-  return rows.flatMap((row) => {
-    const listing = listingOf.get(row.targetId) ?? null;
-    if (!listing && !row.product) return [];
-    return { ...row, listing, available: listing?.active ?? row.product.lowestPriceMad !== null };
+  return stored.map(({ id, targetType, targetId, createdAt }) => {
+    const product = cards.get(targetId) ?? null;
+    const listing = listingOf.get(targetId) ?? null;
+    const available = listing?.active ?? product?.lowestPriceMad !== null;
+    return { id, targetType, targetId, createdAt, available, product, listing };
   });
 }
 
 export const favoriteHandlers: HandlersFor<typeof favoriteRoutes> = {
-  listFavorites: async ({ actor: { userId } }, { db }) => ({
-    items: await db.asUser(userId, (tx) => readFavorites(tx, { userId })),
+  listFavorites: async ({ actor: { userId } }, services) => ({
+    items: await withTargets(services, await readStored(services.db.member(userId), { userId })),
   }),
 
-  addFavorite: ({ actor: { userId }, body: { createdAt, ...target } }, { db, clock }) =>
-    db.asUser(userId, async (tx) => {
+  async addFavorite({ actor: { userId }, body: { createdAt, ...target } }, services) {
+    const stored = await services.db.asUser(userId, async (tx) => {
       await lockOwnRow(tx, userId);
-      const now = clock.now();
+      const now = services.clock.now();
       const claimed = new Date(createdAt ?? now);
       await tx
         .insertInto('favorites')
@@ -60,8 +71,10 @@ export const favoriteHandlers: HandlersFor<typeof favoriteRoutes> = {
         .where('userId', '=', userId)
         .executeTakeFirstOrThrow();
       if (count > MAX_FAVORITES) throw new Refusal('too_many_favorites');
-      return found((await readFavorites(tx, { userId, ...target }))[0]);
-    }),
+      return found((await readStored(tx, { userId, ...target }))[0]);
+    });
+    return found((await withTargets(services, [stored]))[0]);
+  },
 
   async removeFavorite({ actor: { userId }, params }, { db }) {
     await db.asUser(userId, (tx) =>
