@@ -20,7 +20,7 @@ import assert from 'node:assert/strict';
 import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { stockShop } from './stockShop';
-import { moveOrder, trade } from './trade';
+import { moveAsSeller, trade } from './trade';
 import { usePhone } from './usePhone';
 
 const checkout = resolve(process.argv[2] ?? '..');
@@ -91,9 +91,9 @@ async function fill(url: string) {
   mailbox.setDown(true);
   push.down = true;
   const refused = push.requests.length;
-  await moveOrder(seller, placed, 'confirmed');
+  await moveAsSeller(seller, placed, 'confirmed');
   await expect.poll(() => push.requests.length, { timeout: 60_000 }).toBeGreaterThan(refused);
-  await moveOrder(seller, placed, 'shipped');
+  await moveAsSeller(seller, placed, 'shipped');
 
   const record = {
     people: Object.fromEntries(

@@ -15,7 +15,7 @@ const PATHS = [
   ['rejected'],
 ];
 
-export function moveOrder(seller, { id }, status) {
+export function moveAsSeller(seller, { id }, status) {
   const body = { status, reason: 'Rupture de stock', trackingNumber: 'CTM-77120' };
   return seller.api.moveVendorOrder({ params: { id }, body });
 }
@@ -34,7 +34,7 @@ async function orderInEveryStatus(buyer, seller, { oven, smallOven }) {
     ).orders[0];
   for (const path of PATHS) {
     const placed = await order({ paymentMethod: 'transfer', note: 'Avant 11 h' });
-    for (const status of path) await moveOrder(seller, placed, status);
+    for (const status of path) await moveAsSeller(seller, placed, status);
   }
   await buyer.api.cancelOwnOrder({ params: { id: (await order()).id } });
   return order();

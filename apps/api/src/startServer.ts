@@ -1,3 +1,5 @@
+import { SECOND_MS } from '@tajhiz/rules';
+import type { FastifyInstance } from 'fastify';
 import type { AddressInfo } from 'node:net';
 import { buildApp } from './http/buildApp';
 import { startWorkers, type Workers } from './jobs/workers';
@@ -10,6 +12,16 @@ export interface RunningServer {
   workers: Workers;
   /** Finishes the requests and jobs in flight. The engine is its opener's to close. */
   stop(): Promise<void>;
+}
+
+/** Inside the 30 seconds that supervisors commonly wait before they kill. */
+const FINISH_WITHIN_MS = 25 * SECOND_MS;
+
+/** Closing waits for each connection, and one that was busy then stays open for a next request. */
+async function finishRequests(app: FastifyInstance): Promise<void> {
+  const sweep = setInterval(() => app.server.closeIdleConnections(), SECOND_MS / 10);
+  const cut = setTimeout(() => app.server.closeAllConnections(), FINISH_WITHIN_MS);
+  await app.close().finally(() => [sweep, cut].forEach(clearTimeout));
 }
 
 export async function startServer(services: OpenServices): Promise<RunningServer> {
@@ -27,6 +39,6 @@ export async function startServer(services: OpenServices): Promise<RunningServer
   return {
     url: `http://${host}:${(app.server.address() as AddressInfo).port}`,
     workers,
-    stop: () => app.close().finally(() => Promise.all([workers.stop(), preparing])),
+    stop: () => finishRequests(app).finally(() => Promise.all([workers.stop(), preparing])),
   };
 }

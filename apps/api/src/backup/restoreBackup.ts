@@ -6,6 +6,7 @@ import split from 'split2';
 import type { Engine } from '../db/engine';
 import { RESTORED_FACT } from '../db/installation';
 import { applyMigrations, withSchemaLock } from '../db/migrate';
+import { lacksPrivilege } from '../db/sqlErrors';
 import { OperatorError } from '../operatorError';
 import { backupHeading, storedTables, type BackupHeading } from './format';
 
@@ -111,7 +112,7 @@ export function restoreBackup(engine: Engine, file: string, replace: boolean): P
     } catch (error) {
       // A read error ends the pipeline at once. No statement may follow the rollback.
       await restoring.catch(() => {});
-      if (error instanceof OperatorError) throw error;
+      if (error instanceof OperatorError || lacksPrivilege(error)) throw error;
       throw new OperatorError(
         `Nothing was restored. ${file} is not a whole backup: ${(error as Error).message}`,
       );

@@ -4,6 +4,7 @@ import PgBoss from 'pg-boss';
 import { OperatorError } from '../operatorError';
 import { shippedFile } from '../paths';
 import type { Engine } from './engine';
+import { lacksPrivilege } from './sqlErrors';
 
 const MIGRATION_LOCK = 4400;
 
@@ -32,7 +33,10 @@ export async function withSchemaLock(
     await client.query('commit');
   } catch (error) {
     await client.query('rollback');
-    throw error;
+    if (!lacksPrivilege(error)) throw error;
+    throw new OperatorError(
+      `The user in DATABASE_URL must own the database and have CREATEROLE: ${error.message}`,
+    );
   } finally {
     await boss.stop({ graceful: false });
     await client

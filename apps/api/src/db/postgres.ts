@@ -41,6 +41,19 @@ async function keepListening(
   });
 }
 
+async function problemWith(pool: pg.Pool): Promise<string | undefined> {
+  try {
+    const { rows } = await pool.query<{ fit: boolean }>(`
+      select current_setting('server_version_num')::int >= 150000
+        and current_setting('server_encoding') in ('UTF8', 'SQL_ASCII') as fit`);
+    if (rows[0]?.fit) return undefined;
+    return 'DATABASE_URL must name a database in UTF8, on PostgreSQL 15 or later.';
+  } catch (error) {
+    const { message, code } = describeError(error);
+    return `Cannot connect to DATABASE_URL: ${message || code}`;
+  }
+}
+
 export async function openPostgres(url: string, poolSize: number): Promise<Engine> {
   const config: pg.ClientConfig = {
     connectionString: url,
@@ -52,11 +65,10 @@ export async function openPostgres(url: string, poolSize: number): Promise<Engin
   const pool = new pg.Pool({ ...config, max: poolSize, idleTimeoutMillis: 0 });
   pool.on('error', ignoreLostConnection);
   pool.on('connect', (client) => client.on('error', ignoreLostConnection));
-  try {
-    (await pool.connect()).release();
-  } catch (error) {
-    const { message, code } = describeError(error);
-    throw new OperatorError(`Cannot connect to DATABASE_URL: ${message || code}`);
+  const problem = await problemWith(pool);
+  if (problem) {
+    await pool.end();
+    throw new OperatorError(problem);
   }
   const closing = new AbortController();
   return {

@@ -8,6 +8,10 @@ export function violates(error: unknown, constraint: string): boolean {
   return fieldOf(error, 'code').startsWith('23') && fieldOf(error, 'constraint') === constraint;
 }
 
+export function lacksPrivilege(error: unknown): error is Error {
+  return fieldOf(error, 'code') === '42501';
+}
+
 /** Whether the database is restarting, full of connections or out of reach. */
 export function isDatabaseAway(error: unknown): boolean {
   return (

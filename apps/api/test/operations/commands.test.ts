@@ -3,6 +3,8 @@ import { rmSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
+import { migrate } from '../../src/db/migrate';
+import { openPostgres } from '../../src/db/postgres';
 import { checkedCaller, createPostgresDatabase, postgresUrl, TEST_PASSWORD } from '../support';
 import { runCommand, scratchFolder, startCommand } from '../support/command';
 import { serverForFile } from '../support/serverForFile';
@@ -90,6 +92,18 @@ describe.runIf(postgresUrl)('on PostgreSQL', async () => {
     const settings = { ...settingsFor(await newDatabase()), PROCESSES: '64', DATABASE_POOL: '200' };
     const { status, stderr } = await runCommand(['serve'], settings);
     expect([status, stderr.match(/need 12864 connections/g)?.length]).toEqual([1, 1]);
+  });
+
+  it('names DATABASE_URL when its database has the wrong encoding, or its user too few rights', async () => {
+    const latin = await createPostgresDatabase('template0', `encoding 'LATIN1' locale 'C'`);
+    onTestFinished(latin.drop);
+    await expect(openPostgres(latin.url, 2)).rejects.toThrow(/DATABASE_URL .* UTF8/);
+
+    const url = await newDatabase();
+    const engine = await openPostgres(url, 2);
+    await engine.pool.query(`revoke create on database ${url.split('/').at(-1)} from current_user`);
+    const migrating = migrate(engine, []).finally(() => engine.close());
+    await expect(migrating).rejects.toThrow('The user in DATABASE_URL must own');
   });
 
   it('two servers start together on a new database, and one finishes its request when stopped', async () => {

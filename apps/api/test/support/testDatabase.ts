@@ -98,9 +98,9 @@ async function administer(statement: string) {
 }
 
 /** A new database on the tests' PostgreSQL, with nothing in it unless a template is named. */
-export async function createPostgresDatabase(template = 'template0') {
+export async function createPostgresDatabase(template = 'template0', options = '') {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await administer(`create database ${name} template ${template}`);
+  await administer(`create database ${name} template ${template} ${options}`);
   const url = Object.assign(new URL(postgresUrl), { pathname: name }).href;
   return {
     name,
