@@ -17,11 +17,11 @@ export interface RunningServer {
 /** Inside the 30 seconds that supervisors commonly wait before they kill. */
 const FINISH_WITHIN_MS = 25 * SECOND_MS;
 
-/** Closing waits for each connection, and one that was busy then stays open for a next request. */
 async function finishRequests(app: FastifyInstance): Promise<void> {
-  const sweep = setInterval(() => app.server.closeIdleConnections(), SECOND_MS / 10);
+  // Closing waits for each connection, and one that is busy now would stay for a next request.
+  app.server.keepAliveTimeout = 1;
   const cut = setTimeout(() => app.server.closeAllConnections(), FINISH_WITHIN_MS);
-  await app.close().finally(() => [sweep, cut].forEach(clearTimeout));
+  await app.close().finally(() => clearTimeout(cut));
 }
 
 export async function startServer(services: OpenServices): Promise<RunningServer> {
