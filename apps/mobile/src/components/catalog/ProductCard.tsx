@@ -78,7 +78,7 @@ export function ProductCard({ product, onOpen }: ProductCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   body: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.md, padding: SPACE.md },
-  besideCorner: { paddingEnd: TOUCH_SIZE - SPACE.lg },
+  besideCorner: { minHeight: 20, paddingEnd: TOUCH_SIZE - SPACE.lg },
   onPicture: { position: 'absolute', top: CARD_PICTURE_SIZE - SPACE.xl, start: SPACE.xs },
   corner: { position: 'absolute', top: 0, end: 0 },
 });

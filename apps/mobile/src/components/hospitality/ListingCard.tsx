@@ -89,5 +89,5 @@ export function ListingCard({
 const styles = StyleSheet.create({
   link: { padding: SPACE.md },
   corner: { position: 'absolute', top: 0, end: 0 },
-  besideHeart: { paddingEnd: SPACE.xl },
+  besideHeart: { minHeight: 20, paddingEnd: SPACE.xl },
 });
