@@ -81,6 +81,27 @@ test('acceptance checks 2 and 4: two vendors’ offers become two groups, then t
   await expect(shown(page, t('ordering.cart.empty'))).toBeVisible();
 });
 
+test('an offer’s delivered total is what it adds to a cart that already has its vendor', async ({
+  server,
+  openApp,
+}) => {
+  const buyer = await newBuyer(server);
+  const vendorId = await addSeller(server, { freeDeliveryFromMad: '500.00' });
+  await fillCart(buyer.api, [await addOffer(server, { vendorId }), 1]);
+  const usual = await addOffer(server, { vendorId, priceMad: '200.00' });
+  const other = await addListedOffer(server, { productId: usual.productId, priceMad: '190.00' });
+  const page = await openApp(`/products/${usual.productId}/offers`, { as: sessionOf(buyer) });
+
+  const quotes = page.getByTestId('offer-quote');
+  await expect(quotes).toContainText([/Moins cher.*Déjà comptée.*200,00/, other.vendorName]);
+  await page.getByLabel(t('common.quantity.label')).fill('2');
+  await expect(quotes.first()).toContainText(/−80,00.*320,00/);
+  await addButton(page, usual).click();
+  await expect(quotes.first()).toContainText(/−80,00.*320,00.*2 au panier/);
+  await button(page, t('ordering.seeCart')).click();
+  await expect(page.getByTestId('cart-total')).toHaveText('500,00 MAD');
+});
+
 test('acceptance check 3: 5 of a stock of 3 is refused with "Only 3 left", and orders nothing', async ({
   server,
   openApp,

@@ -59,6 +59,33 @@ test('a buyer with 16 A single-phase and an 80 cm door finds the combi ovens tha
   expect(await readFile(await download.path(), 'latin1')).toMatch(/^%PDF-/);
 });
 
+test('the sort is in sight, and the filters beyond the edge unfold', async ({ openApp }) => {
+  const page = await openApp('/search?q=four mixte');
+  const vendor = page.getByRole('button', { name: t('catalog.filters.vendor'), exact: true });
+  await expect(page.getByRole('button', { name: /^Trier/ })).toBeInViewport({ ratio: 1 });
+  await expect(vendor).not.toBeInViewport();
+  await page.getByRole('button', { name: t('common.showAll') }).click();
+  await expect(vendor).toBeInViewport({ ratio: 1 });
+});
+
+test('three compared products keep their tags over their columns', async ({ openApp, server }) => {
+  const models = ['FM-623', 'TX-611M', 'C4-V'];
+  const ids = await Promise.all(models.map(async (model) => (await productOf(server, model)).id));
+  const page = await openApp('/compare', { stores: { comparison: { ids } } });
+  const rows = page.getByTestId('compared-row');
+  await expect(page.getByText('C4-V', { exact: true }).first()).toBeVisible();
+  await rows.last().scrollIntoViewIfNeeded();
+  for (const [column, model] of models.entries()) {
+    const tag = page.getByText(model, { exact: true }).first();
+    const cell = rows
+      .filter({ hasText: /^Niveaux/ })
+      .getByRole('group')
+      .nth(column);
+    await expect(tag).toBeInViewport();
+    expect((await tag.boundingBox()).x).toBeCloseTo((await cell.boundingBox()).x, 0);
+  }
+});
+
 test('a filter by specification keeps as many products as it counted', async ({ openApp }) => {
   const page = await openApp('/search?q=four mixte');
   await page.getByRole('button', { name: t('specs.filters.title'), exact: true }).click();

@@ -1,6 +1,6 @@
 export { expect } from '@playwright/test';
-export { expectAccessible } from './accessibility';
+export { accessibilityFaults, expectAccessible } from './accessibility';
 export { accountSteps } from './account';
 export { test } from './fixtures';
 export { restartOffline } from './offline';
-export { shown, wordsIn } from './words';
+export { phrasesIn, shown, wordsIn } from './words';

@@ -16,20 +16,26 @@ export const PHONE = {
 
 export interface SavedState {
   language?: 'fr' | 'ar';
-  appearance?: 'light' | 'dark';
+  appearance?: 'light' | 'dark' | 'system';
   /** The id of the city to deliver to. */
   city?: string;
   session?: { token: string; user: { id: string } };
+  /** Wipes the phone, then gives each saved store of these names this state. */
+  stores?: Record<string, object>;
 }
 
 /** Written once, from another page of the origin, so that a reload keeps what the app saves later. */
 export async function saveOnPhone(page: Page, origin: string, state: SavedState): Promise<void> {
-  const { language = 'fr', appearance = 'light', city = null, session } = state;
+  const { language = 'fr', appearance = 'light', city = null, session, stores } = state;
+  const states = { ...stores, preferences: { language, appearance, deliverTo: city } };
   const saved = {
-    preferences: JSON.stringify({ version: 1, state: { language, appearance, deliverTo: city } }),
+    ...Object.fromEntries(
+      Object.entries(states).map(([name, state]) => [name, JSON.stringify({ version: 1, state })]),
+    ),
     ...(session && { 'session-token': session.token, 'session-user': session.user.id }),
   };
   await page.goto(`${origin}/health`);
+  if (stores) await page.evaluate(() => localStorage.clear());
   await page.evaluate((entries) => {
     for (const [key, value] of entries) localStorage.setItem(`tajhiz\\${key}`, value);
   }, Object.entries(saved));
