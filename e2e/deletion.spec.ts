@@ -45,6 +45,8 @@ for (const [language, proof] of [
     await expectAccessible(page);
 
     if (proof === 'password') {
+      await button('erasure.title').click();
+      await expect(shown(page, t('common.errors.required'))).toBeInViewport({ ratio: 1 });
       await field('account.proof.password').fill('not the password');
       await button('erasure.title').click();
       await expect(shown(page, t('account.errors.wrong_password'))).toBeVisible();

@@ -95,14 +95,17 @@ for (const language of ['fr', 'ar'] as const) {
 
       const faults = [];
       for (const [place, [name, stop]] of Object.entries(stops).entries()) {
+        // To keep the default run short, it sees a screen's passing states in French only.
+        const covering = stop.shows ? COVERING.slice(0, 2) : COVERING;
+        if (!FULL && !covering.includes(`${language} ${looks[0]}`)) continue;
         await test.step(name, async () => {
           await wear(looks[0]);
           await arriveAt(stop);
           for (const look of looks) {
             await wear(look);
             await settle();
-            // Axe is the slow check, so by default the stops take its four looks in turn.
-            const axe = FULL || `${language} ${look}` === COVERING[place % COVERING.length];
+            // Axe is the slow check, so by default the stops take its looks in turn.
+            const axe = FULL || `${language} ${look}` === covering[place % covering.length];
             const found = await faultsOf(page, { language, axe });
             faults.push(...found.map((fault) => `${name} (${look}) ${fault}`));
             await photograph(page, `${language} ${look}/${area} ${name}`, settle);

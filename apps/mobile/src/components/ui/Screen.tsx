@@ -2,7 +2,7 @@ import type { Href } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/lib/navigation';
@@ -31,6 +31,9 @@ export interface ScreenOptions {
   stickyAt?: number;
   children?: ReactNode;
 }
+
+/** A browser brings a refused field into view. This keeps its error clear of the action bar too. */
+const ROOM_UNDER_FOCUS = Platform.select({ web: { scrollPaddingBottom: 120 } as ViewStyle });
 
 /** The frame of every screen. Its content is padded, spaced, and kept clear of bars and keyboard. */
 export function Screen({
@@ -83,6 +86,7 @@ export function Screen({
           {scroll ? (
             <KeyboardAwareScrollView
               tabIndex={0}
+              style={ROOM_UNDER_FOCUS}
               stickyHeaderIndices={stickyAt === undefined ? undefined : [stickyAt]}
               keyboardShouldPersistTaps="handled"
               bottomOffset={footerHeight + SPACE.xxl}
