@@ -30,6 +30,9 @@ function tokenIn(frame: RawData): string | undefined {
   }
 }
 
+/** It is the client's fault, and `ws` has already begun to close. */
+function ignoreBrokenFrame(): void {}
+
 function welcome(services: Services, socket: WebSocket): void {
   const hub = socketHub(services);
   const refuse = (): void => socket.close(SOCKET_CLOSE.badFrame);
@@ -51,11 +54,22 @@ export async function mountSocket(app: FastifyInstance, services: Services): Pro
   const hub = socketHub(services);
   await app.register(websocket, {
     options: SOCKET_OPTIONS,
-    // A broken frame is the client's fault, and `ws` has already begun to close.
-    errorHandler: () => {},
+    errorHandler: ignoreBrokenFrame,
     preClose: async () => hub.closeAll(),
   });
-  app.get(SOCKET_PATH, { websocket: true }, (socket) => welcome(services, socket));
+  // The unused response and the plugin's error listener would each keep the whole request in memory
+  // for as long as the socket lives.
+  app.get(
+    SOCKET_PATH,
+    {
+      websocket: true,
+      async preHandler(request, reply) {
+        if (request.ws) reply.raw.detachSocket(request.socket);
+      },
+    },
+    (socket) =>
+      welcome(services, socket.removeAllListeners('error').on('error', ignoreBrokenFrame)),
+  );
 
   services.signals.on(socketDeliveries, (deliveries) => {
     for (const [userId, event] of deliveries) hub.tell(userId, event);
