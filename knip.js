@@ -9,7 +9,7 @@ export default {
     '.': { ignoreDependencies: [...Object.keys(dependencies), 'turbo'] },
     'apps/api': { entry: ['src/pdf/pdfThread.js'] },
     // The peers' own projects are installed and run outside the workspace.
-    bench: { ignore: ['peers/{medusa,vendure}/**'] },
+    bench: { ignore: ['peers/{medusa,vendure}/**'], ignoreBinaries: ['pg_config'] },
     // Expo's preset loads it.
     'apps/mobile': {
       ignoreUnresolved: ['babel-jest'],

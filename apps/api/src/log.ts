@@ -28,6 +28,8 @@ export function describeError(error: unknown): {
   };
 }
 
+function leftOut(): undefined {}
+
 /** Standard output, written once for each turn of the event loop and not once for each request. */
 function gatheredOutput(): DestinationStream {
   const output = destination({ sync: true });
@@ -52,7 +54,8 @@ export function createLog(settings: Settings, logTo = gatheredOutput()): Logger 
     {
       level: settings.LOG_LEVEL,
       base: { pid: process.pid },
-      serializers: { err: describeError, req: () => undefined, res: () => undefined },
+      // Fastify and its plugins log these, and each may hold a query string.
+      serializers: { err: describeError, req: leftOut, res: leftOut, path: leftOut },
     },
     logTo,
   );
