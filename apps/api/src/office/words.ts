@@ -9,6 +9,8 @@ import { cityKey } from '../importing/reading/cityLists';
 import { saving } from './saving';
 import { pageOfList } from './search';
 
+const FRENCH_ORDER = new Intl.Collator('fr');
+
 function namesOf({ name, nameAr, spellings }: Omit<City, 'id'>): string[] {
   return [name, nameAr, ...spellings];
 }
@@ -81,7 +83,7 @@ export const wordHandlers: HandlersFor<typeof officeWordRoutes> = {
   searchSynonyms: async ({ query }, { db }) => {
     const entries = await db.guest.selectFrom('searchVocabulary').selectAll().execute();
     const wanted = entries.filter(({ term }) => term === (query.term ?? term));
-    wanted.sort((one, other) => one.term.localeCompare(other.term, 'fr'));
+    wanted.sort((one, other) => FRENCH_ORDER.compare(one.term, other.term));
     return pageOfList(wanted, ({ term, shipped, added }) => [term, ...shipped, ...added], query);
   },
 

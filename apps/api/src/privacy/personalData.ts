@@ -11,39 +11,38 @@ import { historySections, type Batches } from './historySections';
 
 type Sections = Record<string, object>;
 
-async function accountSections(tx: Tx, userId: string): Promise<Sections> {
-  const profile = await tx
-    .selectFrom('users')
-    .selectAll()
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
-  const sections: Sections = { profile: disclosed(profile) };
-  for (const table of ['addresses', 'mutedNotices', 'monthlySpending'] as const) {
-    const rows = await tx.selectFrom(table).selectAll().where('userId', '=', userId).execute();
-    sections[table] = rows.map(disclosed);
-  }
-  return sections;
-}
-
-async function shoppingSections(tx: Tx, userId: string): Promise<Sections> {
-  const favorites = await tx
-    .selectFrom('favorites')
-    .leftJoin('products', 'products.id', 'favorites.targetId')
-    .leftJoin('listings', 'listings.id', 'favorites.targetId')
-    .selectAll('favorites')
-    .select(({ fn }) => fn.coalesce('products.name', 'listings.title').as('name'))
-    .where('userId', '=', userId)
-    .orderBy('favorites.createdAt')
-    .execute();
-  const cartLines = await tx
-    .selectFrom('cartLines')
-    .innerJoin('offers', 'offers.id', 'cartLines.offerId')
-    .innerJoin('products', 'products.id', 'offers.productId')
-    .selectAll('cartLines')
-    .select('products.name as productName')
-    .where('userId', '=', userId)
-    .execute();
+async function ownSections(tx: Tx, userId: string): Promise<Sections> {
+  const own = (table: 'addresses' | 'mutedNotices' | 'monthlySpending'): Promise<object[]> =>
+    tx.selectFrom(table).selectAll().where('userId', '=', userId).execute();
+  const [profile, addresses, mutedNotices, monthlySpending, favorites, cartLines] =
+    await Promise.all([
+      tx.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow(),
+      own('addresses'),
+      own('mutedNotices'),
+      own('monthlySpending'),
+      tx
+        .selectFrom('favorites')
+        .leftJoin('products', 'products.id', 'favorites.targetId')
+        .leftJoin('listings', 'listings.id', 'favorites.targetId')
+        .selectAll('favorites')
+        .select(({ fn }) => fn.coalesce('products.name', 'listings.title').as('name'))
+        .where('userId', '=', userId)
+        .orderBy('favorites.createdAt')
+        .execute(),
+      tx
+        .selectFrom('cartLines')
+        .innerJoin('offers', 'offers.id', 'cartLines.offerId')
+        .innerJoin('products', 'products.id', 'offers.productId')
+        .selectAll('cartLines')
+        .select('products.name as productName')
+        .where('userId', '=', userId)
+        .execute(),
+    ]);
   return {
+    profile: disclosed(profile),
+    addresses: addresses.map(disclosed),
+    mutedNotices: mutedNotices.map(disclosed),
+    monthlySpending: monthlySpending.map(disclosed),
     favorites: favorites.map(disclosed),
     cartLines: cartLines.map(disclosed),
   };
@@ -99,10 +98,7 @@ export async function gatherPersonalData(
 ): Promise<Readable> {
   const short = {
     exportedAt: clock.now(),
-    ...(await db.asUser(userId, async (tx) => ({
-      ...(await accountSections(tx, userId)),
-      ...(await shoppingSections(tx, userId)),
-    }))),
+    ...(await db.asUser(userId, (tx) => ownSections(tx, userId))),
     deviceSessions: await db.asSignIn((tx) => deviceSection(tx, userId)),
     vendorChanges: await db.asOffice((tx) => vendorChangeSection(tx, userId)),
   };
