@@ -53,16 +53,13 @@ async function findListings(
   const ranking = search && !query.sort ? sql`hit.rank,` : sql``;
   const order = query.sort === 'price' ? sql`l.price_unit, l.price_mad,` : ranking;
   const offset = (query.page - 1) * PAGE_SIZE;
-  const { rows: items } = await sql<TradeListing>`
-    select ${COLUMNS} from ${matches} order by ${order} l.created_at desc, l.id
-    limit ${sql.lit(PAGE_SIZE)} offset ${offset}`.execute(services.db.guest);
-
-  const isLastPage = items.length < PAGE_SIZE && (items.length > 0 || offset === 0);
-  if (isLastPage) return { items, total: offset + items.length };
-  const { rows } = await sql<{ count: number }>`select count(*) from ${matches}`.execute(
-    services.db.guest,
-  );
-  return { items, total: found(rows[0]).count };
+  const [{ rows: items }, counted] = await Promise.all([
+    sql<TradeListing>`
+      select ${COLUMNS} from ${matches} order by ${order} l.created_at desc, l.id
+      limit ${sql.lit(PAGE_SIZE)} offset ${offset}`.execute(services.db.guest),
+    sql<{ count: number }>`select count(*) from ${matches}`.execute(services.db.guest),
+  ]);
+  return { items, total: found(counted.rows[0]).count };
 }
 
 export const listingHandlers: HandlersFor<typeof listingRoutes> = {
