@@ -12,7 +12,7 @@ function localeOf(language: 'fr' | 'ar') {
 
 /** Every phrase of a language, by its key. */
 export function phrasesIn(language: 'fr' | 'ar') {
-  const under = (tree, prefix = '') =>
+  const under = (tree: object, prefix = ''): [string, string][] =>
     Object.entries(tree).flatMap(([name, value]) =>
       typeof value === 'string' ? [[prefix + name, value]] : under(value, `${prefix}${name}.`),
     );

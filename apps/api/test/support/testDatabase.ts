@@ -105,7 +105,12 @@ export async function createPostgresDatabase(template = 'template0', options = '
   return {
     name,
     url,
-    drop: async () => void (await administer(`drop database ${name} with (force)`)),
+    async drop() {
+      // FORCE is refused to anyone but a superuser while autovacuum is at work in the database.
+      await administer(`select pg_terminate_backend(pid) from pg_stat_activity
+        where datname = '${name}' and usename = current_user and backend_type = 'client backend'`);
+      await administer(`drop database ${name}`);
+    },
   };
 }
 
