@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, View, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { revealFocusedField } from '@/lib/focusedField';
 import { goBack } from '@/lib/navigation';
 import { COLUMN_WIDTH, SPACE, themedStyles } from '@/theme';
 import { IconButton } from './Button';
@@ -103,7 +104,10 @@ export function Screen({
       {!!footer && (
         <KeyboardStickyView enabled={!tab} offset={{ opened: homeBar }}>
           <View
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            onLayout={(event) => {
+              setFooterHeight(event.nativeEvent.layout.height);
+              revealFocusedField();
+            }}
             style={[styles.footer, sides, { paddingBottom: homeBar }]}
           >
             <View style={[styles.column, styles.actionBar]}>{footer}</View>
