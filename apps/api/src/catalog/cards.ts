@@ -14,33 +14,59 @@ const MOST_HELD_CARDS = 15_000;
 /** A price of 0 stands for a product that is not on sale. */
 type Shown = Omit<Hit, 'key'>;
 
-/** By `doc`, which is new whenever an entry changes, so nothing here can be out of date. */
-const heldCards = new WeakMap<ProductIndex, LRUCache<number, string>>();
-
-async function storedCardsOf(db: Sql, products: ProductIndex, hits: Shown[]): Promise<string[]> {
-  const held = heldCards.get(products) ?? new LRUCache({ max: MOST_HELD_CARDS });
-  heldCards.set(products, held);
-  const cards = hits.map(({ doc }) => held.get(doc));
-  const missing = hits.filter((_, at) => !cards[at]).map(({ entry }) => entry);
-  if (missing.length === 0) return cards as string[];
-  const { rows } = await sql<{ number: number; open: string }>`
-    select number, left(card, -1) as open from product_entries
-    where number = any (${missing}::int[])`.execute(db);
-  const read = new Map(rows.map(({ number, open }) => [number, open]));
-  return hits.map(({ doc, entry }, at) => {
-    const card = cards[at] ?? (read.get(entry) as string);
-    held.set(doc, card);
-    return card;
-  });
+interface Terms {
+  price: number;
+  offerCount: number;
+  inStock: boolean;
 }
 
+/** A card as it was last written. Its text up to `storedLength` is what the database holds. */
+interface HeldCard extends Terms {
+  text: string;
+  storedLength: number;
+}
+
+function cardOf(stored: string, { price, offerCount, inStock }: Terms): HeldCard {
+  const lowest = price === 0 ? null : `"${toMad(price)}"`;
+  const ending = `"lowestPriceMad":${lowest},"offerCount":${offerCount},"inStock":${inStock}}`;
+  return { price, offerCount, inStock, text: [stored, ending].join(), storedLength: stored.length };
+}
+
+function hasTerms(card: HeldCard, { price, offerCount, inStock }: Terms): boolean {
+  return card.price === price && card.offerCount === offerCount && card.inStock === inStock;
+}
+
+async function readStoredCards(db: Sql, entries: number[]): Promise<Map<number, string>> {
+  const { rows } = await sql<{ number: number; open: string }>`
+    select number, left(card, -1) as open from product_entries
+    where number = any (${entries}::int[])`.execute(db);
+  return new Map(rows.map(({ number, open }) => [number, open]));
+}
+
+/** By `doc`, which is new whenever an entry changes, so a stored part is never out of date. */
+const heldCards = new WeakMap<ProductIndex, LRUCache<number, HeldCard>>();
+
 async function cardTexts(db: Sql, products: ProductIndex, shown: Shown[]): Promise<string[]> {
-  const { offerCount, inStock } = products;
-  const endings = shown.map(({ doc, price }) => {
-    const lowest = price === 0 ? null : `"${toMad(price)}"`;
-    return `,"lowestPriceMad":${lowest},"offerCount":${offerCount.get(doc)},"inStock":${inStock.has(doc)}}`;
+  const held = heldCards.get(products) ?? new LRUCache({ max: MOST_HELD_CARDS });
+  heldCards.set(products, held);
+  const wanted = shown.map(({ doc, entry, price }) => ({
+    doc,
+    entry,
+    price,
+    offerCount: products.offerCount.get(doc),
+    inStock: products.inStock.has(doc),
+    known: held.get(doc),
+  }));
+  const missing = wanted.filter(({ known }) => !known).map(({ entry }) => entry);
+  const read = missing.length > 0 ? await readStoredCards(db, missing) : undefined;
+  return wanted.map((terms) => {
+    const { doc, entry, known } = terms;
+    if (known && hasTerms(known, terms)) return known.text;
+    const stored = known?.text.slice(0, known.storedLength) ?? (read?.get(entry) as string);
+    const card = cardOf(stored, terms);
+    held.set(doc, card);
+    return card.text;
   });
-  return (await storedCardsOf(db, products, shown)).map((card, at) => card + endings[at]);
 }
 
 /** The cards of a list, as the text of a JSON array. */

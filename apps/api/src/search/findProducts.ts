@@ -1,4 +1,5 @@
 import type { ProductSort } from '@tajhiz/contract';
+import quickselect from 'quickselect';
 import { FILTERED_OUT } from './filters';
 import type { DocSet } from './memory/matcher';
 import type { ProductIndex } from './memory/productIndex';
@@ -33,7 +34,14 @@ function inOrder(a: Hit, b: Hit): number {
   return a.key - b.key || b.entry - a.entry;
 }
 
-/** Counts every product that passes, and sorts only those that may still reach the page. */
+/** They are left in any order, but with the last of them at the end. */
+function keepFirst(hits: Hit[], count: number): void {
+  if (hits.length <= count) return;
+  quickselect(hits, count - 1, 0, hits.length - 1, inOrder);
+  hits.length = count;
+}
+
+/** Counts every product that passes, and sorts only those of the page. */
 export function findProducts(
   products: ProductIndex,
   { docs: { words }, priceOf, keyOf, offset, limit }: Selection,
@@ -56,9 +64,11 @@ export function findProducts(
       const entry = products.keyOf(doc);
       if (key === last.key && entry < last.entry) continue;
       if (hits.push({ doc, entry, price, key }) < 2 * wanted) continue;
-      hits.sort(inOrder).length = wanted;
+      keepFirst(hits, wanted);
       last = hits[wanted - 1] as Hit;
     }
   }
-  return { hits: hits.sort(inOrder).slice(offset, wanted), total };
+  keepFirst(hits, wanted);
+  if (offset < hits.length) quickselect(hits, offset, 0, hits.length - 1, inOrder);
+  return { hits: hits.slice(offset).sort(inOrder), total };
 }

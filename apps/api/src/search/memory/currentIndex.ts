@@ -1,4 +1,5 @@
 import { CompiledQuery } from 'kysely';
+import { setImmediate as endOfTurn } from 'node:timers/promises';
 import type { Sql } from '../../db/transaction';
 import { perServer, type Services } from '../../services';
 import { loadIndex, updateIndex, type CatalogIndex } from './loading';
@@ -16,14 +17,19 @@ class IndexKeeper {
 
   constructor(private readonly db: Sql) {}
 
-  /** A check under way may have missed a commit, so callers share the one that starts after it. */
+  /**
+   * A check under way may have missed a commit, so callers share the one that starts after it. It also
+   * waits for the other requests that have arrived in this turn of the event loop.
+   */
   current(): Promise<CatalogIndex> {
-    return (this.next ??= this.running.then(() => {
-      this.next = undefined;
-      const check = this.catchUp();
-      this.running = check.catch(() => {});
-      return check;
-    }));
+    return (this.next ??= this.running
+      .then(() => endOfTurn())
+      .then(() => {
+        this.next = undefined;
+        const check = this.catchUp();
+        this.running = check.catch(() => {});
+        return check;
+      }));
   }
 
   private async catchUp(): Promise<CatalogIndex> {
