@@ -44,11 +44,13 @@ function keepFirst(hits: Hit[], count: number): void {
 /** Counts every product that passes, and sorts only those of the page. */
 export function findProducts(
   products: ProductIndex,
-  { docs: { words }, priceOf, keyOf, offset, limit }: Selection,
+  { docs, priceOf, keyOf, offset, limit }: Selection,
 ): { hits: Hit[]; total: number } {
+  const { words } = docs;
   const wanted = offset + limit;
   const hits: Hit[] = [];
-  let last = { doc: 0, entry: 0, price: 0, key: Infinity };
+  // For a page past the end, products are only counted.
+  let last = { doc: 0, entry: 0, price: 0, key: offset < docs.size() ? Infinity : -Infinity };
   let total = 0;
   // From the latest down, as those win ties, which the set's own walk cannot do.
   for (let word = words.length - 1; word >= 0; word--) {

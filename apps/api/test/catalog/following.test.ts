@@ -157,6 +157,16 @@ it('loads everything again when the log no longer goes back to what a server hol
   }
 });
 
+it('catches up after the database has failed it half way', async () => {
+  const { id, category } = await addProduct('Spatule', {});
+  await list({ category });
+  await server.sql('update offers set price_mad = 7 where product_id = $1', [id]);
+  await server.sql('revoke select on offers_on_sale from tajhiz_guest');
+  await expect(list({ category })).rejects.toMatchObject({ status: 500 });
+  await server.sql('grant select on offers_on_sale to tajhiz_guest');
+  expect((await list({ category })).items).toMatchObject([{ lowestPriceMad: '7.00' }]);
+});
+
 it('shows a write to the very next request, however many others are in flight', async () => {
   const { id, category } = await addProduct('Mandoline', {});
   const other = postgresUrl ? await server.startTwin() : server;

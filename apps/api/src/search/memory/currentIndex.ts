@@ -9,40 +9,52 @@ export const LATEST_EDITION = '(select max(edition) from catalog_changes)';
 // A statement is prepared only when it has a parameter.
 const READ_EDITION = CompiledQuery.raw(`select coalesce(${LATEST_EDITION}, $1) as edition`, [0]);
 
+/** So that one stalled connection does not hold up every list. */
+const LONGEST_WAIT_FOR_A_READ_MS = 500;
+
 class IndexKeeper {
-  /** Undefined while it is being changed, and after a change that failed half way. */
-  held: CatalogIndex | undefined;
-  private running: Promise<unknown> = Promise.resolve();
+  private held: CatalogIndex | undefined;
+  private updating: Promise<unknown> = Promise.resolve();
+  private reading: Promise<unknown> = Promise.resolve();
   private next: Promise<CatalogIndex> | undefined;
 
   constructor(private readonly db: Sql) {}
 
   /**
-   * A check under way may have missed a commit, so callers share the one that starts after it. It also
+   * A read under way may have missed a commit, so callers share the one that starts after it. It also
    * waits for the other requests that have arrived in this turn of the event loop.
    */
   current(): Promise<CatalogIndex> {
-    return (this.next ??= this.running
-      .then(() => endOfTurn())
-      .then(() => {
-        this.next = undefined;
-        const check = this.catchUp();
-        this.running = check.catch(() => {});
-        return check;
-      }));
+    return (this.next ??= this.reading.then(async () => {
+      await endOfTurn();
+      this.next = undefined;
+      return this.at(await this.readEdition());
+    }));
   }
 
-  private async catchUp(): Promise<CatalogIndex> {
-    const { rows } = await this.db.executeQuery<{ edition: number }>(READ_EDITION);
-    const edition = rows[0]?.edition ?? 0;
+  private async readEdition(): Promise<number> {
+    const read = this.db.executeQuery<{ edition: number }>(READ_EDITION);
+    this.reading = new Promise((proceed) => {
+      const timer = setTimeout(proceed, LONGEST_WAIT_FOR_A_READ_MS);
+      const end = (): void => proceed(clearTimeout(timer));
+      read.then(end, end);
+    });
+    return (await read).rows[0]?.edition ?? 0;
+  }
+
+  async at(edition: number): Promise<CatalogIndex> {
     if (this.held?.edition === edition) return this.held;
-    return (this.held = (await this.update()) ?? (await loadIndex(this.db, edition)));
+    const update = this.updating.then(() => this.catchUp(edition));
+    this.updating = update.catch(() => {});
+    return update;
   }
 
-  private async update(): Promise<CatalogIndex | null> {
-    const index = this.held;
-    this.held = undefined;
-    return index ? updateIndex(this.db, index) : null;
+  /** After a failure the edition has not moved, so the next request does the same again. */
+  private async catchUp(edition: number): Promise<CatalogIndex> {
+    if (this.held && this.held.edition !== edition) {
+      this.held = await updateIndex(this.db, this.held);
+    }
+    return (this.held ??= await loadIndex(this.db, edition));
   }
 }
 
@@ -57,9 +69,8 @@ export function currentIndex(services: Services): Promise<CatalogIndex> {
 }
 
 /** The same without a round trip, for a caller whose own statement has just read LATEST_EDITION. */
-export async function indexAt(services: Services, edition: number): Promise<CatalogIndex> {
-  const { held } = keeperOf(services);
-  return held?.edition === edition ? held : currentIndex(services);
+export function indexAt(services: Services, edition: number): Promise<CatalogIndex> {
+  return keeperOf(services).at(edition);
 }
 
 /** Spares the first buyer the wait. If it fails, the first request tries again. */

@@ -24,7 +24,10 @@ async function inLanes<Key>(keys: Key[], load: (batch: Key[]) => Promise<void>):
   const lane = async (): Promise<void> => {
     for await (const batch of batches) await load(batch);
   };
-  await Promise.all(Array.from({ length: BATCHES_AT_ONCE }, lane));
+  const lanes = Array.from({ length: BATCHES_AT_ONCE }, lane);
+  // No lane may outlive a failure, or it could write over what a later update has loaded.
+  await Promise.allSettled(lanes);
+  await Promise.all(lanes);
 }
 
 async function keysOf<Key>(db: Sql, query: RawBuilder<unknown>): Promise<Key[]> {
@@ -83,14 +86,14 @@ export async function loadIndex(db: Sql, edition: number): Promise<CatalogIndex>
   return index;
 }
 
-/** Null when it takes a new index: the log no longer goes back to this one's edition. */
-export async function updateIndex(db: Sql, index: CatalogIndex): Promise<CatalogIndex | null> {
-  if (index.products.isWorthReloading || index.listings.isWorthReloading) return null;
+/** Undefined when it takes a new index: the log no longer goes back to this one's edition. */
+export async function updateIndex(db: Sql, index: CatalogIndex): Promise<CatalogIndex | undefined> {
+  if (index.products.isWorthReloading || index.listings.isWorthReloading) return undefined;
   const { rows } = await sql<{ edition: number; topic: CatalogTopic; ids: string[] }>`
     select edition, topic, to_json(case when edition > ${index.edition} then ids end) as ids
     from catalog_changes where edition >= ${index.edition} order by edition`.execute(db);
   const [known, ...changes] = rows;
-  if (known?.edition !== index.edition) return null;
+  if (known?.edition !== index.edition) return undefined;
   const idsOf = (topic: CatalogTopic): string[] => [
     ...new Set(changes.flatMap((change) => (change.topic === topic ? change.ids : []))),
   ];

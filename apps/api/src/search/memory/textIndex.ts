@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import { TypedFastBitSet } from 'typedfastbitset';
 import type { SearchDocument } from '../text/document';
 import { Lexicon, type VocabularyEntry } from '../text/lexicon';
@@ -20,8 +19,10 @@ export class TextIndex<Key> {
   private readonly docs = new Map<Key, number>();
   /** By spelling, for words of letters, which are what a typo may be corrected to. */
   private readonly stems = new Map<string, string>();
-  private words: Word[] | undefined;
+  /** By stem, each in its shortest spelling. */
+  private readonly words = new Map<string, Word>();
   private lexicon: Lexicon | undefined;
+  private hasNewDocuments = false;
 
   get docCount(): number {
     return this.keys.length;
@@ -45,7 +46,7 @@ export class TextIndex<Key> {
     const doc = this.keys.push(key) - 1;
     this.docs.set(key, doc);
     this.live.add(doc);
-    this.words = undefined;
+    this.hasNewDocuments = true;
 
     for (const mark of marks) this.postings.add(mark, postingOf(doc, 0, PLACE.detail));
     let position = 0;
@@ -66,27 +67,25 @@ export class TextIndex<Key> {
     if (hasDigit(spelling)) return spelling;
     const stem = stemOfSpelling(spelling);
     this.stems.set(spelling, stem);
+    const held = this.words.get(stem)?.spelling;
+    const isPlainer = !held || (spelling.length - held.length || spelling.localeCompare(held)) < 0;
+    if (isPlainer) this.words.set(stem, { stem, spelling });
     return stem;
   }
 
-  /** Each stem that a live document has, in its shortest spelling. Their order settles ties. */
   private liveWords(): Word[] {
-    const longestFirst = [...this.stems].sort(
-      ([a], [b]) => b.length - a.length || (a < b ? 1 : -1),
-    );
-    return [...new Map(longestFirst.map(([spelling, stem]) => [stem, spelling]))]
-      .filter(([stem]) => this.postings.of(stem).some((posting) => this.live.has(docOf(posting))))
-      .map(([stem, spelling]) => ({ stem, spelling }))
-      .sort((a, b) => (a.stem < b.stem ? -1 : 1));
+    const isLive = (posting: number): boolean => this.live.has(docOf(posting));
+    return [...this.words.values()].filter(({ stem }) => this.postings.of(stem).some(isLive));
   }
 
   /** It is slow to make, so it is kept for as long as the words and the vocabulary are the same. */
   lexiconWith(vocabulary: VocabularyEntry[]): Lexicon {
-    if (!this.words) {
-      this.words = this.liveWords();
-      if (!isDeepStrictEqual(this.words, this.lexicon?.indexed)) this.lexicon = undefined;
-    }
-    if (this.lexicon?.vocabulary !== vocabulary) this.lexicon = new Lexicon(this.words, vocabulary);
-    return this.lexicon;
+    const kept = this.lexicon?.vocabulary === vocabulary ? this.lexicon : undefined;
+    if (kept && !this.hasNewDocuments) return kept;
+    this.hasNewDocuments = false;
+    const words = this.liveWords();
+    const isSame =
+      kept?.indexed.length === words.length && words.every((word, at) => word === kept.indexed[at]);
+    return (this.lexicon = isSame ? kept : new Lexicon(words, vocabulary));
   }
 }

@@ -73,7 +73,8 @@ export class Lexicon {
     readonly indexed: Word[],
     readonly vocabulary: VocabularyEntry[],
   ) {
-    for (const word of indexed) {
+    // Their order settles ties, and must not depend on the order in which a server met them.
+    for (const word of indexed.toSorted((a, b) => (a.stem < b.stem ? -1 : 1))) {
       this.words.set(word.stem, { ...word, indexed: true });
     }
     const entries = vocabulary.map(({ term, synonyms }) => ({
