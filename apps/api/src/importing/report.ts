@@ -9,6 +9,7 @@ import type {
 const REASONS: Record<RowProblem['code'], (value: string) => string> = {
   extra_cells: () => 'has more cells than the header. Put values that hold the separator in quotes',
   cell_error: (value) => `${value} is a spreadsheet error`,
+  garbled: (value) => `${value} looks like Arabic saved on Windows. Add --encoding windows-1256`,
   too_long: () => 'is too long',
   damaged_code: (value) =>
     `${value} is a code that a spreadsheet has rounded. Save the column as text`,

@@ -77,7 +77,8 @@ describe('files as people save them', () => {
   });
 
   it.each([
-    ['windows-1256', 'فرن كهربائي'],
+    ['windows-1252', 'LIQUIDE VAISSELLE CONCENTRÉ 20 L'],
+    ['windows-1252', 'Créée été À ÉTÉ Ø×2'],
     ['windows-1252', 'Couteau d’office – 9 cm'],
     ['utf-16be', 'Théière'],
   ])('recognises %s in a single row', async (encoding, name) => {
@@ -95,6 +96,18 @@ describe('files as people save them', () => {
       expect(rows.at(-1).name).toBe('Théière');
     },
   );
+
+  it('refuses Arabic saved on Windows until it is told the encoding', async () => {
+    const file = iconv.encode('Ref;Nom;Prix TTC\nA;Théière;5\nB;Four فرن;5', 'windows-1256');
+    expect(await values(file)).toMatchObject([
+      { problems: [] },
+      { problems: [{ code: 'garbled' }] },
+    ]);
+    expect(await values(file, { encoding: 'windows-1256' })).toMatchObject([
+      { name: 'Théière' },
+      { name: 'Four فرن', problems: [] },
+    ]);
+  });
 
   it('takes the encoding that it is told', async () => {
     const file = iconv.encode('Ref;Nom;Prix TTC\nA;Théière;5', 'macintosh');

@@ -61,6 +61,7 @@ export const CHANGE_NAMES: Record<RowChange['field'], string> = {
 const REASONS: Record<RowProblem['code'], string> = {
   extra_cells: 'La ligne a plus de cellules que l’en-tête : une valeur contient le séparateur.',
   cell_error: '% est une erreur de formule.',
+  garbled: '% ressemble à de l’arabe mal lu : choisissez l’encodage « Windows, arabe ».',
   too_long: 'le texte est trop long.',
   damaged_code: '% est un code arrondi par le tableur. Mettez la colonne au format texte.',
   not_an_amount: '« % » n’est pas un montant en dirhams.',

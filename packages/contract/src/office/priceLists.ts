@@ -72,6 +72,7 @@ const rowProblem = z.object({
   code: z.enum([
     'extra_cells',
     'cell_error',
+    'garbled',
     'too_long',
     'damaged_code',
     'not_an_amount',

@@ -5,7 +5,7 @@ import { Refusal } from '../../http/refusal';
 
 export type Encoding = NonNullable<PriceListLayout['encoding']>;
 
-/** By the library's names. Mac and DOS must be named: Windows files would be taken for them. */
+/** By the library's names. Others must be named, as French files would at times be taken for them. */
 const RECOGNISED: Record<string, Encoding> = {
   'utf-8': 'utf-8',
   'utf-8-sig': 'utf-8',
@@ -13,7 +13,6 @@ const RECOGNISED: Record<string, Encoding> = {
   'utf-16-le': 'utf-16le',
   'utf-16-be': 'utf-16be',
   cp1252: 'windows-1252',
-  cp1256: 'windows-1256',
 };
 
 function encodingOf(bytes: Buffer): Encoding | undefined {

@@ -59,6 +59,16 @@ const ALREADY_CLEAN = /^[!-~À-ÿ]+( [!-~À-ÿ]+)*$/;
 /** Direction marks and the like. Joiners stay, because emoji and some scripts need them. */
 const INVISIBLE = /(?!\p{Join_Control})\p{Cf}/gu;
 
+/** A word of accented letters alone is what Arabic looks like in the French Windows encoding. */
+const GARBLED_WORD = /(?<!\p{L})[À-ÿ]{3,}(?!\p{L})/u;
+
+/** What makes a cell unreadable, whatever its column. */
+function problemOfAny(text: string): RowProblem['code'] | undefined {
+  if (SPREADSHEET_ERROR.test(text)) return 'cell_error';
+  if (text.length > 2 * MOST.description) return 'too_long';
+  return GARBLED_WORD.test(text) ? 'garbled' : undefined;
+}
+
 function textReader(field: z.ZodString): CellReader<string> {
   const most = field.maxLength ?? 0;
   return (cell) => {
@@ -116,11 +126,8 @@ export function rowReader(
     function take<Value>(column: Column | undefined, read: CellReader<Value>): Value | undefined {
       const cell = column && cells[column.index];
       if (!column || !isFilled(cell)) return undefined;
-      const reading: Reading<Value> = SPREADSHEET_ERROR.test(String(cell))
-        ? { problem: 'cell_error' }
-        : String(cell).length > 2 * MOST.description
-          ? { problem: 'too_long' }
-          : read(cell);
+      const problem = problemOfAny(String(cell));
+      const reading: Reading<Value> = problem ? { problem } : read(cell);
       if ('value' in reading) return reading.value === '' ? undefined : reading.value;
       problems.push({
         code: reading.problem,
