@@ -4,8 +4,8 @@
  */
 import { SECOND_MS } from '@tajhiz/rules';
 import { once } from 'node:events';
-import { mkdir, rm } from 'node:fs/promises';
-import { createServer, get, type IncomingMessage } from 'node:http';
+import { chmod, mkdir, rm } from 'node:fs/promises';
+import { createServer, get, type IncomingMessage, type Server } from 'node:http';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { systemClock } from '../clock';
@@ -18,9 +18,18 @@ const MAX_PATH_BYTES = 103;
 const STALLED_MS = 20 * SECOND_MS;
 
 function socketIn(dataDir: string): string | undefined {
-  const path = join(dataDir, 'run', 'backup');
+  // DATA_DIR may hold the operator's own files, so the folder bears our name.
+  const path = join(dataDir, '.tajhiz', 'bk');
   const possible = process.platform !== 'win32' && Buffer.byteLength(path) <= MAX_PATH_BYTES;
   return possible ? path : undefined;
+}
+
+async function listenPrivately(server: Server, path: string): Promise<void> {
+  await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+  await chmod(dirname(path), 0o700);
+  // A holder that was killed leaves its socket behind.
+  await rm(path, { force: true });
+  await once(server.listen(path), 'listening');
 }
 
 /** For the holder of the folder's lock. Returns the way to stop. */
@@ -30,12 +39,8 @@ export async function offerBackups(engine: Engine, dataDir: string): Promise<() 
     (_, reply) => void pipeline(backupLines(engine, systemClock.now()), reply).catch(() => {}),
   ).setTimeout(STALLED_MS);
   const path = socketIn(dataDir);
-  if (path) {
-    await rm(dirname(path), { recursive: true, force: true });
-    await mkdir(dirname(path), { mode: 0o700 });
-    // Some mounted folders take no socket. A backup then needs the server stopped, and says so.
-    await once(server.listen(path), 'listening').catch(() => {});
-  }
+  // Some mounted folders take no socket. A backup then needs the server stopped, and says so.
+  if (path) await listenPrivately(server, path).catch(() => {});
   return () => server.close().closeAllConnections();
 }
 

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@tajhiz/rules';
-import { mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { afterAll, expect, it, onTestFinished } from 'vitest';
@@ -90,9 +90,15 @@ it('leaves a database alone unless told to replace it, and when the file is dama
 });
 
 it('takes a backup from the process that holds the embedded database, and none that is cut', async () => {
+  const bystanders = ['run', '.tajhiz'].map((name) => join(folder, name, 'notes'));
+  for (const path of bystanders) {
+    mkdirSync(join(path, '..'), { mode: 0o755 });
+    writeFileSync(path, 'kept');
+  }
   const stopOffering = await offerBackups(source.engine, folder);
   onTestFinished(stopOffering);
-  expect(statSync(join(folder, 'run')).mode & 0o077).toBe(0);
+  expect(bystanders.map((path) => readFileSync(path, 'utf8'))).toEqual(['kept', 'kept']);
+  expect(statSync(join(folder, '.tajhiz')).mode & 0o077).toBe(0);
   const { status, stdout } = await runCommand(['backup'], { DATA_DIR: folder });
   expect(status).toBe(0);
   const lines = (path) => gunzipSync(readFileSync(path)).toString().split('"images"\n');
