@@ -1,7 +1,8 @@
 import { serverRoutes } from '@tajhiz/contract/office';
 import { sql } from 'kysely';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { sendSignal } from '../src/db/signals';
+import { transact } from '../src/db/transaction';
 import { tidyEmbeddedDatabase } from '../src/db/upkeep';
 import { queueMail } from '../src/mail/queueMail';
 import { postgresUrl } from './support';
@@ -113,6 +114,41 @@ describe('a transaction', () => {
     await expect(failing).rejects.toMatchObject({ code: '23505' });
     expect([effects, (await find(db.guest, 'undone')).rows]).toEqual([[], []]);
     expect((await find(db.guest, 'kept')).rows).toHaveLength(1);
+  });
+
+  it.each([0, 50])(
+    'commits nothing behind a statement that fails to be built, %i promises deep',
+    async (depth) => {
+      const key = `half ${depth}`;
+      const effects = [];
+      const unbuilt = async () => {
+        for (let step = 0; step < depth; step += 1) await Promise.resolve();
+        throw new Error('unbuilt');
+      };
+      const failing = db.asOffice(async (tx) => {
+        await sql`insert into installation values (${key}, '')`.execute(tx);
+        tx.afterCommit(() => effects.push(key));
+        const sibling = sql`insert into installation values (${`${key} too`}, '')`.execute(tx);
+        return tx.commitBehind(Promise.all([unbuilt(), sibling]));
+      });
+      await expect(failing).rejects.toThrow('unbuilt');
+      const { rows } = await sql`select from installation where key like 'half%'`.execute(db.guest);
+      expect([effects, rows]).toEqual([[], []]);
+    },
+  );
+
+  it('spends one round trip from BEGIN to a COMMIT sent behind', async () => {
+    const client = await server.engine.pool.connect();
+    const trips = vi.spyOn(client, 'query');
+    onTestFinished(() => trips.mockRestore());
+    await transact(client, { role: 'tajhiz_office' }, (tx) =>
+      tx.commitBehind(sql`select 1`.execute(tx)),
+    );
+    const [first] = trips.mock.calls[0];
+    expect(first.calls.map(({ statement }) => statement.text).slice(-2)).toEqual([
+      'select 1',
+      'commit',
+    ]);
   });
 
   it('rolls back the statements still under way when it throws, and refuses later ones', async () => {

@@ -131,6 +131,7 @@ class RoundTrip implements pg.Submittable {
 export class Pipeline {
   private readonly prepared: Prepared = new Map();
   private readonly waiting: Call[] = [];
+  private readonly lastCalls: (() => void)[] = [];
   private busy = false;
 
   constructor(private readonly client: pg.ClientBase) {}
@@ -139,13 +140,24 @@ export class Pipeline {
     return new Promise((resolve, reject) => {
       const values = statement.values?.map((value) => prepareValue(value)) ?? [];
       this.waiting.push({ statement, values, resolve, reject });
-      if (this.busy) return;
-      this.busy = true;
-      process.nextTick(this.depart);
+      this.schedule();
     });
   }
 
+  /** Calls `board` as the next trip leaves. What it sends still travels with those that wait. */
+  atDeparture(board: () => void): void {
+    this.lastCalls.push(board);
+    this.schedule();
+  }
+
+  private schedule(): void {
+    if (this.busy) return;
+    this.busy = true;
+    process.nextTick(this.depart);
+  }
+
   private readonly depart = (): void => {
+    for (const board of this.lastCalls.splice(0)) board();
     this.busy = this.waiting.length > 0;
     if (!this.busy) return;
     const script = this.waiting.findIndex(({ statement }) => statement.script);

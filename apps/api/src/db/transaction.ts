@@ -15,8 +15,9 @@ export type Tx = Sql & {
   /** Runs once the transaction has committed, and never if it does not. */
   afterCommit(effect: () => void): void;
   /**
-   * Sends COMMIT in the round trip of the statements just started. An error in them still rolls back,
-   * but no statement can follow, and throwing afterwards undoes nothing.
+   * Sends COMMIT in the round trip of the statements just started. An error in building or running
+   * them rolls back. Once they have left, no statement can follow and throwing undoes nothing, so `last`
+   * must start all of them without waiting for an answer.
    */
   commitBehind<Result>(last: Promise<Result>): Promise<Result>;
 };
@@ -71,9 +72,19 @@ export async function transact<Result>(
     }));
   const send = (statement: Statement): Promise<Outcome> =>
     ending ? Promise.reject(new Error('The transaction has ended')) : pipeline.send(statement);
+  async function commitBehind<Last>(last: Promise<Last>): Promise<Last> {
+    let failed = false;
+    last.catch(() => (failed = true));
+    // A trip leaves after pending promise callbacks have run, so a statement that could not be built
+    // has failed `last` by then.
+    const committing = new Promise((resolve) =>
+      pipeline.atDeparture(() => resolve(failed ? undefined : commit())),
+    );
+    return (await Promise.all([last, committing]))[0];
+  }
   const tx: Tx = Object.assign(kyselyOver(send), {
     afterCommit: (effect: () => void) => void effects.push(effect),
-    commitBehind: async <Last>(last: Promise<Last>) => (await Promise.all([last, commit()]))[0],
+    commitBehind,
   });
 
   try {
