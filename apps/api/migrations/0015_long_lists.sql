@@ -23,17 +23,21 @@ create index orders_stopped_by_vendor on orders (vendor_id, created_at desc, id)
   where status in ('cancelled', 'rejected');
 
 -- The first three and the first six characters of each word and number in folded text, after any
--- Arabic article or leading zeros. Text can hold a query's words only if it has all of their heads.
+-- leading zeros. Arabic joins articles, prepositions and conjunctions to a word, whose own first letter
+-- may be one of theirs (للحم, للقهوة), so it may start at each of those letters or after them.
+-- Text can hold a query's words only if it has all of their heads.
 -- The cost keeps the planner from computing them for a whole table.
 create function word_heads(plain text) returns text[]
 language sql immutable strict cost 1000
 return array(
-  select left(word[1], length)
-  from regexp_matches(
-      regexp_replace(plain, '(?<![\u0621-\u064a])([وب]?ال|لل)+', '', 'g'),
-      '[a-z]{3,}|[1-9][0-9]{2,}|[\u0621-\u064a]{3,}', 'g') word,
+  select left(rest, length)
+  from (
+      select substr(word[1],
+        generate_series(1, 1 + char_length(word[1]) - char_length(ltrim(word[1], 'الوفبك')))) as rest
+      from regexp_matches(plain, '[a-z]{3,}|[1-9][0-9]{2,}|[\u0621-\u064a]{3,}', 'g') word
+    ) starts,
     (values (3), (6)) head (length)
-  where char_length(word[1]) >= length);
+  where char_length(rest) >= length);
 
 create function order_heads(
   number text, search_text text, vendor_name text, business_name text, user_id uuid, vendor_id uuid

@@ -95,3 +95,20 @@ it('finds ended and open orders, recent or old, and nobody else’s', async () =
   );
   expect(rows).toEqual([]);
 });
+
+it.each([
+  ['مفرمة للحم', ['لحم', 'اللحم', 'للحم', 'مفرمة اللحم']],
+  ['عصارة لليمون وللبرتقال', ['ليمون', 'الليمون', 'برتقال', 'البرتقال']],
+  ['طاولة وكرسي لتقديم الشاي بالنعناع', ['كرسي', 'تقديم', 'شاي', 'النعناع']],
+])('finds Arabic words behind what is joined to them: %s', async (name, queries) => {
+  const vendorId = await addSeller(server);
+  const { buyer, order } = await openTrade(server, { vendorId });
+  const offer = await addOffer(server, { vendorId });
+  await server.sql(`update products set name_ar = $2 where id = $1`, [offer.productId, name]);
+  const ended = await order('delivered', [[offer, 1]]);
+  const open = await order('placed', [[offer, 1]]);
+  for (const q of queries) {
+    const found = numbersOf(await buyer.api.listOwnOrders({ query: { q } }));
+    expect(found, q).toEqual([open.number, ended.number]);
+  }
+});
