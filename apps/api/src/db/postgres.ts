@@ -45,7 +45,7 @@ async function problemWith(pool: pg.Pool): Promise<string | undefined> {
   try {
     const { rows } = await pool.query<{ fit: boolean }>(`
       select current_setting('server_version_num')::int >= 150000
-        and current_setting('server_encoding') in ('UTF8', 'SQL_ASCII') as fit`);
+        and current_setting('server_encoding') = 'UTF8' as fit`);
     if (rows[0]?.fit) return undefined;
     return 'DATABASE_URL must name a database in UTF8, on PostgreSQL 15 or later.';
   } catch (error) {

@@ -95,9 +95,11 @@ describe.runIf(postgresUrl)('on PostgreSQL', async () => {
   });
 
   it('names DATABASE_URL when its database has the wrong encoding, or its user too few rights', async () => {
-    const latin = await createPostgresDatabase('template0', `encoding 'LATIN1' locale 'C'`);
-    onTestFinished(latin.drop);
-    await expect(openPostgres(latin.url, 2)).rejects.toThrow(/DATABASE_URL .* UTF8/);
+    for (const encoding of ['LATIN1', 'SQL_ASCII']) {
+      const unfit = await createPostgresDatabase('template0', `encoding '${encoding}' locale 'C'`);
+      onTestFinished(unfit.drop);
+      await expect(openPostgres(unfit.url, 2)).rejects.toThrow(/DATABASE_URL .* UTF8/);
+    }
 
     const url = await newDatabase();
     const engine = await openPostgres(url, 2);
