@@ -12,6 +12,8 @@ grant select, update (completed_on) on erasure_records to tajhiz_jobs;
 
 -- Nobody answers for a vendor from the moment that its last user asks to leave.
 grant update (unattended) on vendors to tajhiz_signin;
+update vendors set unattended = true
+where id in (select vendor_id from users group by vendor_id having every(erase_at is not null));
 
 -- Erasure keeps only the day of the cancellations that it makes.
 grant update (at) on order_events to tajhiz_jobs;

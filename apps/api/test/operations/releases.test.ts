@@ -1,7 +1,8 @@
 /** What users stored with any release opens whole in today's code. */
 import { MINUTE_MS } from '@tajhiz/rules';
 import sharp from 'sharp';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { migrate } from '../../src/db/migrate';
 import { shippedFile } from '../../src/paths';
 import {
   checkoutCall,
@@ -11,6 +12,7 @@ import {
   storedReleases,
   TEST_PASSWORD,
 } from '../support';
+import { storedFolder } from '../support/storedReleases';
 
 describe.each(storedReleases())('release $version', (release) => {
   const { people, shop } = release;
@@ -91,4 +93,20 @@ describe.each(storedReleases())('release $version', (release) => {
       await expect(server.guest.signIn({ body })).rejects.toMatchObject({ status: 422 });
     });
   });
+});
+
+it('hides a vendor whose users were all leaving under 1.0.0, and no other', async () => {
+  const release = storedReleases().find(({ version }) => version === '1.0.0');
+  const { engine, drop } = await storedFolder(release);
+  onTestFinished(() => engine.close().finally(drop));
+  const { buyer, leaver, seller } = release.people;
+  await engine.pool.query(`
+    set role none;
+    insert into vendors (name, kind) values ('Staffed', 'seller'), ('Unlinked', 'seller');
+    update users set vendor_id = (select id from vendors where name = 'Staffed')
+    where id in ('${buyer.id}', '${leaver.id}');
+    update users set erase_at = now(), deletion_requested_at = now() where id = '${seller.id}'`);
+  await migrate(engine, []);
+  const { rows } = await engine.pool.query('select id from vendors where unattended');
+  expect(rows).toEqual([{ id: release.shop.vendorId }]);
 });

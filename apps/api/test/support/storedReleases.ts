@@ -54,7 +54,7 @@ export async function packDatabase(dataDir: string, file: string) {
   writeFileSync(file, brotliCompressSync(archive, { params }));
 }
 
-async function storedFolder(release) {
+export async function storedFolder(release) {
   const dataDir = scratchFolder();
   tar
     .extract({ cwd: dataDir, sync: true })
