@@ -9,11 +9,15 @@ export class DiskCache {
   private readonly making = new Map<string, Promise<Buffer>>();
   private readonly surveyed: Promise<void>;
 
-  /** `onTrouble` hears of a full or read-only disk, which slows answers and must not stop them. */
+  /**
+   * `onTrouble` hears of a full or read-only disk, which slows answers and must not stop them.
+   * `maxBytes` is for the whole folder, which `writers` processes fill.
+   */
   constructor(
     private readonly folder: string,
     maxBytes: number,
     private readonly onTrouble: (error: unknown) => void,
+    private readonly writers = 1,
   ) {
     this.held = new LRUCache({
       maxSize: maxBytes,
@@ -39,7 +43,8 @@ export class DiskCache {
     try {
       await writeFile(draft, bytes);
       await rename(draft, join(this.folder, name));
-      this.held.set(name, true, { size: bytes.length });
+      // The other writers add as much unseen, so each makes room for all.
+      this.held.set(name, true, { size: bytes.length * this.writers });
     } catch (error) {
       this.onTrouble(error);
       await rm(draft, { force: true }).catch(this.onTrouble);

@@ -16,8 +16,9 @@ const resizedPictures = perServer(
   ({ settings, log }) =>
     new DiskCache(
       join(settings.DATA_DIR, 'pictures'),
-      Math.floor(CACHE_BYTES / settings.PROCESSES),
+      CACHE_BYTES,
       (err) => log.warn({ err }, 'The picture cache cannot be written'),
+      settings.PROCESSES,
     ),
 );
 

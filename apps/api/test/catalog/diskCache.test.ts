@@ -28,3 +28,15 @@ it('still answers when the folder cannot be written', async () => {
   expect(String(bytes)).toBe('ok');
   expect(onTrouble).toHaveBeenCalled();
 });
+
+it('keeps what fits across a restart of several processes, which together stay within the size', async () => {
+  const folder = newFolder();
+  for (const name of 'abcdef') writeFileSync(join(folder, name), Buffer.alloc(10));
+  const caches = [1, 2].map(() => new DiskCache(folder, 80, expect.unreachable, 2));
+  const addToEach = (round) =>
+    Promise.all(caches.map((cache, at) => cache.read(round + at, async () => Buffer.alloc(10))));
+  await addToEach('x');
+  expect(readdirSync(folder)).toHaveLength(8);
+  await addToEach('y');
+  await expect.poll(() => readdirSync(folder).sort().join(' ')).toBe('c d e f x0 x1 y0 y1');
+});
