@@ -54,7 +54,7 @@ export function startWorkers(queue: WorkableQueue, services: Services): Workers 
   const relayed = outboxes.map((outbox) => {
     const trigger = lane(outbox.name, POLL_MS, async () => {
       await delay(outbox.gatherMs);
-      for (let taken = Infinity; taken >= outbox.batchSize; await nextTurn()) {
+      for (let taken = Infinity; !stopped && taken >= outbox.batchSize; await nextTurn()) {
         taken = await outbox.workBatch(services);
         jobsWorked += taken;
       }
