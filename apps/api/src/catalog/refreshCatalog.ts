@@ -13,6 +13,8 @@ interface CatalogChanges {
   /** Categories that were renamed, moved or given another family. */
   categoryIds?: string[];
   listingIds?: string[];
+  /** Cities whose names or spellings changed. */
+  cityIds?: string[];
   /** Told how many more products have been indexed. */
   onIndexed?: (count: number) => void;
 }
@@ -22,6 +24,13 @@ async function productsUnder(tx: Tx, categoryIds: string[]): Promise<string[]> {
   const { rows } = await sql<{ id: string }>`
     select p.id from products p join category_lineage c on c.id = p.category_id
     where c.shelf_ids && ${categoryIds}::uuid[]`.execute(tx);
+  return rows.map((row) => row.id);
+}
+
+async function listingsIn(tx: Tx, cityIds: string[]): Promise<string[]> {
+  if (cityIds.length === 0) return [];
+  const { rows } = await sql<{ id: string }>`
+    select id from listings where city = any (${cityIds}::text[])`.execute(tx);
   return rows.map((row) => row.id);
 }
 
@@ -36,11 +45,11 @@ async function takeTheLock(tx: Tx): Promise<void> {
  * committed. Offers, vendors and synonyms need no call, because triggers log their changes.
  */
 export async function refreshCatalog(tx: Tx, changes: CatalogChanges): Promise<void> {
-  const { productIds = [], categoryIds = [], listingIds = [] } = changes;
+  const { productIds = [], categoryIds = [], listingIds = [], cityIds = [] } = changes;
   await takeTheLock(tx);
   const moved = await productsUnder(tx, categoryIds);
   await indexProducts(tx, [...productIds, ...moved], changes.onIndexed);
-  await indexListings(tx, listingIds);
+  await indexListings(tx, [...listingIds, ...(await listingsIn(tx, cityIds))]);
 }
 
 const INDEXED_WITH = 'index';

@@ -2,6 +2,7 @@ import type { City } from '@tajhiz/contract';
 import type { officeWordRoutes } from '@tajhiz/contract/office';
 import { foldText } from '@tajhiz/rules';
 import { readCities } from '../catalog/cities';
+import { refreshCatalog } from '../catalog/refreshCatalog';
 import type { Tx } from '../db/transaction';
 import type { HandlersFor } from '../http/handler';
 import { fieldRefusal, found } from '../http/refusal';
@@ -77,6 +78,7 @@ export const wordHandlers: HandlersFor<typeof officeWordRoutes> = {
           .returning('id')
           .executeTakeFirst(),
       );
+      await refreshCatalog(tx, { cityIds: [id] });
       return {};
     }),
 

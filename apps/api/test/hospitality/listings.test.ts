@@ -1,6 +1,6 @@
 import { LISTING_SECTIONS } from '@tajhiz/contract';
 import { expect, test } from 'vitest';
-import { addListing, addSeller } from '../support';
+import { addListing, addSeller, newAdministrator } from '../support';
 import { serverForFile } from '../support/serverForFile';
 
 const server = await serverForFile('demo');
@@ -70,3 +70,15 @@ test.each(['listings', 'vendors'])(
     });
   },
 );
+
+test('search follows a city’s names and spellings when they are edited', async () => {
+  const { api } = await newAdministrator(server);
+  const body = { name: 'Zaouiat Ifrane', nameAr: 'زاوية إفران', spellings: 'Ouaoumana' };
+  const params = await api.addCity({ body });
+  const { id } = await addListing(server, { city: params.id });
+  const found = async (q) => (await list({ q })).items.map((item) => item.id);
+  await api.editCity({ params, body });
+  expect(await found('ouaoumana')).toEqual([id]);
+  await api.editCity({ params, body: { ...body, spellings: 'Tighboula' } });
+  expect([await found('tighboula'), await found('ouaoumana')]).toEqual([[id], []]);
+});
