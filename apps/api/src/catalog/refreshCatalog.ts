@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { readInstallationFact, writeInstallationFact } from '../db/installation';
 import type { Sql, Tx } from '../db/transaction';
 import { indexListings } from '../search/indexing/indexListings';
-import { indexProducts } from '../search/indexing/indexProducts';
+import { indexProducts, type BatchWriter } from '../search/indexing/indexProducts';
 import indexFormat from '../search/indexing/format.json';
 import type { Services } from '../services';
 
@@ -15,8 +15,8 @@ interface CatalogChanges {
   listingIds?: string[];
   /** Cities whose names or spellings changed. */
   cityIds?: string[];
-  /** Told how many more products have been indexed. */
-  onIndexed?: (count: number) => void;
+  /** Products still to be inserted, which the database then does while the server derives. */
+  adding?: { ids: string[]; write: BatchWriter };
 }
 
 async function productsUnder(tx: Tx, categoryIds: string[]): Promise<string[]> {
@@ -40,15 +40,16 @@ async function takeTheLock(tx: Tx): Promise<void> {
 }
 
 /**
- * Brings lists and search up to date with what an office transaction has written. Call it once, as
- * the last thing: writers take turns from here on, so that each derives from what the one before
- * committed. Offers, vendors and synonyms need no call, because triggers log their changes.
+ * Brings lists and search up to date with what an office transaction has written. Writers take turns
+ * from here on, so that each derives from what the one before committed. To change a product, category
+ * or listing after this could deadlock. Offers, vendors and synonyms need no call: triggers log them.
  */
 export async function refreshCatalog(tx: Tx, changes: CatalogChanges): Promise<void> {
   const { productIds = [], categoryIds = [], listingIds = [], cityIds = [] } = changes;
   await takeTheLock(tx);
   const moved = await productsUnder(tx, categoryIds);
-  await indexProducts(tx, [...productIds, ...moved], changes.onIndexed);
+  await indexProducts(tx, [...new Set([...productIds, ...moved])]);
+  if (changes.adding) await indexProducts(tx, changes.adding.ids, changes.adding.write);
   await indexListings(tx, [...listingIds, ...(await listingsIn(tx, cityIds))]);
 }
 

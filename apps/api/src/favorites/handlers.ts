@@ -13,21 +13,23 @@ type Stored = Target & { id: string; createdAt: Date; entry: number | null };
 type Favorite = Omit<SavedFavorite, 'createdAt'> & { createdAt: Date };
 
 /** Leaves out a favorite whose target never existed. Targets are archived, never deleted. */
-function readStored(db: Sql, owned: { userId: string } & Partial<Target>): Promise<Stored[]> {
-  return db
+async function readStored(db: Sql, owned: { userId: string } & Partial<Target>): Promise<Stored[]> {
+  const rows = await db
     .selectFrom('favorites')
-    .leftJoin('productEntries', (join) =>
-      join.onRef('productId', '=', 'targetId').on('targetType', '=', 'product'),
+    .select(['id', 'targetType', 'targetId', 'createdAt'])
+    .select(
+      sql<number | null>`(select number from product_entries
+        where product_id = target_id and target_type = 'product')`.as('entry'),
     )
-    .select(['id', 'targetType', 'targetId', 'createdAt', 'number as entry'])
+    .select(
+      sql<true | null>`(select true from listings
+        where listings.id = target_id and target_type = 'listing')`.as('isListed'),
+    )
     .where((where) => where.and(owned))
-    .where(
-      sql<boolean>`(number is not null or target_type = 'listing'
-        and (select true from listings where listings.id = target_id))`,
-    )
     .orderBy('createdAt', 'desc')
     .orderBy('id')
     .execute();
+  return rows.filter(({ entry, isListed }) => entry !== null || isListed);
 }
 
 async function withTargets(services: Services, stored: Stored[]): Promise<Favorite[]> {

@@ -1,5 +1,6 @@
 import type { ImportEvent, priceListRoutes } from '@tajhiz/contract/office';
 import { PassThrough } from 'node:stream';
+import { withRoomyHeap } from '../heapGrowth';
 import type { HandlersFor } from '../http/handler';
 import { found, Refusal } from '../http/refusal';
 import { exportPriceList } from './exportPriceList';
@@ -20,12 +21,8 @@ export const priceListHandlers: HandlersFor<typeof priceListRoutes> = {
         start({ bytes: events });
       };
       const { skipRefused } = query;
-      commitImport(services, params.id, {
-        file: body,
-        choices: query,
-        skipRefused,
-        onProgress: send,
-      })
+      const commit = { file: body, choices: query, skipRefused, onProgress: send };
+      withRoomyHeap(() => commitImport(services, params.id, commit))
         .then(({ counts }) => send({ imported: counts }))
         .catch((err: unknown) => {
           if (!started) return refuse(err);

@@ -48,13 +48,13 @@ export const EMPTY_CATALOG: KnownCatalog = {
   products: [],
 };
 
-const PRODUCT = sql`json_build_object('id', p.id, 'categoryId', p.category_id, 'name', p.name,
-  'brand', p.brand, 'model', p.model, 'hasSpecs', p.specs <> '[]', 'active', p.active)`;
+const PRODUCT = sql`p.id, p.category_id as "categoryId", p.name, p.brand, p.model,
+  p.specs <> '[]' as "hasSpecs", p.active`;
 
 export async function offersOfVendor(db: Sql, vendorId: string): Promise<KnownOffer[]> {
   const { rows } = await sql<KnownOffer>`
     select o.id, sku, price_mad, vat_percent::float8, on_hand, delivery_days, warranty_months,
-      o.active, ${PRODUCT} as product,
+      o.active, (select to_json(product) from (select ${PRODUCT}) product) as product,
       case when delivers_everywhere then '"everywhere"' else to_json(delivery_cities) end as cities
     from offers o join products p on p.id = o.product_id
     where o.vendor_id = ${vendorId} order by o.active desc, sku, p.name, o.id`.execute(db);
@@ -64,11 +64,11 @@ export async function offersOfVendor(db: Sql, vendorId: string): Promise<KnownOf
 
 async function productsLike(db: Sql, listed: ListedRow[]): Promise<KnownProduct[]> {
   const models = listed.flatMap(({ brand, model }) => (brand && model) ?? []);
-  const { rows } = await sql<{ product: KnownProduct }>`
-    select ${PRODUCT} as product from products p
+  const { rows } = await sql<KnownProduct>`
+    select ${PRODUCT} from products p
     where model_outline(model) = any (array(select model_outline(unnest(${models}::text[]))))
     order by active desc, created_at, id`.execute(db);
-  return rows.map(({ product }) => product);
+  return rows;
 }
 
 export async function readKnownCatalog(

@@ -1,6 +1,6 @@
 /** Which offer, product and category a row is about. */
 import type { OfficeCategory, RowProblem } from '@tajhiz/contract/office';
-import { foldText } from '@tajhiz/rules';
+import { foldText, remembered } from '@tajhiz/rules';
 import type { KnownCatalog, KnownOffer, KnownProduct } from './knownCatalog';
 import type { Reading } from './reading/cells';
 import type { ListedRow } from './reading/readRow';
@@ -10,12 +10,12 @@ type Named = Pick<ListedRow, 'name' | 'brand' | 'model'>;
 const NO_BRAND = /^(sans(marque)?|generique|generic|noname|nobrand|divers|autres?)$/;
 
 /** `FM-6`, `fm 6` and `FM6` are one code. `FM 6-1` and `FM 61`, or `X` and `X+`, are two. */
-function codeKey(code = ''): string {
-  return foldText(code)
+const codeKey = remembered((code: string | undefined): string =>
+  foldText(code ?? '')
     .replace(/(?<=\d)[\s_-]+(?=\d)/g, '~')
     .replace(/(?<=\d),(?=\d)/g, '.')
-    .replace(/[\s_'-]|\.(?!\d)/g, '');
-}
+    .replace(/[\s_'-]|\.(?!\d)/g, ''),
+);
 
 /** Null where brand and model do not name one product across vendors. */
 function modelKey({ brand, model }: Named): string | null {

@@ -29,7 +29,6 @@ function offersJson(rows: Write[]): string {
 }
 
 async function addProducts(tx: Tx, rows: Write[], now: Date): Promise<void> {
-  if (rows.length === 0) return;
   const products = rows.map(({ productId, categoryId, listed }) => ({
     id: productId,
     category_id: categoryId,
@@ -46,7 +45,6 @@ async function addProducts(tx: Tx, rows: Write[], now: Date): Promise<void> {
 }
 
 async function fillEmptySpecs(tx: Tx, rows: Write[]): Promise<void> {
-  if (rows.length === 0) return;
   const products = rows.map(({ productId, listed }) => ({ id: productId, specs: listed.specs }));
   await sql`
     update products set specs = given.specs
@@ -104,21 +102,33 @@ export async function writePlan(tx: Tx, plan: PlannedRow[], writing: Writing): P
         Number(lockOrder(one) > lockOrder(other)) - Number(lockOrder(one) < lockOrder(other)),
     );
   if (writes.length === 0) return;
-  const isNewProduct = ({ match }: Write): boolean => !match.product;
-  const gainsSpecs = ({ shown }: Write): boolean =>
-    shown.changes.some(({ field }) => field === 'specs');
-  const productIds = writes
-    .filter((row) => isNewProduct(row) || gainsSpecs(row))
-    .map((row) => row.productId);
-
-  // A step for each row, one for each product to index, and the commit.
-  const total = writes.length + productIds.length + 1;
   let done = 0;
-  const advance = (steps: number): void => onProgress({ done: (done += steps), total });
+  // A step for each row, and one for the commit.
+  const advance = (rows: Write[]): void =>
+    onProgress({ done: (done += rows.length), total: writes.length + 1 });
 
-  for await (const batch of slicesOf(writes, BATCH_ROWS)) {
-    await addProducts(tx, batch.filter(isNewProduct), now);
-    await fillEmptySpecs(tx, batch.filter(gainsSpecs));
+  const gainingSpecs = writes.filter(({ shown }) =>
+    shown.changes.some(({ field }) => field === 'specs'),
+  );
+  for await (const batch of slicesOf(gainingSpecs, BATCH_ROWS)) await fillEmptySpecs(tx, batch);
+
+  const newProducts = new Map(
+    writes.filter(({ match }) => !match.product).map((row) => [row.productId, row]),
+  );
+  await refreshCatalog(tx, {
+    productIds: gainingSpecs.map((row) => row.productId),
+    adding: {
+      ids: [...newProducts.keys()],
+      async write(ids) {
+        const batch = ids.map((id) => newProducts.get(id) as Write);
+        await Promise.all([addProducts(tx, batch, now), addOffers(tx, batch, vendorId, now)]);
+        advance(batch);
+      },
+    },
+  });
+
+  const ofKnownProducts = writes.filter(({ match }) => match.product);
+  for await (const batch of slicesOf(ofKnownProducts, BATCH_ROWS)) {
     await addOffers(
       tx,
       batch.filter(({ match }) => !match.offer),
@@ -130,7 +140,6 @@ export async function writePlan(tx: Tx, plan: PlannedRow[], writing: Writing): P
       batch.filter(({ match }) => match.offer),
       now,
     );
-    advance(batch.length);
+    advance(batch);
   }
-  await refreshCatalog(tx, { productIds, onIndexed: advance });
 }

@@ -1,5 +1,6 @@
 import { FAMILY_IDS } from '@tajhiz/specs';
 import { sql } from 'kysely';
+import assert from 'node:assert/strict';
 import type { Tx } from '../../db/transaction';
 import { termsIn } from '../text/normalise';
 import { inBatches } from './batches';
@@ -41,18 +42,25 @@ async function writeEntries(tx: Tx, entries: ProductEntry[]): Promise<void> {
       <> (excluded.indexed, excluded.card, excluded.facts)`.execute(tx);
 }
 
+/** Writes a batch of products. It starts all of its statements at once, so that they run before the next. */
+export type BatchWriter = (ids: string[]) => Promise<unknown>;
+
 export async function indexProducts(
   tx: Tx,
   ids: string[],
-  onIndexed?: (count: number) => void,
+  writeFirst?: BatchWriter,
 ): Promise<void> {
   if (ids.length === 0) return;
   const lineages = await readLineages(tx);
   await inBatches(ids, {
     read: async (batch) => {
-      const { rows } = await sql<IndexedProduct>`
-        select id, category_id, name, name_ar, brand, model, specs, image_keys, active, created_at
-        from products where id = any (${batch}::uuid[])`.execute(tx);
+      const [, { rows }] = await Promise.all([
+        writeFirst?.(batch),
+        sql<IndexedProduct>`
+          select id, category_id, name, name_ar, brand, model, specs, image_keys, active, created_at
+          from products where id = any (${batch}::uuid[])`.execute(tx),
+      ]);
+      assert.equal(rows.length, batch.length, 'A product to index is missing');
       return rows;
     },
     derive: (product) => {
@@ -60,6 +68,6 @@ export async function indexProducts(
       if (!lineage) throw new Error('A category is its own ancestor');
       return productEntryOf(product, lineage);
     },
-    write: (entries) => writeEntries(tx, entries).then(() => onIndexed?.(entries.length)),
+    write: (entries) => writeEntries(tx, entries),
   });
 }

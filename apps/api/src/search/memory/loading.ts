@@ -8,8 +8,8 @@ import type { VocabularyEntry } from '../text/lexicon';
 import { ProductIndex, type IndexedTraits, type OfferTerms } from './productIndex';
 import { TextIndex } from './textIndex';
 
-/** The database prepares one batch while the server takes in another. */
-const BATCHES_AT_ONCE = 2;
+/** The database prepares the next batches while the server takes one in. */
+const BATCHES_AT_ONCE = 3;
 
 export interface CatalogIndex {
   /** It holds every change up to this one, and perhaps some later ones. */
