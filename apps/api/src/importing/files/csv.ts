@@ -1,7 +1,7 @@
 import { PRICE_LIST_LIMITS as MOST } from '@tajhiz/contract/office';
 import { CsvError, parse, type Options } from 'csv-parse';
 import { parse as parseAtOnce } from 'csv-parse/sync';
-import { pipeline } from 'node:stream/promises';
+import { Readable } from 'node:stream';
 import { Refusal } from '../../http/refusal';
 import { slicesOf } from '../../slices';
 import { isFilled, MAX_LINES, pastLimit, type Sheet } from './sheet';
@@ -37,21 +37,19 @@ function delimiterOf(text: string): string {
 }
 
 export async function readCsv(text: string): Promise<Sheet> {
+  const lines = Readable.from(slicesOf(Buffer.from(text), CHUNK_BYTES)).pipe(
+    parse({ ...LENIENT, delimiter: delimiterOf(text) }),
+  );
   const rows: string[][] = [];
   let lineCount = 0;
-  function keep(line: string[]): null {
-    lineCount += 1;
-    if (line.findLastIndex(isFilled) >= MOST.columns) throw pastLimit('columns');
-    if (lineCount <= MAX_LINES) rows.push(line.slice(0, MOST.columns));
-    // Excel saves formatted rows as bare separators, so some are let through, but not millions.
-    else if (line.some(isFilled) || lineCount > 5 * MAX_LINES) throw pastLimit('rows');
-    return null;
-  }
   try {
-    await pipeline(
-      slicesOf(Buffer.from(text), CHUNK_BYTES),
-      parse({ ...LENIENT, delimiter: delimiterOf(text), on_record: keep }).resume(),
-    );
+    for await (const line of lines as AsyncIterable<string[]>) {
+      lineCount += 1;
+      if (line.findLastIndex(isFilled) >= MOST.columns) throw pastLimit('columns');
+      if (lineCount <= MAX_LINES) rows.push(line.slice(0, MOST.columns));
+      // Excel saves formatted rows as bare separators, so some are let through, but not millions.
+      else if (line.some(isFilled) || lineCount > 5 * MAX_LINES) throw pastLimit('rows');
+    }
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     if (error.code !== 'CSV_QUOTE_NOT_CLOSED') throw new Refusal('file_unreadable');

@@ -1,6 +1,6 @@
 /** All that is derived from a product's own row and its category. */
 import type { ProductSummary } from '@tajhiz/contract';
-import { LANGUAGES } from '@tajhiz/rules';
+import { LANGUAGES, remembered } from '@tajhiz/rules';
 import {
   cardFacts,
   compatibleModels,
@@ -55,16 +55,19 @@ export interface ProductEntry {
   facts: Facts;
 }
 
-/** Figures are found as measures, so only the words of the key values are kept, and codes. */
+/** Figures are found as measures, so only the words of a key value are kept. */
+const termsOfValue = remembered((value: string): Word[] =>
+  termsIn(value).filter(({ stem }) => stem.length > 2 && !hasDigit(stem)),
+);
+
 function termsOfFacts(facts: Facts, family: FamilyId | null): Word[] {
-  const stated = LANGUAGES.flatMap((language) => keyLine(facts, family, language));
-  const codes = [facts.makerReference ?? '', ...compatibleModels(facts)];
-  return [
-    ...termsIn([...stated, facts.material ?? '', facts.energy ?? ''].join(', ')).filter(
-      ({ stem }) => stem.length > 2 && !hasDigit(stem),
-    ),
-    ...termsIn(codes.join(', ')),
-  ];
+  const terms: Word[] = [];
+  for (const language of LANGUAGES) {
+    for (const value of keyLine(facts, family, language)) terms.push(...termsOfValue(value));
+  }
+  terms.push(...termsOfValue(`${facts.material ?? ''}, ${facts.energy ?? ''}`));
+  const codes = [facts.makerReference ?? '', ...compatibleModels(facts)].join(', ');
+  return codes ? terms.concat(termsIn(codes)) : terms;
 }
 
 /** A chair in "Chaises et tabourets" is not to be found as a stool. */
