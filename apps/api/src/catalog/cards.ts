@@ -4,7 +4,7 @@ import { toMad } from '@tajhiz/rules';
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Sql } from '../db/transaction';
-import type { Hit } from '../search/findProducts';
+import type { Hit } from '../search/productPage';
 import { currentIndex } from '../search/memory/currentIndex';
 import type { ProductIndex } from '../search/memory/productIndex';
 import type { Services } from '../services';

@@ -1,10 +1,10 @@
 import { PAGE_SIZE, type ProductListQuery, type ProductPage } from '@tajhiz/contract';
 import { ReadyJson } from '../http/readyJson';
-import { matchesOfCategory, priceUnder, specMatchesOf } from '../search/filters';
-import { findProducts, SORT_KEYS, type SortKey } from '../search/findProducts';
+import { applyFilters, matchesOfCategory, specMatchesOf } from '../search/filters';
 import { currentIndex } from '../search/memory/currentIndex';
-import { matching, type Matcher } from '../search/memory/matcher';
-import { productRankOn } from '../search/rank';
+import { matching } from '../search/memory/matcher';
+import { pageOfProducts, type Order } from '../search/productPage';
+import { rankProducts, rungOn } from '../search/rank';
 import { settleQuery, type SettledQuery } from '../search/settleQuery';
 import { suggestCategories } from '../search/suggestions';
 import type { Services } from '../services';
@@ -27,11 +27,6 @@ function notesOn(search: SettledQuery | undefined): SearchNotes {
   };
 }
 
-function sortKeyOf({ sort }: ProductListQuery, matcher: Matcher, search?: SettledQuery): SortKey {
-  if (sort && sort !== 'relevance') return SORT_KEYS[sort];
-  return search ? productRankOn(search.reading.ladder, matcher) : SORT_KEYS.newest;
-}
-
 export async function listProducts(services: Services, list: ProductListQuery): Promise<ReadyJson> {
   const index = await currentIndex(services);
   const { products } = index;
@@ -42,14 +37,16 @@ export async function listProducts(services: Services, list: ProductListQuery): 
       ...matchesOfCategory(list.category),
       ...specMatchesOf(list).values(),
     ]);
-    const { hits, total } = findProducts(products, {
-      docs,
-      priceOf: priceUnder(products, list),
-      keyOf: sortKeyOf(list, matcher, search),
-      offset: (list.page - 1) * PAGE_SIZE,
-      limit: PAGE_SIZE,
-    });
-    return { search, hits, total };
+    const prices = applyFilters(products, docs, list);
+    const orderOf = ({ sort = 'relevance' }: ProductListQuery): Order => {
+      if (sort === 'price') return { by: prices };
+      if (sort === 'price_desc') return { by: prices, descending: true };
+      if (sort === 'newest' || !search) return { by: products.listedAt, descending: true };
+      return { by: rankProducts(products, docs, rungOn(search.reading.ladder, matcher)) };
+    };
+    const page = { offset: (list.page - 1) * PAGE_SIZE, limit: PAGE_SIZE };
+    const hits = pageOfProducts(products, { docs, prices, order: orderOf(list), ...page });
+    return { search, hits, total: docs.size() };
   });
   const items = await cardsJson(services.db.guest, products, hits);
   const suggestions =

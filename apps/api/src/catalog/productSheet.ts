@@ -4,11 +4,10 @@ import { CompiledQuery } from 'kysely';
 import type { Sql } from '../db/transaction';
 import { ReadyJson } from '../http/readyJson';
 import { found } from '../http/refusal';
-import { FILTERED_OUT } from '../search/filters';
-import { findProducts, SORT_KEYS, type Hit } from '../search/findProducts';
 import { indexAt, LATEST_EDITION } from '../search/memory/currentIndex';
 import { matching } from '../search/memory/matcher';
 import type { ProductIndex } from '../search/memory/productIndex';
+import { pageOfProducts, type Hit } from '../search/productPage';
 import { anyOf, lexeme, mark } from '../search/text/match';
 import type { Services } from '../services';
 import { cardsJson } from './cards';
@@ -59,16 +58,13 @@ function othersMarked(products: ProductIndex, entry: number, marks: string[]): H
   const present = marks.filter((text) => products.postings.of(text).length > 0);
   if (present.length === 0) return [];
   const match = anyOf(present.map((text) => lexeme(text)));
-  return matching(products, (matcher) =>
-    findProducts(products, {
-      docs: matcher.narrow(products.onSale, [match]),
-      priceOf: (doc) =>
-        products.keyOf(doc) === entry ? FILTERED_OUT : products.lowestPrice.get(doc),
-      keyOf: SORT_KEYS.price,
-      offset: 0,
-      limit: MOST_RELATED,
-    }),
-  ).hits;
+  const prices = products.lowestPrice;
+  return matching(products, (matcher) => {
+    const docs = matcher.narrow(products.onSale, [match]);
+    docs.remove(products.docOf(entry) as number);
+    const page = { offset: 0, limit: MOST_RELATED };
+    return pageOfProducts(products, { docs, prices, order: { by: prices }, ...page });
+  });
 }
 
 export async function readProductSheet(services: Services, id: string): Promise<ReadyJson> {

@@ -2,7 +2,7 @@ import type { ProductFacets, ProductFilters } from '@tajhiz/contract';
 import { facetIdsOf, FAMILY_IDS, groupFacetTokens, type FamilyId } from '@tajhiz/specs';
 import type { Sql } from '../db/transaction';
 import type { Services } from '../services';
-import { FILTERED_OUT, matchesOfCategory, priceUnder, specMatchesOf } from './filters';
+import { applyFilters, matchesOfCategory, specMatchesOf } from './filters';
 import { currentIndex } from './memory/currentIndex';
 import { matching, type DocSet, type Matcher } from './memory/matcher';
 import type { ProductIndex } from './memory/productIndex';
@@ -84,10 +84,7 @@ export async function countFacets(
     const reading = settleQuery(index, matcher, filters)?.reading;
     const wanted = [...(reading ? [reading.match] : []), ...matchesOfCategory(category)];
     const docs = matcher.narrow(products.onSale, wanted);
-    const priceOf = priceUnder(products, filters);
-    docs.forEach((doc) => {
-      if (priceOf(doc) === FILTERED_OUT) docs.remove(doc);
-    });
+    applyFilters(products, docs, filters);
     const family = categoryFamily ?? commonestFamily(matcher, docs, reading?.ladder);
     return tally(products, matcher, { docs, family, filters });
   });

@@ -2,6 +2,8 @@
 import type { ProductFilters } from '@tajhiz/contract';
 import { MAX_PRICE_CENTIMES, toCentimes } from '@tajhiz/rules';
 import { groupFacetTokens, limitsOf, NEED_KEYS } from '@tajhiz/specs';
+import { Column } from './memory/column';
+import type { DocSet } from './memory/matcher';
 import type { ProductIndex } from './memory/productIndex';
 import { anyOf, lexeme, mark, type Match } from './text/match';
 
@@ -19,42 +21,52 @@ export function specMatchesOf({ spec = [] }: ProductFilters): Map<string, Match>
   );
 }
 
-export const FILTERED_OUT = 0;
 const NO_VENDOR = -1;
 
-/**
- * The lowest price among a product's offers that pass the vendor, price and stock filters, so that
- * one and the same offer meets them all. FILTERED_OUT when none does, or it does not fit the premises.
- */
-export function priceUnder(
-  products: ProductIndex,
+function keepFitting(
+  { needs, needLists }: ProductIndex,
+  docs: DocSet,
   filters: ProductFilters,
-): (doc: number) => number {
-  const { lowestPrice, firstOffer, offerCount, offers, needs, needLists } = products;
-  const { minPrice, maxPrice, inStock, supply, gas, amperes = null, doorMm = null } = filters;
-  const vendor =
-    filters.vendor && (products.vendors.find(filters.vendor.toLowerCase()) ?? NO_VENDOR);
+): void {
+  const { supply, gas, amperes = null, doorMm = null } = filters;
+  const limits = limitsOf({ supply, gas, amperes, doorMm });
+  if (limits.length === 0) return;
+  const fitting = needLists.values.map((needed) =>
+    limits.every(([need, limit]) => (needed[NEED_KEYS.indexOf(need)] ?? Infinity) <= limit),
+  );
+  docs.forEach((doc) => {
+    if (!fitting[needs.get(doc)]) docs.remove(doc);
+  });
+}
+
+/** Every search writes over it. */
+const passingPrices = new Column();
+
+/**
+ * Leaves in `docs` what fits the premises and has one offer that passes the vendor, price and stock
+ * filters together. Returns the lowest price of such an offer for each, good until the next call.
+ */
+export function applyFilters(
+  products: ProductIndex,
+  docs: DocSet,
+  filters: ProductFilters,
+): Column {
+  keepFitting(products, docs, filters);
+  const { lowestPrice, firstOffer, offerCount, offers, vendors } = products;
+  const { minPrice, maxPrice, inStock } = filters;
+  if (!filters.vendor && !minPrice && !maxPrice && !inStock) return lowestPrice;
+  const vendor = filters.vendor && (vendors.find(filters.vendor.toLowerCase()) ?? NO_VENDOR);
   const least = minPrice ? toCentimes(minPrice) : 0;
   const most = maxPrice ? toCentimes(maxPrice) : MAX_PRICE_CENTIMES;
-  const limits = limitsOf({ supply, gas, amperes, doorMm });
-  const fitting =
-    limits.length > 0
-      ? needLists.values.map((needed) =>
-          limits.every(([need, limit]) => (needed[NEED_KEYS.indexOf(need)] ?? Infinity) <= limit),
-        )
-      : undefined;
-  const anyOfferWillDo = vendor === undefined && !inStock && least === 0;
-
-  return (doc) => {
-    const lowest = lowestPrice.get(doc);
-    if (lowest > most || (fitting && !fitting[needs.get(doc)])) return FILTERED_OUT;
-    if (anyOfferWillDo) return lowest;
+  docs.forEach((doc) => {
     const first = firstOffer.get(doc) | 0;
     for (let row = first, end = first + offerCount.get(doc); row < end; row++) {
       if (vendor !== undefined && offers.vendor.get(row) !== vendor) continue;
       const price = offers.price.get(row);
-      if (price >= least && price <= most && (!inStock || offers.stocked.has(row))) return price;
+      if (price < least || price > most || (inStock && !offers.stocked.has(row))) continue;
+      return passingPrices.set(doc, price);
     }
-    return FILTERED_OUT;
-  };
+    docs.remove(doc);
+  });
+  return passingPrices;
 }

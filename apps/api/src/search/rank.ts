@@ -1,5 +1,6 @@
-import type { SortKey } from './findProducts';
+import { Column } from './memory/column';
 import type { DocSet, Matcher } from './memory/matcher';
+import type { ProductIndex } from './memory/productIndex';
 import { NOTHING } from './text/match';
 import type { Ladder } from './text/textQuery';
 
@@ -51,16 +52,21 @@ function dearestFirst(price: number): number {
   return 950 - Math.round(40 * Math.log(price));
 }
 
-const MOST_OFFERS_COUNTED = 63;
+/** Every search writes over it. */
+const ranks = new Column();
 
-/** Of two products of the same rank, the one with more offers comes first. */
-export function productRankOn(ladder: Ladder, matcher: Matcher): SortKey {
-  const rungOf = rungOn(ladder, matcher);
-  return (doc, _, { standing, inStock, lowestPrice, offerCount }) => {
+/** Good until the next call. Of two products of the same rank, the one with more offers comes first. */
+export function rankProducts(
+  { standing, inStock, lowestPrice, offerCount }: ProductIndex,
+  docs: DocSet,
+  rungOf: (doc: number) => number,
+): Column {
+  docs.forEach((doc) => {
     const rung = rungOf(doc);
     const amongMentions = rung === RUNGS.mention ? dearestFirst(lowestPrice.get(doc)) : 0;
-    const rank =
-      rung + amongMentions + standing.get(doc) + (inStock.has(doc) ? 0 : SOLD_OUT_STANDING);
-    return rank * (MOST_OFFERS_COUNTED + 1) - Math.min(offerCount.get(doc), MOST_OFFERS_COUNTED);
-  };
+    const soldOut = inStock.has(doc) ? 0 : SOLD_OUT_STANDING;
+    const fewness = 1 / (offerCount.get(doc) + 1);
+    ranks.set(doc, rung + amongMentions + standing.get(doc) + soldOut + fewness);
+  });
+  return ranks;
 }
