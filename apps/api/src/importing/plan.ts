@@ -1,11 +1,12 @@
 /** Decides what each row would do. The preview shows this plan, and the import makes it again and writes it. */
-import type {
-  ImportChoices,
-  PreviewRow,
-  RowChange,
-  ImportPreview,
-  PriceListLayout,
-  RowProblem,
+import {
+  OFFER_TERMS,
+  type ImportChoices,
+  type PreviewRow,
+  type RowChange,
+  type ImportPreview,
+  type PriceListLayout,
+  type RowProblem,
 } from '@tajhiz/contract/office';
 import { remembered, toMad } from '@tajhiz/rules';
 import type { KnownCatalog, OfferTerms } from './knownCatalog';
@@ -24,17 +25,6 @@ export interface PlannedRow {
   shown: PreviewRow;
 }
 
-const TERMS = [
-  'sku',
-  'priceMad',
-  'vatPercent',
-  'onHand',
-  'deliveryDays',
-  'warrantyMonths',
-  'cities',
-  'active',
-] as const;
-
 function problemOf(code: RowProblem['code'], value = ''): RowProblem {
   return { code, column: null, value };
 }
@@ -43,11 +33,13 @@ function changesTo(
   old: OfferTerms,
   terms: Partial<OfferTerms>,
 ): (RowChange & { field: keyof OfferTerms })[] {
-  return TERMS.filter((field) => String(terms[field]) !== String(old[field])).map((field) => ({
-    field,
-    from: old[field] === null ? null : String(old[field]),
-    to: String(terms[field]),
-  }));
+  return OFFER_TERMS.filter((field) => String(terms[field]) !== String(old[field])).map(
+    (field) => ({
+      field,
+      from: old[field] === null ? null : String(old[field]),
+      to: String(terms[field]),
+    }),
+  );
 }
 
 function rowPlanner(known: KnownCatalog, choices: ImportChoices): (row: ListedRow) => PlannedRow {

@@ -100,18 +100,20 @@ const rowProblem = z.object({
 });
 export type RowProblem = z.output<typeof rowProblem>;
 
+/** What a price list can set on an offer. */
+export const OFFER_TERMS = [
+  'sku',
+  'priceMad',
+  'vatPercent',
+  'onHand',
+  'deliveryDays',
+  'warrantyMonths',
+  'cities',
+  'active',
+] as const;
+
 const rowChange = z.object({
-  field: z.enum([
-    'sku',
-    'priceMad',
-    'vatPercent',
-    'onHand',
-    'deliveryDays',
-    'warrantyMonths',
-    'cities',
-    'active',
-    'specs',
-  ]),
+  field: z.enum([...OFFER_TERMS, 'specs']),
   from: z.string().nullable(),
   to: z.string(),
 });
