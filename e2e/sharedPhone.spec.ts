@@ -13,6 +13,7 @@ async function busyBuyer(server, marker) {
   });
   const [offer] = await server.sql(
     `select o.id, o.product_id, o.price_mad from offers o join vendors v on v.id = o.vendor_id
+     join product_entries using (product_id)
      where o.active and v.visible and o.delivers_everywhere order by o.stock desc, o.id limit 1`,
   );
   const { orders } = await placeOrders(user.api, [[offer, 1]]);
