@@ -1,4 +1,4 @@
-import { fillCart, mailedCode, newBuyer, placeOrders } from '@tajhiz/api/testing';
+import { addListedOffer, fillCart, mailedCode, newBuyer, placeOrders } from '@tajhiz/api/testing';
 import { readFile } from 'node:fs/promises';
 import { accountSteps, expect, expectAccessible, shown, test, wordsIn } from './support';
 
@@ -21,10 +21,7 @@ for (const [language, proof] of [
       profile: { fullName: `Nom ${marker}`, businessName: `Café ${marker}` },
       address: { label: `Site ${marker}`, line: `Rue ${marker}` },
     });
-    const [offer] = await server.sql(
-      `select o.id, o.product_id, o.price_mad from offers o join vendors v on v.id = o.vendor_id
-       where o.active and v.visible and o.delivers_everywhere order by o.stock desc, o.id limit 1`,
-    );
+    const offer = await addListedOffer(server);
     const [order] = (await placeOrders(user.api, [[offer, 1]])).orders;
     await fillCart(user.api, [offer, 2]);
     const requestedAt = async () =>

@@ -1,4 +1,4 @@
-import { fillCart, newBuyer, placeOrders } from '@tajhiz/api/testing';
+import { addListedOffer, fillCart, newBuyer, placeOrders } from '@tajhiz/api/testing';
 import { accountSteps, expect, shown, test, wordsIn } from './support';
 
 const t = wordsIn('fr');
@@ -11,11 +11,7 @@ async function busyBuyer(server, marker) {
     profile: { fullName: `Nom ${marker}`, businessName: `Café ${marker}` },
     address: { label: `Site ${marker}`, line: `Rue ${marker}` },
   });
-  const [offer] = await server.sql(
-    `select o.id, o.product_id, o.price_mad from offers o join vendors v on v.id = o.vendor_id
-     join product_entries using (product_id)
-     where o.active and v.visible and o.delivers_everywhere order by o.stock desc, o.id limit 1`,
-  );
+  const offer = await addListedOffer(server);
   const { orders } = await placeOrders(user.api, [[offer, 1]]);
   await fillCart(user.api, [offer, 2]);
   await user.api.addFavorite({ body: { targetType: 'product', targetId: offer.productId } });
