@@ -7,7 +7,7 @@ import { currentIndex } from './memory/currentIndex';
 import { matching, type DocSet, type Matcher } from './memory/matcher';
 import type { ProductIndex } from './memory/productIndex';
 import { settleQuery } from './settleQuery';
-import { anyOf, lexeme, mark, prefix } from './text/match';
+import { anyOf, mark } from './text/match';
 import type { Ladder } from './text/textQuery';
 
 const FAMILIES = [...FAMILY_IDS, null].sort((a, b) => `${a}`.localeCompare(`${b}`));
@@ -26,9 +26,7 @@ function commonestFamily(matcher: Matcher, docs: DocSet, ladder?: Ladder): Famil
   const kind = anyOf(ladder ? [ladder.model, ladder.kind, ladder.guessedKind] : []);
   const ofTheKind = matcher.narrow(docs, [kind]);
   const voters = ofTheKind.isEmpty() ? docs : ofTheKind;
-  const counts = FAMILIES.map((family) =>
-    voters.intersection_size(matcher.docsOf(lexeme(mark.family(family)))),
-  );
+  const counts = FAMILIES.map((family) => matcher.countMarked(voters, mark.family(family)));
   return voters.isEmpty() ? null : (FAMILIES[counts.indexOf(Math.max(...counts))] ?? null);
 }
 
@@ -50,19 +48,17 @@ function tally(products: ProductIndex, matcher: Matcher, tallied: Tally): Produc
     );
   const facets = [...new Set([...facetIdsOf(family), ...Object.keys(chosen)])].map((id) => {
     const counted = underAllBut(id);
+    const lacking = matcher.narrow(counted, []);
     const stating = mark.facet(`${id}:`);
     const stated = products.postings
       .lexemesFrom(stating)
       .map((text) => `${id}:${text.slice(stating.length)}`);
     const options = [...new Set([...stated, ...(chosen[id] ?? [])])]
       .sort()
-      .map((token) => ({
-        token,
-        count: counted.intersection_size(matcher.docsOf(lexeme(mark.facet(token)))),
-      }))
+      .map((token) => ({ token, count: matcher.countMarked(counted, mark.facet(token), lacking) }))
       // A chosen option stays on show even when it finds nothing, so that it can be undone.
       .filter(({ token, count }) => count > 0 || chosen[id]?.includes(token));
-    return { id, options, lacking: counted.difference_size(matcher.docsOf(prefix(stating))) };
+    return { id, options, lacking: lacking.size() };
   });
   return {
     family,

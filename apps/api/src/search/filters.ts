@@ -59,7 +59,7 @@ export function applyFilters(
   const least = minPrice ? toCentimes(minPrice) : 0;
   const most = maxPrice ? toCentimes(maxPrice) : MAX_PRICE_CENTIMES;
   docs.forEach((doc) => {
-    const first = firstOffer.get(doc) | 0;
+    const first = firstOffer.get(doc);
     for (let row = first, end = first + offerCount.get(doc); row < end; row++) {
       if (vendor !== undefined && offers.vendor.get(row) !== vendor) continue;
       const price = offers.price.get(row);

@@ -3,7 +3,12 @@
  * processor's cache far less than one over objects. A row that was never set holds 0.
  */
 export class Column {
-  private values = new Float64Array(0);
+  private values: Float64Array | Int32Array;
+
+  /** Counts and row numbers take half the room in an `Int32Array`. */
+  constructor(private readonly Kind: typeof Float64Array | typeof Int32Array = Float64Array) {
+    this.values = new Kind(0);
+  }
 
   get(row: number): number {
     return row < this.values.length ? (this.values[row] as number) : 0;
@@ -11,7 +16,7 @@ export class Column {
 
   set(row: number, value: number): void {
     if (row >= this.values.length) {
-      const longer = new Float64Array(Math.ceil(row * 1.25) + 1024);
+      const longer = new this.Kind(2 * row + 1024);
       longer.set(this.values);
       this.values = longer;
     }

@@ -76,6 +76,22 @@ class Matcher {
     return this.keepMatching(this.everyDoc().intersection(among), matches);
   }
 
+  /**
+   * How many documents of `among` have a mark, which no document has twice. They are taken out of
+   * `unmarked`. Unlike `docsOf`, this costs nothing for the documents that lack the mark.
+   */
+  countMarked(among: DocSet, mark: string, unmarked?: DocSet): number {
+    const postings = this.index.postings.of(mark);
+    let count = 0;
+    for (let at = 0; at < postings.length; at++) {
+      const doc = docOf(postings[at] ?? 0);
+      if (!among.has(doc)) continue;
+      count++;
+      unmarked?.remove(doc);
+    }
+    return count;
+  }
+
   private everyDoc(): DocSet {
     const docs = this.emptySet();
     docs.addRange(0, this.index.docCount);
@@ -96,9 +112,7 @@ class Matcher {
         addDocs(docs, postings.of(match.text), match.within);
         break;
       case 'prefix':
-        for (const text of postings.lexemesFrom(match.text)) {
-          addDocs(docs, postings.of(text), match.within);
-        }
+        for (const list of postings.from(match.text)) addDocs(docs, list, match.within);
         break;
       case 'phrase':
         this.addPhrase(docs, match.parts);

@@ -2,11 +2,12 @@
  * For each lexeme, where it occurs, in rising order. A posting is 32 bits: the document, the
  * position in it and the place. Lists are typed arrays, which the garbage collector need not walk.
  */
+import { simpleComparator } from 'sorted-btree';
+import { BTreeEx } from 'sorted-btree/extended';
 import type { Place } from '../text/match';
 
 const LAST_DOC = 2 ** 22 - 1;
 const LAST_POSITION = 255;
-const GROUP_LETTERS = 3;
 const NONE = new Uint32Array();
 
 export function postingOf(doc: number, position: number, place: Place): number {
@@ -19,16 +20,21 @@ export const docOf = (posting: number): number => posting >>> 10;
 export const spotOf = (posting: number): number => posting >>> 2;
 export const placeOf = (posting: number): number => posting & 3;
 
+/** A list starts with its length, and has room to grow. */
+function postingsIn(list: Uint32Array): Uint32Array {
+  return list.subarray(1, (list[0] ?? 0) + 1);
+}
+
 export class PostingLists {
-  /** Most lexemes are model codes that occur once. A longer list starts with its length. */
-  private readonly lists = new Map<string, number | Uint32Array>();
-  private readonly byBeginning = new Map<string, string[]>();
+  /** Every lexeme, in order, with its first posting. Most are model codes, which have no other. */
+  private readonly firsts = new BTreeEx<string, number>(undefined, simpleComparator);
+  private readonly lists = new Map<string, Uint32Array>();
 
   add(lexeme: string, posting: number): void {
     const held = this.lists.get(lexeme);
-    if (held === undefined) return this.begin(lexeme, posting);
-    if (typeof held === 'number') {
-      this.lists.set(lexeme, Uint32Array.of(2, held, posting, 0));
+    if (held === undefined) {
+      if (this.firsts.setIfNotPresent(lexeme, posting)) return;
+      this.lists.set(lexeme, Uint32Array.of(2, ...this.of(lexeme), posting, 0));
       return;
     }
     const length = (held[0] ?? 0) + 1;
@@ -42,26 +48,35 @@ export class PostingLists {
     list[length] = posting;
   }
 
-  private begin(lexeme: string, posting: number): void {
-    this.lists.set(lexeme, posting);
-    const beginning = lexeme.slice(0, GROUP_LETTERS);
-    const group = this.byBeginning.get(beginning);
-    if (group) group.push(lexeme);
-    else this.byBeginning.set(beginning, [lexeme]);
-  }
-
   of(lexeme: string): Uint32Array {
-    const held = this.lists.get(lexeme);
-    if (typeof held === 'number') return Uint32Array.of(held);
-    return held?.subarray(1, (held[0] ?? 0) + 1) ?? NONE;
+    const list = this.lists.get(lexeme);
+    if (list) return postingsIn(list);
+    const only = this.firsts.get(lexeme);
+    return only === undefined ? NONE : Uint32Array.of(only);
   }
 
   lexemesFrom(prefix: string): string[] {
-    const begins = (text: string): boolean => text.startsWith(prefix);
-    const beginnings =
-      prefix.length < GROUP_LETTERS
-        ? [...this.byBeginning.keys()].filter(begins)
-        : [prefix.slice(0, GROUP_LETTERS)];
-    return beginnings.flatMap((beginning) => this.byBeginning.get(beginning)?.filter(begins) ?? []);
+    const lexemes: string[] = [];
+    this.visitFrom(prefix, (lexeme) => void lexemes.push(lexeme));
+    return lexemes;
+  }
+
+  /** The postings of every lexeme that begins so, in no order. */
+  from(prefix: string): Uint32Array[] {
+    const lone: number[] = [];
+    const lists: Uint32Array[] = [];
+    this.visitFrom(prefix, (lexeme, first) => {
+      const list = this.lists.get(lexeme);
+      if (list) lists.push(postingsIn(list));
+      else lone.push(first);
+    });
+    return [...lists, new Uint32Array(lone)];
+  }
+
+  private visitFrom(prefix: string, visit: (lexeme: string, first: number) => void): void {
+    for (const [lexeme, first] of this.firsts.entries(prefix)) {
+      if (!lexeme.startsWith(prefix)) return;
+      visit(lexeme, first);
+    }
   }
 }

@@ -27,19 +27,23 @@ export class ProductIndex extends TextIndex<number> {
   readonly vendors = new Numbering<string>();
   readonly needLists = new Numbering<Needs>();
 
-  readonly category = new Column();
+  readonly category = new Column(Int32Array);
   readonly listedAt = new Column();
-  readonly standing = new Column();
-  readonly needs = new Column();
+  readonly standing = new Column(Int32Array);
+  readonly needs = new Column(Int32Array);
   readonly lowestPrice = new Column();
   readonly onSale = new TypedFastBitSet();
   readonly inStock = new TypedFastBitSet();
 
   /** A product's offers on sale are `offerCount` rows from `firstOffer`, lowest price first. */
-  readonly firstOffer = new Column();
-  readonly offerCount = new Column();
-  readonly offers = { price: new Column(), vendor: new Column(), stocked: new TypedFastBitSet() };
-  private readonly offerRoom = new Column();
+  readonly firstOffer = new Column(Int32Array);
+  readonly offerCount = new Column(Int32Array);
+  readonly offers = {
+    price: new Column(),
+    vendor: new Column(Int32Array),
+    stocked: new TypedFastBitSet(),
+  };
+  private readonly offerRoom = new Column(Int32Array);
   private offerRows = 0;
 
   /** It is not on sale until `setOffers` says so. */
