@@ -35,7 +35,13 @@ export async function addOffer(server: TestServer, { name = 'Article', ...column
   const now = server.clock.now();
   const addProduct = async () =>
     insert(server, 'products', {
-      categoryId: await insert(server, 'categories', { name, nameAr: name, iconKey: 'box' }),
+      // It comes last, since other tests on this server open the first category.
+      categoryId: await insert(server, 'categories', {
+        name,
+        nameAr: name,
+        iconKey: 'box',
+        sortOrder: 1000,
+      }),
       name,
       brand: 'Atlas',
       model: randomUUID().slice(0, 8),
