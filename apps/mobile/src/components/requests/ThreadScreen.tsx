@@ -3,14 +3,11 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
 import { stepRequest, useRequestThread } from '@/api/requests';
 import { AccountGate } from '@/components/account';
 import { useAction } from '@/components/orders/useAction';
 import { askToConfirm, Button, QueryView, Screen } from '@/components/ui';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from '@/lib/keyboard';
 import { SPACE } from '@/theme';
 import { ReplyBox } from './ReplyBox';
 import { counterpartName } from './RequestList';

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type FlexStyle, type ViewProps } from 'react-native';
 import { SPACE, usePalette } from '@/theme';
+import { sharedStyles } from '@/theme/sharedStyles';
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof SPACE | 'none';
@@ -9,11 +10,22 @@ interface StackProps extends ViewProps {
   fill?: boolean;
 }
 
-const FILL = { flex: 1 };
+const spacingOf = sharedStyles(
+  (gap: NonNullable<StackProps['gap']>, align: StackProps['align'], fill?: boolean) => ({
+    gap: gap === 'none' ? 0 : SPACE[gap],
+    alignItems: align,
+    ...(fill && { flex: 1 }),
+  }),
+);
+
+const flowOf = sharedStyles((spread?: boolean, wrap?: boolean) => ({
+  flexDirection: 'row',
+  flexWrap: wrap ? 'wrap' : 'nowrap',
+  justifyContent: spread ? 'space-between' : 'flex-start',
+}));
 
 export function Column({ gap = 'md', align, fill, style, ...rest }: StackProps): ReactNode {
-  const spacing = { gap: gap === 'none' ? 0 : SPACE[gap], alignItems: align };
-  return <View style={[spacing, fill && FILL, style]} {...rest} />;
+  return <View style={[spacingOf(gap, align, fill), style]} {...rest} />;
 }
 
 interface RowProps extends StackProps {
@@ -30,12 +42,7 @@ export function Row({
   style,
   ...rest
 }: RowProps): ReactNode {
-  const flow: FlexStyle = {
-    flexDirection: 'row',
-    flexWrap: wrap ? 'wrap' : 'nowrap',
-    justifyContent: spread ? 'space-between' : 'flex-start',
-  };
-  return <Column gap={gap} align={align} style={[flow, style]} {...rest} />;
+  return <Column gap={gap} align={align} style={[flowOf(spread, wrap), style]} {...rest} />;
 }
 
 export function Hairline(): ReactNode {

@@ -1,9 +1,14 @@
 import { hasArabicLetters, isolateLtr } from '@tajhiz/rules';
 import { Children, type ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 import { isolateMeasures } from '@/lib/typesetting';
 import { useRightToLeft } from '@/stores/preferences';
 import { inkColour, usePalette, type Ink, type Voice } from '@/theme';
+import { sharedStyles } from '@/theme/sharedStyles';
 import { textSide, VOICE_STYLES, type Alignment } from '@/theme/typography';
 
 export interface TextProps extends NativeTextProps {
@@ -14,7 +19,11 @@ export interface TextProps extends NativeTextProps {
   fill?: boolean;
 }
 
-const FILL = { flex: 1 };
+const lookOf = sharedStyles((color: string, textAlign: TextStyle['textAlign'], fill?: boolean) => ({
+  color,
+  textAlign,
+  ...(fill && { flex: 1 }),
+}));
 const isArabic = (child: ReactNode): boolean =>
   typeof child === 'string' && hasArabicLetters(child);
 
@@ -36,8 +45,7 @@ export function Text({
       maxFontSizeMultiplier={voice === 'title' || voice === 'hero' ? 1.4 : 2}
       style={[
         VOICE_STYLES[script][voice],
-        { color: inkColour(palette, ink), textAlign: textSide(align, rightToLeft) },
-        fill && FILL,
+        lookOf(inkColour(palette, ink), textSide(align, rightToLeft), fill),
         style,
       ]}
       {...rest}

@@ -1,0 +1,3 @@
+/** A browser makes room for its keyboard by itself, so no screen need animate around one. */
+export { Fragment as KeyboardProvider } from 'react';
+export { ScrollView as KeyboardAwareScrollView, View as KeyboardStickyView } from 'react-native';
