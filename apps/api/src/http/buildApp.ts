@@ -16,8 +16,8 @@ import { Refusal } from './refusal';
 import { addStandingHeaders } from './standingHeaders';
 
 const MAX_BODY_BYTES = 256 * 1024;
-/** Up to a page of cards, a stream and a trip to another thread cost more than compressing does. */
-const COMPRESSED_AT_ONCE_BYTES = 32 * 1024;
+/** Up to a full list of favorites, a stream and its trips to another thread cost more than compressing. */
+const COMPRESSED_AT_ONCE_BYTES = 384 * 1024;
 
 function serveDescription(app: FastifyInstance): void {
   let description: Promise<object> | undefined;
