@@ -1,7 +1,7 @@
 import type { CatalogCategory, CatalogSeller } from '@tajhiz/contract';
 import { FAMILY_IDS } from '@tajhiz/specs';
 import { sql } from 'kysely';
-import { matchesOfCategory } from '../search/filters';
+import { matchesOfScope } from '../search/filters';
 import { currentIndex } from '../search/memory/currentIndex';
 import { matching, type DocSet } from '../search/memory/matcher';
 import type { ProductIndex } from '../search/memory/productIndex';
@@ -56,7 +56,7 @@ export async function readSellers(services: Services, category?: string): Promis
   const { firstOffer, offerCount, offers, onSale, vendors } = products;
   const selling = new Uint8Array(vendors.values.length);
   matching(products, (matcher) =>
-    matcher.narrow(onSale, matchesOfCategory(category)).forEach((doc) => {
+    matcher.narrow(onSale, matchesOfScope({ category })).forEach((doc) => {
       const first = firstOffer.get(doc);
       for (let at = 0; at < offerCount.get(doc); at++) selling[offers.vendor.get(first + at)] = 1;
     }),

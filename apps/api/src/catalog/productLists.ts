@@ -1,6 +1,6 @@
 import { PAGE_SIZE, type ProductListQuery, type ProductPage } from '@tajhiz/contract';
 import { ReadyJson } from '../http/readyJson';
-import { applyFilters, matchesOfCategory, specMatchesOf } from '../search/filters';
+import { applyFilters, matchesOfScope, specMatchesOf } from '../search/filters';
 import { currentIndex } from '../search/memory/currentIndex';
 import { matching } from '../search/memory/matcher';
 import { pageOfProducts, type Order } from '../search/productPage';
@@ -34,7 +34,7 @@ export async function listProducts(services: Services, list: ProductListQuery): 
     const search = settleQuery(index, matcher, list);
     const docs = matcher.narrow(products.onSale, [
       ...(search ? [search.reading.match] : []),
-      ...matchesOfCategory(list.category),
+      ...matchesOfScope(list),
       ...specMatchesOf(list).values(),
     ]);
     const prices = applyFilters(products, docs, list);

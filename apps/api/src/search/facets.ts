@@ -2,7 +2,7 @@ import type { ProductFacets, ProductFilters } from '@tajhiz/contract';
 import { facetIdsOf, FAMILY_IDS, groupFacetTokens, type FamilyId } from '@tajhiz/specs';
 import type { Sql } from '../db/transaction';
 import type { Services } from '../services';
-import { applyFilters, matchesOfCategory, specMatchesOf } from './filters';
+import { applyFilters, matchesOfScope, specMatchesOf } from './filters';
 import { currentIndex } from './memory/currentIndex';
 import { matching, type DocSet, type Matcher } from './memory/matcher';
 import type { ProductIndex } from './memory/productIndex';
@@ -78,7 +78,7 @@ export async function countFacets(
   const { products } = index;
   return matching(products, (matcher) => {
     const reading = settleQuery(index, matcher, filters)?.reading;
-    const wanted = [...(reading ? [reading.match] : []), ...matchesOfCategory(category)];
+    const wanted = [...(reading ? [reading.match] : []), ...matchesOfScope(filters)];
     const docs = matcher.narrow(products.onSale, wanted);
     applyFilters(products, docs, filters);
     const family = categoryFamily ?? commonestFamily(matcher, docs, reading?.ladder);

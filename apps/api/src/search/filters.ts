@@ -7,8 +7,13 @@ import type { DocSet } from './memory/matcher';
 import type { ProductIndex } from './memory/productIndex';
 import { anyOf, lexeme, mark, type Match } from './text/match';
 
-export function matchesOfCategory(category: string | undefined): Match[] {
-  return category ? [lexeme(mark.category(category))] : [];
+/** The vendor's match holds all that it has ever sold, and spares `applyFilters` the rest. */
+export function matchesOfScope({
+  category,
+  vendor,
+}: Pick<ProductFilters, 'category' | 'vendor'>): Match[] {
+  const marks = [category && mark.category(category), vendor && mark.vendor(vendor)];
+  return marks.flatMap((text) => (text ? lexeme(text) : []));
 }
 
 /** For each attribute that is filtered by, what has one of its chosen options. */

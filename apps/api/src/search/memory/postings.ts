@@ -1,5 +1,5 @@
 /**
- * For each lexeme, where it occurs, in rising order. A posting is 32 bits: the document, the
+ * For each lexeme, where it occurs: for a word, in rising order. A posting is 32 bits: the document, the
  * position in it and the place. Lists are typed arrays, which the garbage collector need not walk.
  */
 import { simpleComparator } from 'sorted-btree';

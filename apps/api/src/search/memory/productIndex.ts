@@ -1,5 +1,6 @@
 import { TypedFastBitSet } from 'typedfastbitset';
 import type { SearchDocument } from '../text/document';
+import { mark } from '../text/match';
 import { Column, Numbering } from './column';
 import { TextIndex } from './textIndex';
 
@@ -59,6 +60,7 @@ export class ProductIndex extends TextIndex<number> {
   setOffers(entry: number, terms: OfferTerms[]): void {
     const doc = this.docOf(entry);
     if (doc === undefined) return;
+    this.markNewVendors(doc, terms);
     if (terms.length > this.offerRoom.get(doc)) {
       this.firstOffer.set(doc, this.offerRows);
       this.offerRoom.set(doc, terms.length);
@@ -79,6 +81,15 @@ export class ProductIndex extends TextIndex<number> {
       doc,
       terms.some(([, , stocked]) => stocked),
     );
+  }
+
+  private markNewVendors(doc: number, terms: OfferTerms[]): void {
+    const first = this.firstOffer.get(doc);
+    const marked = new Set<string | undefined>();
+    for (let row = first; row < first + this.offerCount.get(doc); row++) {
+      marked.add(this.vendors.values[this.offers.vendor.get(row)]);
+    }
+    for (const [, id] of terms) if (!marked.has(id)) this.addMark(doc, mark.vendor(id));
   }
 }
 

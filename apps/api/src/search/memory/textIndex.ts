@@ -48,7 +48,7 @@ export class TextIndex<Key> {
     this.live.add(doc);
     this.hasNewDocuments = true;
 
-    for (const mark of marks) this.postings.add(mark, postingOf(doc, 0, PLACE.detail));
+    for (const mark of marks) this.addMark(doc, mark);
     let position = 0;
     const place = (spelling: string, where: Place): void =>
       this.postings.add(this.stemOf(spelling), postingOf(doc, ++position, where));
@@ -59,6 +59,10 @@ export class TextIndex<Key> {
     }
     for (const term of details) place(term, PLACE.detail);
     return doc;
+  }
+
+  protected addMark(doc: number, mark: string): void {
+    this.postings.add(mark, postingOf(doc, 0, PLACE.detail));
   }
 
   private stemOf(spelling: string): string {

@@ -16,6 +16,7 @@ export const mark = {
   facet: (token: string): string => `|${token}`,
   family: (family: string | null): string => `%${family ?? ''}`,
   category: (id: string): string => `@${id.toLowerCase()}`,
+  vendor: (id: string): string => `&${id.toLowerCase()}`,
 };
 
 /** `within` is the farthest place at which it counts. */
