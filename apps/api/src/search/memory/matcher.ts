@@ -77,8 +77,8 @@ class Matcher {
   }
 
   /**
-   * How many documents of `among` have a mark, which no document has twice. They are taken out of
-   * `unmarked`. Unlike `docsOf`, this costs nothing for the documents that lack the mark.
+   * How many documents of `among` have a family's or a facet's mark, which none has twice. They are
+   * taken out of `unmarked`. Unlike `docsOf`, this costs nothing for those that lack the mark.
    */
   countMarked(among: DocSet, mark: string, unmarked?: DocSet): number {
     const postings = this.index.postings.of(mark);

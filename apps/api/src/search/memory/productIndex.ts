@@ -83,6 +83,7 @@ export class ProductIndex extends TextIndex<number> {
     );
   }
 
+  /** A vendor whose offer comes back is marked again, which costs four bytes until the next load. */
   private markNewVendors(doc: number, terms: OfferTerms[]): void {
     const first = this.firstOffer.get(doc);
     const marked = new Set<string | undefined>();
